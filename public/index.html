@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Readymile</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: rgb(var(--page));
+      }
+      #root {
+        display: flex;
+      }
+      body :focus-visible {
+        outline: 2px solid rgb(var(--accent));
+        outline-offset: 2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Readymile needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

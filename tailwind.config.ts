@@ -1,0 +1,35 @@
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { type Palette, PALETTES } from './constants/colors';
+
+const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 8, 10, 11, 12, 16, 44, 56];
+
+const channels = (hex: string): string => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+
+const variables = (palette: Palette): Record<string, string> =>
+  Object.fromEntries(Object.entries(palette).map(([token, hex]) => [`--${token}`, channels(hex)]));
+
+export default {
+  content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module typings
+  presets: [require('nativewind/preset')],
+  theme: {
+    // In pixels, so that large text gets the room and the gutters do not.
+    spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(
+        Object.keys(PALETTES.light).map((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]),
+      ),
+    },
+  },
+  plugins: [
+    // On the root, so that the tokens also reach inside sheets.
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': variables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(PALETTES.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;
