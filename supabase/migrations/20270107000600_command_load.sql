@@ -1,0 +1,115 @@
+create function private.my_invitations() returns table (id uuid, program_name text, invited_by text, role text)
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  caller constant uuid := auth.uid();
+  address constant text := private.confirmed_email();
+begin
+  return query
+  select m.id, p.name, coalesce(inviter.display_name, inviter.email), m.role
+  from public.memberships m
+  join public.programs p on p.id = m.program_id and not p.archived
+  left join public.memberships inviter on inviter.id = m.invited_by
+  where m.status = 'invited' and (m.user_id = caller or (m.user_id is null and m.email = address))
+  order by m.invited_at desc;
+end $$;
+
+-- Everything that the rules need to decide one command, in one snapshot. It is called with the user's own token,
+-- which authenticates them, and tells them nothing of a program in which they are not active.
+-- request: { id, kind, target, refs, email, whole_gate }
+create function public.load_situation(request jsonb) returns json
+language plpgsql stable security definer set search_path = '' as $$
+declare
+  caller constant uuid := auth.uid();
+  kind constant text := request ->> 'kind';
+  target constant uuid := request ->> 'target';
+  refs constant uuid[] := array(select jsonb_array_elements_text(request -> 'refs')::uuid);
+  program public.programs;
+  me public.memberships;
+  member public.memberships;
+  milestone public.milestones;
+  assertion private.linked_assertions;
+  deliverable public.deliverables;
+  decision public.decisions;
+  activity public.activities;
+  scene json;
+  invitation json;
+begin
+  case kind
+    when 'membership' then select * into member from public.memberships where id = target;
+    when 'milestone' then select * into milestone from public.milestones where id = target;
+    when 'deliverable' then select * into deliverable from public.deliverables where id = target;
+    when 'decision' then select * into decision from public.decisions where id = target;
+    when 'assertion' then
+      select * into assertion from private.linked_assertions where id = target;
+      select * into milestone from public.milestones where id = assertion.milestone_id;
+    when 'activity' then
+      select * into activity from public.activities where id = target;
+      select * into deliverable from public.deliverables where id = activity.deliverable_id;
+    else null;
+  end case;
+
+  select * into program from public.programs where id = coalesce(
+    member.program_id, milestone.program_id, deliverable.program_id, decision.program_id,
+    case kind when 'program' then target end);
+  select * into me from public.memberships where program_id = program.id and user_id = caller and status = 'active';
+
+  if kind = 'membership' and exists (select from private.my_invitations() i where i.id = target) then
+    invitation := json_build_object(
+      'id', member.id, 'version', member.version, 'program', json_build_object('id', program.id, 'revision', program.revision));
+  end if;
+
+  if me.role = 'lead' and request ->> 'email' is not null then
+    -- A bound row follows its account, so it never passes to the next holder of the address.
+    select * into member from public.memberships m
+    where m.program_id = program.id
+      and (m.user_id is null and m.email = request ->> 'email'
+           or m.user_id in (select u.id from auth.users u where u.email = request ->> 'email'))
+    order by m.status in ('active', 'invited') desc, m.invited_at desc limit 1;
+  end if;
+
+  if me.id is not null then
+    scene := json_build_object(
+      'now', now(),
+      'today', (now() at time zone program.time_zone)::date,
+      'program', program,
+      'me', me,
+      'member', case when member.id is not null then member end,
+      'milestone', case when milestone.id is not null then milestone end,
+      'assertion', case when assertion.id is not null then assertion end,
+      'deliverable', case when deliverable.id is not null then deliverable end,
+      'decision', case when decision.id is not null then decision end,
+      'activity', case when activity.id is not null then activity end,
+      'seats', array(select s from public.assessments s where s.assertion_id = assertion.id),
+      'links', array(select l from public.assertion_links l where l.assertion_id = assertion.id),
+      'approvals', array(select a from public.approvals a where a.item_id = target),
+      'active_leads', (select count(*) from public.memberships
+                       where program_id = member.program_id and role = 'lead' and status = 'active'),
+      'last_save', (select json_build_object('by', (select coalesce(m.display_name, m.email) from public.memberships m
+                                                    where m.id = l.membership_id), 'at', l.at)
+                    from public.change_logs l
+                    where l.history_id = coalesce(activity.deliverable_id, target) and l.item_id = target and l.is_edit
+                    order by l.save_no desc limit 1),
+      'known', json_build_object(
+        'people', array(select id from public.memberships
+                        where id = any (refs) and program_id = program.id and status in ('active', 'invited')),
+        'milestones', array(select id from public.milestones where id = any (refs) and program_id = program.id),
+        'deliverables', array(select id from public.deliverables where id = any (refs) and program_id = program.id),
+        'decisions', array(select id from public.decisions where id = any (refs) and program_id = program.id)),
+      'gate', case when (request ->> 'whole_gate')::boolean then json_build_object(
+        'assertions', array(select a from private.linked_assertions a where a.milestone_id = milestone.id order by a.position),
+        'seats', array(select s from public.assessments s where s.milestone_id = milestone.id),
+        'people', private.people(array(select membership_id from public.assessments where milestone_id = milestone.id))) end);
+  end if;
+
+  return json_build_object(
+    'user', case when caller is not null then json_build_object(
+      'id', caller, 'email', private.confirmed_email(),
+      'display_name', (select display_name from public.profiles where user_id = caller)) end,
+    'receipt', (select json_build_object('result', result, 'rescored_milestone_id', rescored_milestone_id)
+                from public.command_receipts where user_id = caller and id = (request ->> 'id')::uuid),
+    'invitation', invitation,
+    'scene', scene);
+end $$;
+
+revoke all on function private.my_invitations, public.load_situation from public, anon, authenticated;
+grant execute on function private.my_invitations, public.load_situation to authenticated;
