@@ -1,0 +1,56 @@
+// The shape of a gate: assertions, their sub-assertions and their seats.
+import type { AssertionValues } from './fields.ts';
+import type { Assertion, Id, Person, Seat } from './model.ts';
+import type { PooledSeats } from './readiness.ts';
+
+type Node = Pick<Assertion, 'id' | 'parent_assertion_id'>;
+type Answer = Pick<Seat, 'assertion_id' | 'value'>;
+
+export type Seated<A, S> = A & { seats: S[] };
+/** A top-level assertion, its sub-assertions, and the seats of them all. */
+export type Family<A, S> = { top: Seated<A, S>; subs: Seated<A, S>[]; pool: S[] };
+
+export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
+export function familiesOf<A extends Node, S extends Answer>(
+  assertions: readonly A[],
+  seats: readonly S[],
+): Family<A, S>[] {
+  const seatsOf = groupBy(seats, (seat) => seat.assertion_id);
+  const seated = assertions.map((assertion) => ({ ...assertion, seats: seatsOf.get(assertion.id) ?? [] }));
+  const childrenOf = groupBy<Seated<A, S>, Id | null>(seated, (assertion) => assertion.parent_assertion_id);
+  return (childrenOf.get(null) ?? []).map((top) => {
+    const subs = childrenOf.get(top.id) ?? [];
+    return { top, subs, pool: [top, ...subs].flatMap((assertion) => assertion.seats) };
+  });
+}
+
+export const pooledSeats = (families: readonly { pool: Answer[] }[]): PooledSeats =>
+  families.map(({ pool }) => pool.map((seat) => seat.value));
+
+/** A seat stays when its holder goes, and needs a lead to fill or drop it. */
+export const hasLeft = (person: Person | null | undefined): boolean =>
+  person?.status === 'removed' || person?.status === 'declined';
+
+/** The assertions of a family that nobody was asked to rate. A parent is covered by its sub-assertions. */
+export const seatless = <A, S>({ top, subs }: Family<A, S>): Seated<A, S>[] =>
+  (subs.length > 0 ? subs : [top]).filter((assertion) => assertion.seats.length === 0);
+
+export const assertionValues = (
+  assertion: Assertion,
+  seats: readonly Pick<Seat, 'membership_id'>[],
+): AssertionValues => ({
+  statement: assertion.statement,
+  guidance: assertion.guidance,
+  assignee_ids: seats.map((seat) => seat.membership_id).sort(),
+  linked_deliverable_ids: assertion.linked_deliverable_ids,
+  linked_decision_ids: assertion.linked_decision_ids,
+});
