@@ -1,0 +1,19 @@
+import type { SupabaseClient } from '@supabase/supabase-js';
+import { type Push, type PushSender, sendAll } from './deliver.ts';
+import { dataOf } from './store.ts';
+
+// Digests are compared, so that the time taken says nothing about the secret.
+const digest = async (text: string): Promise<string> =>
+  new Uint8Array(await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text))).join();
+
+export const remindHandler =
+  (service: SupabaseClient, sender: PushSender, secret: string | undefined) =>
+  async (request: Request): Promise<Response> => {
+    const given = request.headers.get('X-Reminder-Secret');
+    if (!secret || !given || (await digest(given)) !== (await digest(secret))) {
+      return Response.json({ message: 'This needs the reminder secret.' }, { status: 401 });
+    }
+    const { pushes } = dataOf<{ pushes: Push[] }>(await service.rpc('store_reminders'));
+    await sendAll(sender, pushes);
+    return Response.json({ reminded: pushes.length });
+  };
