@@ -1,0 +1,31 @@
+import type { DetailType, Id } from '@domain/model';
+
+/** The deliverable list's filters, as they stand in the address. */
+export type DeliverableFilters = { status?: string; mine?: string; soon?: string; overdue?: string; q?: string };
+
+export type Routes = {
+  Programs: undefined;
+  MyWork: undefined;
+  Profile: undefined;
+  Notifications: undefined;
+  Overview: { id: Id };
+  Members: { id: Id };
+  Deliverables: { id: Id } & DeliverableFilters;
+  Decisions: { id: Id };
+  Overdue: { id: Id };
+  OpenApprovals: { id: Id };
+  Unassigned: { id: Id };
+  Milestone: { id: Id };
+  /** `focus` is the sub-assertion to show first. */
+  Assertion: { id: Id; focus?: Id };
+  Deliverable: { id: Id };
+  Decision: { id: Id };
+  NotFound: undefined;
+};
+
+export const DETAIL_ROUTES = {
+  milestone: 'Milestone',
+  assertion: 'Assertion',
+  deliverable: 'Deliverable',
+  decision: 'Decision',
+} as const satisfies Record<DetailType, keyof Routes>;

@@ -1,0 +1,80 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import type { Answer } from '@/lib/reader';
+import { OVERLAYS, type ReadArgs, type ReadData, type ReadName } from '@/lib/reads/catalog';
+
+export type Read<Data> = {
+  /** Undefined until it has been loaded once. Null when the item is gone. */
+  data: Data | null | undefined;
+  /** For a paged read, `data` and the pages loaded after it. */
+  pages: Data[];
+  /** Why the latest attempt failed. The data of an earlier one is still there. */
+  error: Error | null;
+  updatedAt: number;
+  fetching: boolean;
+  hasMore: boolean;
+  loadMore(): void;
+  refresh(): Promise<unknown>;
+};
+
+type Options = { enabled?: boolean; keepPrevious?: boolean };
+
+/** A screen's data: the cache at once, the server's on each focus, and queued work laid over both. */
+export function useRead<Name extends ReadName>(
+  name: Name,
+  args: ReadArgs[Name],
+  options: Options = {},
+): Read<ReadData[Name]> {
+  const { enabled = true, keepPrevious } = options;
+  const { reader, outbox } = useWorkspace();
+  const waiting = useStore(outbox.state, (state) => state.waiting);
+
+  async function loadPage(after: string | null): Promise<Answer<Name>> {
+    if (after === null) return reader.load(name, args);
+    const pageArgs = { ...args, after };
+    return reader
+      .load(name, pageArgs)
+      .catch((error: unknown) => reader.cached(name, pageArgs)?.data ?? Promise.reject(error));
+  }
+
+  const query = useInfiniteQuery({
+    queryKey: [name, args],
+    queryFn: ({ pageParam }) => loadPage(pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => (page && 'next' in page ? page.next : null),
+    initialData() {
+      const cached = reader.cached(name, args);
+      return cached && { pages: [cached.data], pageParams: [null] };
+    },
+    initialDataUpdatedAt: () => reader.cached(name, args)?.at,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    refetchOnMount: 'always',
+    refetchOnWindowFocus: false,
+    subscribed: useIsFocused(),
+    enabled,
+  });
+
+  const loaded = enabled ? query.data?.pages : undefined;
+  const pages = useMemo(() => {
+    const overlay = OVERLAYS[name];
+    return (loaded ?? []).flatMap((page) =>
+      page
+        ? [waiting.reduce<ReadData[Name]>((data, entry) => overlay?.(data, { ...entry, version: null }) ?? data, page)]
+        : [],
+    );
+  }, [name, loaded, waiting]);
+
+  return {
+    data: loaded && (pages[0] ?? null),
+    pages,
+    error: query.error,
+    updatedAt: query.dataUpdatedAt,
+    fetching: query.isFetching,
+    hasMore: query.hasNextPage,
+    loadMore: () => void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage }),
+    refresh: query.refetch,
+  };
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod/v3';
+import type { Id } from '@domain/model';
+import type { Folder } from './disk';
+import { parseStored } from './parseStored';
+
+// Half of Android's 6 MB, which leaves the rest to the queue, the drafts and the sign-in.
+export const CACHE_BUDGET_BYTES = 3_000_000;
+// Android cannot read back a value of 2 MB.
+const MAX_ENTRY_BYTES = 1_500_000;
+
+const headerSchema = z.object({
+  format: z.literal(1),
+  at: z.number(),
+  bytes: z.number(),
+  programs: z.array(z.string()),
+});
+
+/** `json` stays text until a screen asks for it. */
+export type Cached = z.output<typeof headerSchema> & { json: string };
+
+export interface Cache {
+  get(key: string): Cached | undefined;
+  keys(): string[];
+  /** Never fails: an entry that the disk refuses lasts until the app closes. */
+  put(key: string, entry: Pick<Cached, 'at' | 'programs' | 'json'>): Promise<void>;
+  /** These keys are evicted last. */
+  favour(keys: ReadonlySet<string>): void;
+  keepOnly(programIds: readonly Id[]): Promise<void>;
+}
+
+/** The last loaded data of each screen. Each entry is a header line, then the JSON. */
+export async function openCache(folder: Folder): Promise<Cache> {
+  const entries = new Map<string, Cached>();
+  let favoured: ReadonlySet<string> = new Set();
+
+  const unreadable = (await folder.entries()).flatMap(([key, text]) => {
+    const [line = '', json] = text.split('\n');
+    const header = parseStored(headerSchema, line);
+    if (!header || !json) return [key];
+    entries.set(key, { ...header, json });
+    return [];
+  });
+
+  async function drop(keys: string[]): Promise<void> {
+    for (const key of keys) entries.delete(key);
+    await folder.remove(keys);
+  }
+
+  function overBudget(): string[] {
+    let bytes = 0;
+    return [...entries]
+      .sort(([keyA, a], [keyB, b]) => Number(favoured.has(keyB)) - Number(favoured.has(keyA)) || b.at - a.at)
+      .filter(([, entry]) => (bytes += entry.bytes) > CACHE_BUDGET_BYTES)
+      .map(([key]) => key);
+  }
+
+  await drop(unreadable);
+  return {
+    get: (key) => entries.get(key),
+    keys: () => [...entries.keys()],
+    async put(key, { at, programs, json }) {
+      const bytes = new TextEncoder().encode(`${key}${programs}${json}`).length;
+      if (bytes > MAX_ENTRY_BYTES) return drop([key]);
+      const header = { format: 1, at, bytes, programs } as const;
+      entries.set(key, { ...header, json });
+      await drop(overBudget());
+      // An older copy must not outlive a newer one that did not fit.
+      if (entries.has(key))
+        await folder.write(key, `${JSON.stringify(header)}\n${json}`).catch(() => folder.remove([key]));
+    },
+    favour(keys) {
+      favoured = keys;
+    },
+    keepOnly: (programIds) =>
+      drop(
+        [...entries].filter(([, { programs }]) => programs.some((id) => !programIds.includes(id))).map(([key]) => key),
+      ),
+  };
+}

@@ -1,0 +1,13 @@
+import { createStore } from 'zustand/vanilla';
+
+export type Toast = { text: string; tone: 'good' | 'bad' | 'info' };
+
+export const toasts = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function toast(text: string, tone: Toast['tone'] = 'good'): void {
+  clearTimeout(timer);
+  toasts.setState({ toast: { text, tone } });
+  timer = setTimeout(() => toasts.setState({ toast: null }), tone === 'bad' ? 7_000 : 3_000);
+}
