@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import type { TextColor } from '@/constants/colors';
+import { TEXT } from './tones';
+
+const KINDS = {
+  figure: ['text-5xl leading-tight font-black tracking-tighter', 'ink'],
+  header: ['text-[24px] leading-[28px] font-black tracking-tight', 'ink'],
+  title: ['text-2xl leading-7 font-black tracking-tight', 'ink'],
+  heading: ['text-base leading-snug font-bold', 'ink'],
+  strong: ['text-sm font-bold', 'ink'],
+  body: ['text-sm', 'body'],
+  small: ['text-xs', 'muted'],
+  label: ['text-xs font-bold', 'muted'],
+  caption: ['text-xs font-extrabold uppercase tracking-widest', 'muted'],
+} as const satisfies Record<string, [string, TextColor]>;
+
+type Props = TextProps & { kind?: keyof typeof KINDS; color?: TextColor; level?: 1 | 2 | 3 };
+
+/** `level` makes it a heading. */
+export function Text({ kind = 'body', color, level, className = '', ...props }: Props): ReactNode {
+  const [style, usualColor] = KINDS[kind];
+  const heading = level && ({ role: 'heading', 'aria-level': level } as const);
+  return <NativeText className={`${style} ${TEXT[color ?? usualColor]} ${className}`} {...heading} {...props} />;
+}

@@ -1,0 +1,21 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+
+export const INPUT = 'min-h-11 rounded-lg border bg-card px-3 py-2';
+
+export type TextBoxProps = TextInputProps & { label: string; invalid?: boolean; ref?: Ref<TextInput> };
+
+export function TextBox({ label, invalid, className = '', ...props }: TextBoxProps): ReactNode {
+  const state = `${invalid ? 'border-bad' : 'border-edge focus:border-accent'} ${props.readOnly ? 'opacity-60' : ''}`;
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={invalid}
+      placeholderTextColor={usePalette().muted}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      className={`${INPUT} text-base text-ink ${state} ${props.multiline ? 'min-h-[5.5rem]' : ''} ${className}`}
+      {...props}
+    />
+  );
+}

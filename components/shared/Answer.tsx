@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StateChip } from '@/components/common/Chip';
+import { Text } from '@/components/common/Text';
+import { Wrap } from '@/components/common/Wrap';
+import { formatTime, joined } from '@/lib/format';
+import type { SeatRow } from '@/lib/reads/seats';
+
+type Props = {
+  holder: string;
+  seat: Pick<SeatRow, 'value' | 'comment' | 'updated_at' | 'queued'>;
+  changed?: boolean;
+  /** Stands in for the rating's chip. */
+  control?: ReactNode;
+};
+
+/** One person's rating, with its time and comment. */
+export function Answer({ holder, seat, changed, control }: Props): ReactNode {
+  return (
+    <View className="gap-1">
+      <Wrap>
+        <Text kind="small" className="shrink grow basis-[6rem]">
+          {joined(holder, seat.updated_at && formatTime(seat.updated_at))}
+        </Text>
+        {seat.queued && <StateChip state="Queued" />}
+        {control ?? <StateChip state={seat.value ?? 'Unrated'} />}
+      </Wrap>
+      {seat.comment && <Text selectable>{seat.comment}</Text>}
+      {changed && (
+        <Wrap>
+          <StateChip state="ChangedSinceRated" />
+        </Wrap>
+      )}
+    </View>
+  );
+}

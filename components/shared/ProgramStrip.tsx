@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import type { Milestone } from '@domain/model';
+import { StateChip } from '@/components/common/Chip';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { View } from 'react-native';
+import { useGo } from '@/hooks/useGo';
+import { useToday } from '@/hooks/useToday';
+import { formatDay, fromToday, joined } from '@/lib/format';
+import type { ProgramFrame } from '@/lib/reads/parts';
+import { ScoreAndState, scoreInWords } from './ReadinessBar';
+
+/** Keeps the program and its gate in view above a detail. */
+export function ProgramStrip({
+  program,
+  milestone,
+}: {
+  program: ProgramFrame;
+  milestone: Milestone | null;
+}): ReactNode {
+  const go = useGo();
+  const today = useToday(program);
+  const title = joined(program.name, milestone?.name);
+  const when = milestone
+    ? `${formatDay(milestone.gate_date, today)}, ${fromToday(milestone.gate_date, today)}`
+    : 'No milestone';
+  return (
+    <Touchable
+      label={`${title}, ${when}${milestone ? `, ${scoreInWords(milestone)}` : ''}`}
+      onPress={() =>
+        milestone ? go.navigate('Milestone', { id: milestone.id }) : go.navigate('Overview', { id: program.id })
+      }
+      className="flex-row flex-wrap items-center gap-x-2.5 border-b border-accent/25 bg-accent/5 px-4 py-2"
+    >
+      <Icon name="flag" color="accent" />
+      <View className="shrink grow basis-[7rem]">
+        <Text kind="strong" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text kind="small" numberOfLines={1}>
+          {when}
+        </Text>
+      </View>
+      <View className="flex-row items-center gap-2">
+        {program.archived ? <StateChip state="Archived" /> : milestone && <ScoreAndState score={milestone} />}
+      </View>
+    </Touchable>
+  );
+}

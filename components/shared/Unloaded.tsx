@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Skeleton } from '@/components/common/Skeleton';
+import { GONE } from '@domain/refusal';
+import { useGo } from '@/hooks/useGo';
+import type { Read } from '@/hooks/useRead';
+import { failedWith, messageFor } from '@/lib/failure';
+import { Body } from './Body';
+import { Screen } from './Screen';
+
+export function NotAvailable(): ReactNode {
+  const go = useGo();
+  return (
+    <EmptyState icon="ban" tone="muted" title="Not available" text={GONE}>
+      <Button label="Go to Programs" onPress={() => go.reset({ routes: [{ name: 'Programs' }] })} />
+    </EmptyState>
+  );
+}
+
+/** Says why a read has no data: it is loading, it failed, or the item is gone. */
+export function NoData({ read }: { read: Read<unknown> }): ReactNode {
+  if (read.data === null) return <NotAvailable />;
+  if (!read.error) return <Skeleton />;
+  const retry = <Button label="Retry" onPress={read.refresh} />;
+  return failedWith(read.error, 'offline') ? (
+    <EmptyState
+      icon="wifi"
+      tone="warn"
+      title="Not loaded yet"
+      text="This was never loaded on this device. It opens once you are back online."
+    >
+      {retry}
+    </EmptyState>
+  ) : (
+    <EmptyState icon="exclamation-triangle" tone="bad" title="Could not load this" text={messageFor(read.error)}>
+      {retry}
+    </EmptyState>
+  );
+}
+
+/** A whole screen whose read has no data. */
+export function Unloaded({ read, title, isTab }: { read: Read<unknown>; title: string; isTab?: boolean }): ReactNode {
+  return (
+    <Screen read={read} title={title} parent={isTab ? undefined : { name: 'Programs' }}>
+      <Body read={read}>
+        <NoData read={read} />
+      </Body>
+    </Screen>
+  );
+}

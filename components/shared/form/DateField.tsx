@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { readDay } from '@domain/input/day';
+import type { Day } from '@domain/model';
+import { Calendar } from '@/components/common/Calendar';
+import { IconButton } from '@/components/common/IconButton';
+import { Labelled } from '@/components/common/Labelled';
+import { Sheet } from '@/components/common/Sheet';
+import { TextBox } from '@/components/common/TextBox';
+import { type FieldName, FIELDS } from '@/constants/fields';
+import { useField } from '@/hooks/useField';
+import { formatDay } from '@/lib/format';
+
+/** A day that can be typed in any common spelling, or picked from a calendar. */
+export function DateField({ name, hint }: { name: FieldName; hint?: string }): ReactNode {
+  const { value, set, error, attach } = useField<string | null>(name);
+  const [typing, setTyping] = useState(false);
+  const [picking, setPicking] = useState(false);
+  const { label } = FIELDS[name];
+  const reading = readDay(value?.trim() ?? '');
+  const day = 'value' in reading ? reading.value : null;
+
+  function type(text: string): void {
+    setTyping(true);
+    set(text);
+  }
+
+  function pick(picked: Day): void {
+    setPicking(false);
+    setTyping(false);
+    set(picked);
+  }
+
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <View className="justify-center">
+        <TextBox
+          ref={attach}
+          label={label}
+          placeholder="Day month year"
+          autoCorrect={false}
+          value={day && !typing ? formatDay(day) : (value ?? '')}
+          onChangeText={type}
+          onBlur={() => setTyping(false)}
+          invalid={error !== undefined}
+          className="pr-11"
+        />
+        <View className="absolute right-0">
+          <IconButton
+            bare
+            label={`Calendar for ${label.toLowerCase()}`}
+            icon="calendar"
+            onPress={() => setPicking(true)}
+          />
+        </View>
+      </View>
+      {picking && (
+        <Sheet title="Pick a date" onClose={() => setPicking(false)}>
+          <Calendar value={day} onPick={pick} />
+        </Sheet>
+      )}
+    </Labelled>
+  );
+}

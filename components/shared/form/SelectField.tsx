@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Labelled } from '@/components/common/Labelled';
+import { type Option, Select } from '@/components/common/Select';
+import { type FieldName, FIELDS } from '@/constants/fields';
+import { useField } from '@/hooks/useField';
+
+type Props = {
+  name: FieldName;
+  options: readonly Option[];
+  /** The wording for no value, where none is allowed. */
+  none?: string;
+  hint?: string;
+};
+
+export function SelectField({ name, options, none, hint }: Props): ReactNode {
+  const { value, set, error } = useField<string | null>(name);
+  const { label } = FIELDS[name];
+  const all = none ? [{ value: '', label: none }, ...options] : options;
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <Select label={label} value={value ?? ''} options={all} onChange={(picked) => set(picked || null)} />
+    </Labelled>
+  );
+}

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Chip } from '@/components/common/Chip';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { TINT } from '@/components/common/tones';
+import { Touchable } from '@/components/common/Touchable';
+import { STATES } from '@/constants/states';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useOnline } from '@/hooks/useOnline';
+import type { Read } from '@/hooks/useRead';
+import { failedWith } from '@/lib/failure';
+import { counted, formatTime } from '@/lib/format';
+import { OutboxSheet } from './OutboxSheet';
+
+/** Says when the screen's data is not fresh or work is unsent. It takes its own room, and so covers nothing. */
+export function SyncBanner({ read }: { read: Read<unknown> }): ReactNode {
+  const { waiting, parked, unreadable, stuck } = useStore(useWorkspace().outbox.state);
+  const offline = !useOnline() || failedWith(read.error, 'offline');
+  const [open, setOpen] = useState(false);
+
+  const refused = parked.length + unreadable.length;
+  // Work that is on its way this moment is not worth moving the screen for.
+  const queued = offline || stuck ? waiting.length : 0;
+  const age = read.data === undefined ? '' : ` – last updated ${formatTime(read.updatedAt)}`;
+  const staleness = offline ? `Offline${age}` : read.error && age && `Could not refresh${age}`;
+  const look =
+    refused > 0
+      ? { ...STATES.NeedsAttention, label: `Needs attention (${refused})` }
+      : { ...STATES.Queued, label: `${queued} queued` };
+
+  return (
+    <View aria-live="polite">
+      {(!!staleness || refused + queued > 0) && (
+        <View className={`min-h-12 flex-row flex-wrap items-center gap-x-2.5 border-b px-4 ${TINT.warn}`}>
+          <Icon name={offline ? 'wifi' : 'exclamation-circle'} color="warn" />
+          <Text kind="label" color="warn" className="shrink grow basis-[8rem] py-1">
+            {staleness || `${counted(refused + queued, 'change')} not sent`}
+          </Text>
+          {refused + queued > 0 && (
+            <Touchable label={look.label} onPress={() => setOpen(true)} className="justify-center">
+              <View className="rounded-full bg-card">
+                <Chip {...look} />
+              </View>
+            </Touchable>
+          )}
+        </View>
+      )}
+      {open && <OutboxSheet onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
