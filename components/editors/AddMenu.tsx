@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react';
+import { Avatar } from '@/components/common/Avatar';
+import { Row } from '@/components/common/Row';
+import { Sheet } from '@/components/common/Sheet';
+import { ITEM_ICONS } from '@/constants/states';
+import type { ProgramFrame } from '@/lib/reads/parts';
+import { NewActivity } from './ActivityEditor';
+import { NewDecision } from './DecisionEditor';
+import { NewDeliverable } from './DeliverableEditor';
+import { NewMilestone } from './MilestoneEditor';
+
+const CHOICES = [
+  { kind: 'milestone', Form: NewMilestone },
+  { kind: 'deliverable', Form: NewDeliverable },
+  { kind: 'activity', Form: NewActivity },
+  { kind: 'decision', Form: NewDecision },
+] as const;
+
+export function AddMenu(props: { program: ProgramFrame; onClose(): void }): ReactNode {
+  const [chosen, setChosen] = useState<(typeof CHOICES)[number]>();
+  if (chosen) return <chosen.Form {...props} />;
+  return (
+    <Sheet title="Add to the program" onClose={props.onClose}>
+      {CHOICES.map((choice) => (
+        <Row
+          key={choice.kind}
+          leading={<Avatar icon={ITEM_ICONS[choice.kind]} />}
+          title={`Add ${choice.kind}`}
+          onPress={() => setChosen(choice)}
+        />
+      ))}
+    </Sheet>
+  );
+}

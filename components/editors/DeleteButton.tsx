@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { ConfirmedCommand, type ConfirmedCommandProps } from '@/components/shared/ConfirmedCommand';
+
+export function DeleteButton(props: Pick<ConfirmedCommandProps, 'noun' | 'warning' | 'intent' | 'onDone'>): ReactNode {
+  return (
+    <ConfirmedCommand
+      {...props}
+      verb="Delete"
+      icon="trash-o"
+      done="Deleted"
+      warning={`${props.warning} This cannot be undone.`}
+    />
+  );
+}

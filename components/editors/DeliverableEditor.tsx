@@ -1,0 +1,136 @@
+import type { ReactNode } from 'react';
+import type { z } from 'zod/v3';
+import { deliverableValues, editDeliverable, targetDateProblem } from '@domain/deliverable';
+import { briefFields, commitmentFields, type DeliverableValues, newDeliverableFields } from '@domain/fields';
+import { WORKING_STATUSES } from '@domain/model';
+import { Pair } from '@/components/common/Pair';
+import { TextField } from '@/components/common/TextField';
+import { CommandSheet } from '@/components/shared/form/CommandSheet';
+import { DateField } from '@/components/shared/form/DateField';
+import { EditSheet } from '@/components/shared/form/EditSheet';
+import { SelectField } from '@/components/shared/form/SelectField';
+import { stateOptions } from '@/constants/states';
+import { useField } from '@/hooks/useField';
+import { leave, useGo } from '@/hooks/useGo';
+import { useToday } from '@/hooks/useToday';
+import type { DeliverableRead } from '@/lib/reads/deliverable';
+import { aboutItem, type ProgramFrame } from '@/lib/reads/parts';
+import { MilestoneField, PeopleField, PersonField, type Surroundings } from './ChoiceFields';
+import { DeleteButton } from './DeleteButton';
+import { verdictEffects } from './verdictEffects';
+
+function BriefInputs({ around, children }: { around: Surroundings; children: ReactNode }): ReactNode {
+  return (
+    <>
+      <TextField name="title" />
+      <TextField name="description" multiline />
+      <Pair>
+        <PersonField name="owner_id" around={around} />
+        <MilestoneField around={around} />
+      </Pair>
+      {children}
+      <PeopleField name="approver_ids" around={around} />
+      <TextField name="approval_guidance" multiline />
+    </>
+  );
+}
+
+export function NewDeliverable({ program, onClose }: { program: ProgramFrame; onClose(): void }): ReactNode {
+  const go = useGo();
+  const today = useToday(program);
+  return (
+    <CommandSheet
+      repeatable
+      title="New deliverable"
+      fields={newDeliverableFields}
+      values={{
+        title: '',
+        description: '',
+        owner_id: null,
+        milestone_id: null,
+        target_date: '',
+        planned_effort_h: '',
+        approver_ids: [],
+        approval_guidance: '',
+      }}
+      draftKey={`new-deliverable:${program.id}`}
+      programId={program.id}
+      check={(values) => targetDateProblem(values.target_date, today)}
+      intent={(fields) => ({ type: 'deliverable.create', target: program.id, fields })}
+      done="Deliverable added"
+      onDone={(id) => go.navigate('Deliverable', { id })}
+      onClose={onClose}
+    >
+      <BriefInputs around={{ program }}>
+        <DateField name="target_date" hint="The first target date becomes the baseline." />
+        <TextField name="planned_effort_h" />
+      </BriefInputs>
+    </CommandSheet>
+  );
+}
+
+type Props = { data: DeliverableRead; onClose(): void };
+
+const PARTS: Record<'brief' | 'commitment', { title: string; fields: z.AnyZodObject }> = {
+  brief: { title: 'Edit deliverable', fields: briefFields },
+  commitment: { title: 'Update commitment', fields: commitmentFields },
+};
+
+function PartSheet({ data, part, ...rest }: Props & { part: keyof typeof PARTS; children: ReactNode }): ReactNode {
+  const { deliverable, approvals } = data;
+  const today = useToday(data.program);
+  return (
+    <EditSheet
+      {...PARTS[part]}
+      item={deliverable}
+      values={deliverableValues(deliverable, approvals)}
+      draftKey={`${part}:${deliverable.id}`}
+      about={aboutItem(data, deliverable.id, deliverable.title)}
+      work={(edit, accept_approval) => ({ type: 'deliverable.update', ...edit, accept_approval })}
+      check={(changes: Partial<DeliverableValues>) => targetDateProblem(changes.target_date, today)}
+      {...verdictEffects(data, deliverable.status, (changes: Partial<DeliverableValues>) =>
+        editDeliverable(deliverable, approvals, changes),
+      )}
+      {...rest}
+    />
+  );
+}
+
+export function DeliverableEditor({ data, onClose }: Props): ReactNode {
+  const go = useGo();
+  return (
+    <PartSheet part="brief" data={data} onClose={onClose}>
+      <BriefInputs around={data}>
+        <DateField name="baseline_date" />
+      </BriefInputs>
+      <DeleteButton
+        noun="deliverable"
+        warning="Its activities, approvals and comments go with it, and assertions lose their link to it."
+        intent={{ type: 'deliverable.delete', target: data.deliverable.id }}
+        onDone={() => leave(go, { name: 'Deliverables', params: { id: data.program.id } })}
+      />
+    </PartSheet>
+  );
+}
+
+function PctField(): ReactNode {
+  const isComplete = useField('working_status').value === 'Complete';
+  return <TextField name="pct_complete" {...(isComplete && { value: '100', readOnly: true })} />;
+}
+
+export function CommitmentEditor(props: Props): ReactNode {
+  return (
+    <PartSheet part="commitment" {...props}>
+      <DateField name="target_date" />
+      <Pair>
+        <SelectField name="working_status" options={stateOptions(WORKING_STATUSES)} />
+        <PctField />
+      </Pair>
+      <Pair>
+        <TextField name="planned_effort_h" />
+        <TextField name="actual_effort_h" />
+      </Pair>
+      <TextField name="result" multiline />
+    </PartSheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import type { Id } from '@domain/model';
+import { Button } from '@/components/common/Button';
+import { Capped } from '@/components/common/Capped';
+import { Choice } from '@/components/common/Choice';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { TextBox } from '@/components/common/TextBox';
+import { NoData } from '@/components/shared/Unloaded';
+import type { Read } from '@/hooks/useRead';
+
+type Props = {
+  title: string;
+  read: Read<unknown>;
+  rows: { id: Id; title: string; detail?: string }[];
+  picked: readonly Id[];
+  onChange(picked: Id[]): void;
+  search: string;
+  onSearch(text: string): void;
+  onClose(): void;
+};
+
+/** Picks any number of rows from a list that can be searched. */
+export function PickSheet({ title, read, rows, picked, onChange, search, onSearch, onClose }: Props): ReactNode {
+  const toggle = (id: Id): void =>
+    onChange(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id].sort());
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+      <TextBox
+        label="Search"
+        placeholder="Search"
+        inputMode="search"
+        autoCorrect={false}
+        value={search}
+        onChangeText={onSearch}
+      />
+      {!read.data ? <NoData read={read} /> : rows.length === 0 && <Text color="muted">Nothing found.</Text>}
+      <Capped items={rows} first={30} noun="choices">
+        {({ id, ...row }) => (
+          <Choice key={id} role="checkbox" {...row} checked={picked.includes(id)} onPress={() => toggle(id)} />
+        )}
+      </Capped>
+    </Sheet>
+  );
+}

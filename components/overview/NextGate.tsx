@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CardTitle, LinkCard } from '@/components/common/Card';
+import { StateChip } from '@/components/common/Chip';
+import { Text } from '@/components/common/Text';
+import { Wrap } from '@/components/common/Wrap';
+import { ReadinessBar, scoreInWords } from '@/components/shared/ReadinessBar';
+import { useGo } from '@/hooks/useGo';
+import { useToday } from '@/hooks/useToday';
+import { answersInWords, dayAndDistance, formatPct } from '@/lib/format';
+import type { OverviewRead } from '@/lib/reads/overview';
+
+export function NextGate({ data }: { data: OverviewRead }): ReactNode {
+  const go = useGo();
+  const today = useToday(data.program);
+  const gate = data.milestones.find(({ id }) => id === data.next_milestone_id);
+  if (!gate) return null;
+
+  const reason = gate.readiness_pct === null ? 'No assertions yet' : answersInWords(gate.breakdown);
+  return (
+    <LinkCard
+      label={`Next gate: ${gate.name}, ${scoreInWords(gate)}, ${reason}`}
+      onPress={() => go.navigate('Milestone', { id: gate.id })}
+    >
+      <CardTitle title="Next gate" icon="flag" chevron="right" />
+      <Wrap className="-my-1">
+        <View className="shrink grow basis-[8rem] gap-0.5">
+          <Text kind="title">{gate.name}</Text>
+          <Text kind="small">{dayAndDistance(gate.gate_date, today)}</Text>
+        </View>
+        <Text kind="figure">{formatPct(gate.readiness_pct)}</Text>
+      </Wrap>
+      <ReadinessBar score={gate} />
+      <Wrap>
+        <StateChip state={gate.state} />
+        <Text className="shrink">{reason}</Text>
+      </Wrap>
+    </LinkCard>
+  );
+}

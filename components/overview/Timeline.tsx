@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import type { Day } from '@domain/model';
+import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
+import { Capped } from '@/components/common/Capped';
+import { StateChip } from '@/components/common/Chip';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { ReadinessBar, ScoreAndState, scoreInWords } from '@/components/shared/ReadinessBar';
+import { STATES } from '@/constants/states';
+import { useGo } from '@/hooks/useGo';
+import { useToday } from '@/hooks/useToday';
+import { formatDay, joined } from '@/lib/format';
+import type { OverviewRead } from '@/lib/reads/overview';
+import { canManage } from '@/lib/reads/parts';
+
+const SHOWN = 7;
+const PASSED_SHOWN = 4;
+
+function Gate({
+  gate,
+  today,
+  isLast,
+}: {
+  gate: OverviewRead['milestones'][number];
+  today: Day;
+  isLast: boolean;
+}): ReactNode {
+  const go = useGo();
+  const { icon = 'circle-o', tone } = STATES[gate.state];
+  const when = joined(formatDay(gate.gate_date), gate.state !== 'Passed' && gate.gate_date < today && 'late');
+  const standing = (
+    <>
+      {gate.queued && <StateChip state="Queued" />}
+      <ScoreAndState score={gate} />
+    </>
+  );
+  return (
+    <Touchable
+      label={`${gate.name}, ${when}, ${scoreInWords(gate)}`}
+      onPress={() => go.navigate('Milestone', { id: gate.id })}
+      className="flex-row gap-3"
+    >
+      <View className="items-center">
+        <Avatar icon={icon} tone={tone} />
+        {!isLast && <View className="-mb-3 w-0.5 grow bg-line" />}
+      </View>
+      <View className="flex-1 gap-2 pb-1">
+        <Row title={gate.name} detail={when} trailing={standing} />
+        <ReadinessBar score={gate} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function Timeline({ data, onAdd }: { data: OverviewRead; onAdd(): void }): ReactNode {
+  const { milestones, program } = data;
+  const today = useToday(program);
+  const [fromStart, setFromStart] = useState(false);
+  // In a long program the gates around the next one matter most.
+  const skipped = fromStart
+    ? 0
+    : Math.max(0, milestones.findIndex(({ id }) => id === data.next_milestone_id) - PASSED_SHOWN);
+  return (
+    <Section title={`Milestones (${milestones.length})`} icon="road">
+      {milestones.length === 0 && (
+        <Text>
+          No milestones yet.{' '}
+          {canManage(program) ? 'Add the first gate, then the assertions that must hold at it.' : 'A lead adds them.'}
+        </Text>
+      )}
+      {skipped > 0 && (
+        <Button kind="quiet" label={`Show earlier milestones (${skipped})`} onPress={() => setFromStart(true)} />
+      )}
+      <Capped
+        key={skipped}
+        items={milestones.slice(skipped)}
+        first={fromStart ? milestones.length : SHOWN}
+        noun="milestones"
+      >
+        {(gate) => <Gate key={gate.id} gate={gate} today={today} isLast={gate === milestones.at(-1)} />}
+      </Capped>
+      {canManage(program) && <Button kind="secondary" icon="plus" label="Add milestone" onPress={onAdd} />}
+    </Section>
+  );
+}
