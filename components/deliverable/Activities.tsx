@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { mayUpdateActivity } from '@domain/deliverable';
+import { activityFields, valuesOf } from '@domain/fields';
+import { ACTIVITY_STATUSES, type ActivityStatus, type Id } from '@domain/model';
+import { Button } from '@/components/common/Button';
+import { Capped } from '@/components/common/Capped';
+import { Chip, StateChip } from '@/components/common/Chip';
+import { Divided } from '@/components/common/Divided';
+import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { Select } from '@/components/common/Select';
+import { Text } from '@/components/common/Text';
+import { stateOptions } from '@/constants/states';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAction } from '@/hooks/useAction';
+import { useToday } from '@/hooks/useToday';
+import { formatDay, holderOf, joined } from '@/lib/format';
+import type { DeliverableRead } from '@/lib/reads/deliverable';
+import { aboutItem, canManage } from '@/lib/reads/parts';
+import { lateness } from '@/lib/schedule';
+
+type Props = { data: DeliverableRead; onEdit(id: Id): void };
+
+function ActivityRow({
+  data,
+  activity,
+  onEdit,
+}: Props & { activity: DeliverableRead['activities'][number] }): ReactNode {
+  const { program, deliverable, people } = data;
+  const { id, name, version, status, start_date, end_date } = activity;
+  const { writer } = useWorkspace();
+  const { start } = useAction();
+  const today = useToday(program);
+  const late = lateness(end_date, status, today);
+
+  const setStatus = (next: ActivityStatus): Promise<void> =>
+    writer.queue({
+      about: aboutItem(data, deliverable.id, name),
+      base: valuesOf(activityFields, activity),
+      work: { type: 'activity.update', target: id, version, changes: { status: next } },
+    });
+
+  const trailing = (
+    <>
+      {!program.archived && mayUpdateActivity(program.me, deliverable, activity) ? (
+        <>
+          <Select
+            label={`Status of ${name}`}
+            value={status}
+            options={stateOptions(ACTIVITY_STATUSES)}
+            onChange={(next) => start(() => setStatus(next))}
+          />
+          <IconButton bare label={`Edit ${name}`} icon="pencil" onPress={() => onEdit(id)} />
+        </>
+      ) : (
+        <StateChip state={status} />
+      )}
+      {late && <Chip {...late} />}
+      {activity.queued && <StateChip state="Queued" />}
+    </>
+  );
+  const dates = `${formatDay(start_date, today)} – ${formatDay(end_date, today)}`;
+  return (
+    <Row
+      title={name}
+      detail={joined(holderOf(people, activity.responsible_id, program.me.id), dates)}
+      trailing={trailing}
+    />
+  );
+}
+
+export function Activities({ data, onEdit, onAdd }: Props & { onAdd(): void }): ReactNode {
+  const { activities, program } = data;
+  const open = activities.filter((activity) => activity.status !== 'Done');
+  const title =
+    activities.length > 0
+      ? `Activities (${activities.length - open.length} of ${activities.length} done)`
+      : 'Activities (0)';
+  return (
+    <Section title={title} icon="tasks" secondary={!open.some((activity) => activity.responsible_id === program.me.id)}>
+      {activities.length === 0 && <Text color="muted">No activities yet. A lead can break the work into steps.</Text>}
+      <Capped items={activities} first={10} noun="activities">
+        {(activity, index) => (
+          <Divided key={activity.id} first={index === 0}>
+            <ActivityRow data={data} activity={activity} onEdit={onEdit} />
+          </Divided>
+        )}
+      </Capped>
+      {canManage(program) && <Button kind="secondary" icon="plus" label="Add activity" onPress={onAdd} />}
+    </Section>
+  );
+}

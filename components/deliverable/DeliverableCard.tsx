@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { Day } from '@domain/model';
+import { ItemCard } from '@/components/shared/ItemCard';
+import { STATES } from '@/constants/states';
+import { useGo } from '@/hooks/useGo';
+import { formatDay, joined } from '@/lib/format';
+import type { DeliverableSummary } from '@/lib/reads/deliverables';
+import { lateness } from '@/lib/schedule';
+
+export function DeliverableCard({
+  row,
+  owner,
+  today,
+}: {
+  row: DeliverableSummary;
+  owner: string;
+  today: Day;
+}): ReactNode {
+  const go = useGo();
+  return (
+    <ItemCard
+      title={row.title}
+      detail={joined(owner, `due ${formatDay(row.target_date, today)}`, `${row.pct_complete}% complete`)}
+      chips={[STATES[row.status], lateness(row.target_date, row.status, today), row.queued && STATES.Queued]}
+      onPress={() => go.navigate('Deliverable', { id: row.id })}
+    />
+  );
+}

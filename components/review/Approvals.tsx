@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Approval } from '@domain/model';
+import { Avatar } from '@/components/common/Avatar';
+import { Callout } from '@/components/common/Callout';
+import { Capped } from '@/components/common/Capped';
+import { StateChip } from '@/components/common/Chip';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
+import { formatTime, holderOf, joined, nameOf } from '@/lib/format';
+import type { Subject } from './subject';
+
+const RESET_CAUSES = { edit: 'by an edit', rejecter_dropped: 'when an approver who rejected was dropped' };
+
+function whyInWords({ decided_at, reset_at, reset_cause }: Approval): string {
+  if (decided_at) return formatTime(decided_at);
+  return reset_at && reset_cause ? `Reset ${formatTime(reset_at)} ${RESET_CAUSES[reset_cause]}` : 'No verdict yet';
+}
+
+export function Guidance({ subject: { item } }: { subject: Subject }): ReactNode {
+  return item.approval_guidance !== '' && <Callout tone="accent" lead="Guidance." text={item.approval_guidance} />;
+}
+
+export function Approvals({ subject }: { subject: Subject }): ReactNode {
+  const { item, approvals, people, program } = subject;
+  const approved = approvals.filter((seat) => seat.verdict === 'Approved').length;
+  return (
+    <Section title={approvals.length > 0 ? `Approvals (${approved} of ${approvals.length})` : 'Approvals'} icon="gavel">
+      {approvals.length > 0 ? <Guidance subject={subject} /> : <Text>No approval required</Text>}
+      <Capped items={approvals} first={8} noun="approvers">
+        {(seat) => (
+          <View key={seat.approver_id} className="gap-1">
+            <Row
+              leading={<Avatar name={nameOf(people, seat.approver_id)} />}
+              title={holderOf(people, seat.approver_id, program.me.id)}
+              detail={joined(
+                'owner_id' in item && item.owner_id === seat.approver_id && 'Also the owner',
+                whyInWords(seat),
+              )}
+              trailing={<StateChip state={seat.verdict} />}
+            />
+            {seat.comment && (
+              <Text selectable className="pl-11">
+                {seat.comment}
+              </Text>
+            )}
+          </View>
+        )}
+      </Capped>
+    </Section>
+  );
+}

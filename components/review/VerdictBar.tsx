@@ -1,0 +1,86 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/common/Button';
+import { Footer } from '@/components/common/Footer';
+import { Text } from '@/components/common/Text';
+import { Wrap } from '@/components/common/Wrap';
+import { NeedsConnection } from '@/components/shared/NeedsConnection';
+import { DETAIL_ROUTES } from '@/constants/routes';
+import { useGo } from '@/hooks/useGo';
+import { useOnline } from '@/hooks/useOnline';
+import { useRead } from '@/hooks/useRead';
+import { detailTypeOf } from '@/lib/reads/work';
+import { changedSince, type Subject } from './subject';
+import { VerdictSheet } from './VerdictSheet';
+
+/** An approver's buttons, and after a verdict the way to their next one. */
+export function VerdictBar({ subject }: { subject: Subject }): ReactNode {
+  const { item, mine, values } = subject;
+  const go = useGo();
+  const [firstShown, setFirstShown] = useState(values);
+  const [asking, setAsking] = useState<'Approved' | 'Rejected' | null>(null);
+  const [decided, setDecided] = useState(false);
+  const disabled = !useOnline() || item.status === 'Open';
+
+  const standing = mine?.seen && changedSince(mine.seen.values, values).length === 0 ? mine.verdict : 'Pending';
+  const pending = useRead('my_list', { list: 'approvals' }, { enabled: decided && standing !== 'Pending' }).data;
+  const next = pending?.rows.find((row) => row.id !== item.id);
+  const outlook = next ? `Next: ${next.title}` : pending ? 'No other approval is waiting for you.' : '';
+  const note =
+    item.status === 'Open'
+      ? 'Verdicts open once an option is chosen.'
+      : standing !== 'Pending' && `You ${standing.toLowerCase()} this. ${outlook}`;
+
+  function done(): void {
+    setDecided(true);
+    setFirstShown(values);
+  }
+
+  return (
+    <Footer>
+      {note && (
+        <Text kind="small" numberOfLines={2} className="text-center">
+          {note}
+        </Text>
+      )}
+      <NeedsConnection action="Approving or rejecting" />
+      <Wrap>
+        {standing !== 'Rejected' && (
+          <Button
+            grow={standing === 'Approved' && !next}
+            kind="caution"
+            icon="times"
+            label="Reject"
+            disabled={disabled}
+            onPress={() => setAsking('Rejected')}
+          />
+        )}
+        {standing !== 'Approved' && (
+          <Button
+            grow={!next}
+            kind={standing === 'Pending' ? 'primary' : 'secondary'}
+            icon="check"
+            label="Approve"
+            disabled={disabled}
+            onPress={() => setAsking('Approved')}
+          />
+        )}
+        {next && (
+          <Button
+            grow
+            label="Next approval"
+            onPress={() => go.replace(DETAIL_ROUTES[detailTypeOf(next)], { id: next.id })}
+          />
+        )}
+      </Wrap>
+      {asking && (
+        <VerdictSheet
+          subject={subject}
+          verdict={asking}
+          firstShown={firstShown}
+          onDone={done}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </Footer>
+  );
+}
