@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Brand } from '@/components/common/Brand';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useAccount } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { formatNumber } from '@/lib/format';
+
+type Props = { root: string | undefined; onPick(name: string): void };
+
+/** Bottom tabs on a phone, and a sidebar from 768 px. */
+export function MainTabs({ root, onPick }: Props): ReactNode {
+  const { sidebar } = useLayout();
+  const count = useAccount()?.work_count ?? 0;
+  const tabs = [
+    { name: 'Programs', label: 'Programs', icon: 'th-large' },
+    { name: 'MyWork', label: count > 0 ? `My Work (${formatNumber(count)})` : 'My Work', icon: 'check-square-o' },
+    { name: 'Profile', label: 'Profile', icon: 'user-circle' },
+  ] as const;
+  const current = tabs.find((tab) => tab.name === root) ?? tabs[0];
+
+  return (
+    <View role="navigation" className={`border-line ${sidebar ? 'w-56 gap-4 border-r p-3' : 'border-t'}`}>
+      {sidebar && (
+        <View className="flex-row flex-wrap items-center gap-3 p-1.5">
+          <Brand size={32} />
+          <Text kind="heading">Readymile</Text>
+        </View>
+      )}
+      <View role="tablist" className={sidebar ? 'gap-1' : 'flex-row'}>
+        {tabs.map(({ name, label, icon }) => {
+          const selected = name === current.name;
+          const color = selected ? 'accent' : 'muted';
+          const wide = `flex-row gap-3 rounded-xl px-3 ${selected ? 'bg-accent/10' : 'bg-card'}`;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={label}
+              aria-selected={selected}
+              onPress={() => onPick(name)}
+              className={`items-center ${sidebar ? wide : 'shrink grow basis-0 gap-1 py-2'}`}
+            >
+              <Icon name={icon} color={color} size={20} />
+              <Text kind={sidebar ? 'strong' : 'label'} color={color} className={sidebar ? 'shrink' : 'text-center'}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { NavigationHelpers, NavigationState, ParamListBase } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DETAIL_ROUTES } from '@/constants/routes';
+import { useLayout } from '@/hooks/useLayout';
+import { usePush } from '@/hooks/usePush';
+import { MainTabs } from './MainTabs';
+
+// On a phone these keep the bottom edge for their own actions.
+const WITHOUT_TABS = ['Assertion', 'Deliverable', 'Decision'];
+
+type Props = { state: NavigationState; navigation: NavigationHelpers<ParamListBase>; children: ReactNode };
+
+/** What surrounds the screens: safe areas, the keyboard, and the tabs or the sidebar. */
+export function Shell({ state, navigation, children }: Props): ReactNode {
+  const { sidebar } = useLayout();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  usePush(({ item_type, item_id }) => navigation.navigate(DETAIL_ROUTES[item_type], { id: item_id }));
+
+  const names = state.routes.map((route) => route.name);
+  const tabs = <MainTabs root={names[0]} onPick={(name) => navigation.reset({ routes: [{ name }] })} />;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View
+        className={`flex-1 bg-card ${sidebar ? 'flex-row' : ''}`}
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      >
+        {sidebar && tabs}
+        <View role="main" className="flex-1">
+          {children}
+        </View>
+        {!sidebar && !WITHOUT_TABS.includes(names[state.index] ?? '') && tabs}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,24 @@
+// The address that the navigator opens on. It survives a sign-in, but not a sign-out or a crash.
+import { Linking, Platform } from 'react-native';
+import { session } from '@/lib/auth/session';
+
+// Undefined while the link that started the app still stands.
+let held: string | null | undefined;
+
+export const openingLink = async (): Promise<string | null> => (held === undefined ? Linking.getInitialURL() : held);
+
+export function forgetLink(): void {
+  held = null;
+  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
+}
+
+export function holdLinks(): () => void {
+  const links = Linking.addEventListener('url', ({ url }) => {
+    held = url;
+  });
+  const unsubscribe = session.subscribe((now, before) => before.userId && now.userId === undefined && forgetLink());
+  return () => {
+    links.remove();
+    unsubscribe();
+  };
+}

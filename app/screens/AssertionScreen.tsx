@@ -1,0 +1,97 @@
+import { type ReactNode, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import type { Id } from '@domain/model';
+import { FamilyList, FrontCard } from '@/components/assertion/Assessments';
+import { Evidence } from '@/components/assertion/Evidence';
+import { SaveBar } from '@/components/assertion/SaveBar';
+import { Statement } from '@/components/assertion/Statement';
+import { Columns } from '@/components/common/Columns';
+import { IconButton } from '@/components/common/IconButton';
+import { AssertionEditor, NewAssertion } from '@/components/editors/AssertionEditor';
+import { Body } from '@/components/shared/Body';
+import { Comments } from '@/components/shared/Comments';
+import { ProgramStrip } from '@/components/shared/ProgramStrip';
+import { Screen } from '@/components/shared/Screen';
+import { Unloaded } from '@/components/shared/Unloaded';
+import { useAnswers } from '@/hooks/useAnswers';
+import { type Read, useRead } from '@/hooks/useRead';
+import { type AssertionRead, firstInFront, gateSeats, unanswered } from '@/lib/reads/assertion';
+import { aboutItem, isLead } from '@/lib/reads/parts';
+import { type AssertionRow, isFrozen, rescored } from '@/lib/reads/seats';
+import type { ScreenProps } from './props';
+
+type Props = ScreenProps<'Assertion'> & { read: Read<AssertionRead>; data: AssertionRead; top: AssertionRow };
+
+function Family({ route, navigation, read, data, top }: Props): ReactNode {
+  const { program, milestone, assertions } = data;
+  const answers = useAnswers(data);
+  const body = useRef<ScrollView>(null);
+  const [usualFront] = useState(() => firstInFront(data, route.params.id));
+  const [editing, setEditing] = useState<Id | 'new' | null>(null);
+
+  const front =
+    assertions.find(({ id }) => id === (route.params.focus ?? usualFront)) ??
+    (assertions.length === 1 ? top : undefined);
+  const edited = assertions.find(({ id }) => id === editing);
+  const frozen = isFrozen(data);
+  const waiting = frozen ? 0 : unanswered(data).length;
+  const editor = (id: Id | 'new'): (() => void) | undefined =>
+    isLead(program) && !frozen ? (): void => setEditing(id) : undefined;
+  const editTop = editor(top.id);
+
+  function bringToFront(focus: Id): void {
+    navigation.setParams({ focus });
+    body.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      read={read}
+      eyebrow={waiting > 0 ? `${waiting} waiting for you` : milestone.name}
+      title="Assertion"
+      parent={{ name: 'Milestone', params: { id: milestone.id } }}
+      actions={editTop && <IconButton label="Edit assertion" icon="pencil" onPress={editTop} />}
+    >
+      <ProgramStrip program={program} milestone={rescored(milestone, gateSeats(data))} />
+      <Body ref={body} read={read} wide>
+        <Columns
+          main={
+            <>
+              <Statement top={top} passed={milestone.state === 'Passed'} />
+              {front && <FrontCard data={data} assertion={front} answers={answers} onEdit={editor(front.id)} />}
+              <FamilyList
+                data={data}
+                answers={answers}
+                front={front}
+                onPick={({ id }) => bringToFront(id)}
+                onAdd={editor('new')}
+              />
+            </>
+          }
+          side={
+            <>
+              <Evidence data={data} />
+              <Comments
+                program={program}
+                type="assertion"
+                about={aboutItem(data, top.id, top.statement)}
+                comments={data.comments}
+              />
+            </>
+          }
+        />
+      </Body>
+      {!frozen && <SaveBar data={data} answers={answers} front={front} onFront={bringToFront} />}
+      {editing === 'new' && <NewAssertion data={data} parentId={top.id} onClose={() => setEditing(null)} />}
+      {edited && <AssertionEditor data={data} assertion={edited} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}
+
+export function AssertionScreen(props: ScreenProps<'Assertion'>): ReactNode {
+  const read = useRead('assertion', { target: props.route.params.id });
+  const { data } = read;
+  const top = data?.assertions.find(({ id }) => id === data.top_id);
+  if (!data || !top) return <Unloaded read={read} title="Assertion" />;
+  return <Family key={top.id} {...props} read={read} data={data} top={top} />;
+}

@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { Columns } from '@/components/common/Columns';
+import { IconButton } from '@/components/common/IconButton';
+import { Proposal } from '@/components/decision/Proposal';
+import { DecisionEditor } from '@/components/editors/DecisionEditor';
+import { Approvals } from '@/components/review/Approvals';
+import { ChangedSinceVerdict, Rejections, SubjectChips } from '@/components/review/Standing';
+import { subjectOf } from '@/components/review/subject';
+import { Trail } from '@/components/review/Trail';
+import { VerdictBar } from '@/components/review/VerdictBar';
+import { Body } from '@/components/shared/Body';
+import { ProgramStrip } from '@/components/shared/ProgramStrip';
+import { Screen } from '@/components/shared/Screen';
+import { Unloaded } from '@/components/shared/Unloaded';
+import { useRead } from '@/hooks/useRead';
+import { canManage } from '@/lib/reads/parts';
+import type { ScreenProps } from './props';
+
+export function DecisionScreen({ route }: ScreenProps<'Decision'>): ReactNode {
+  const read = useRead('decision', { target: route.params.id });
+  const [editing, setEditing] = useState(false);
+  const { data } = read;
+  if (!data) return <Unloaded read={read} title="Decision" />;
+
+  const { program, decision } = data;
+  const subject = subjectOf(data);
+  const main = (
+    <>
+      <Rejections subject={subject} />
+      <ChangedSinceVerdict subject={subject} />
+      <Proposal decision={decision} />
+      <Approvals subject={subject} />
+    </>
+  );
+  return (
+    <Screen
+      key={decision.id}
+      read={read}
+      chips={<SubjectChips subject={subject} />}
+      title={decision.question}
+      parent={{ name: 'Decisions', params: { id: program.id } }}
+      actions={
+        canManage(program) && <IconButton label="Edit decision" icon="pencil" onPress={() => setEditing(true)} />
+      }
+    >
+      <ProgramStrip program={program} milestone={data.milestone} />
+      <Body read={read} wide>
+        <Columns main={main} side={<Trail subject={subject} />} />
+      </Body>
+      {subject.mine && !program.archived && <VerdictBar subject={subject} />}
+      {editing && <DecisionEditor data={data} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}

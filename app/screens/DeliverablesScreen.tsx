@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from 'react';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { DeliverableCard } from '@/components/deliverable/DeliverableCard';
+import { Filters, filtersIn } from '@/components/deliverable/Filters';
+import { NewDeliverable } from '@/components/editors/DeliverableEditor';
+import { PagedBody } from '@/components/shared/PagedBody';
+import { Screen } from '@/components/shared/Screen';
+import { NoData } from '@/components/shared/Unloaded';
+import { useRead } from '@/hooks/useRead';
+import { rowsOf } from '@/hooks/useRows';
+import { useToday } from '@/hooks/useToday';
+import { formatNumber, holderOf } from '@/lib/format';
+import { canManage } from '@/lib/reads/parts';
+import type { ScreenProps } from './props';
+
+const NONE_MATCH = { title: 'Nothing matches', text: 'Try other words, or turn a filter off.' };
+const NONE_YET = { title: 'No deliverables yet', text: 'A lead adds them with the + button.' };
+
+export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverables'>): ReactNode {
+  const { id } = route.params;
+  const filters = filtersIn(route.params);
+  const read = useRead('deliverables', { target: id, filters }, { keepPrevious: true });
+  const program = read.data?.program;
+  const today = useToday(program ?? { time_zone: 'UTC' });
+  const [adding, setAdding] = useState(false);
+  const list = rowsOf(read);
+
+  return (
+    <Screen
+      read={read}
+      eyebrow={program?.name}
+      title={read.data ? `Deliverables (${formatNumber(read.data.total)})` : 'Deliverables'}
+      parent={{ name: 'Overview', params: { id } }}
+      actions={
+        program &&
+        canManage(program) && <IconButton label="Add deliverable" icon="plus" onPress={() => setAdding(true)} />
+      }
+    >
+      <PagedBody
+        read={read}
+        list={list}
+        above={<Filters filters={filters} onChange={(changed) => navigation.setParams(changed)} />}
+        empty={
+          read.data ? (
+            <EmptyState icon="cubes" {...(Object.values(filters).some(Boolean) ? NONE_MATCH : NONE_YET)} />
+          ) : (
+            <NoData read={read} />
+          )
+        }
+      >
+        {(row) => (
+          <DeliverableCard row={row} owner={holderOf(list.people, row.owner_id, program?.me.id)} today={today} />
+        )}
+      </PagedBody>
+      {adding && program && <NewDeliverable program={program} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

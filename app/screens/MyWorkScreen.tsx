@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Bell } from '@/components/account/Bell';
+import { Screen } from '@/components/shared/Screen';
+import { Unloaded } from '@/components/shared/Unloaded';
+import { WorkTabs } from '@/components/work/WorkTabs';
+import { useRead } from '@/hooks/useRead';
+
+export function MyWorkScreen(): ReactNode {
+  const read = useRead('my_work', {});
+  if (!read.data) return <Unloaded read={read} title="My Work" isTab />;
+  return (
+    <Screen read={read} title="My Work" actions={<Bell />}>
+      <WorkTabs read={read} data={read.data} />
+    </Screen>
+  );
+}

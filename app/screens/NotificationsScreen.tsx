@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { NOTIFICATION_TITLES } from '@domain/push';
+import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { ItemCard } from '@/components/shared/ItemCard';
+import { PagedBody } from '@/components/shared/PagedBody';
+import { Screen } from '@/components/shared/Screen';
+import { Unloaded } from '@/components/shared/Unloaded';
+import { DETAIL_ROUTES } from '@/constants/routes';
+import { ITEM_ICONS } from '@/constants/states';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useRead } from '@/hooks/useRead';
+import { rowsOf } from '@/hooks/useRows';
+import { formatTime, joined } from '@/lib/format';
+import { markRead } from '@/lib/profile';
+import type { Notice } from '@/lib/reads/catalog';
+import type { ScreenProps } from './props';
+
+export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
+  const read = useRead('notifications', {});
+  const workspace = useWorkspace();
+  const unread = useAccount()?.unread ?? 0;
+  const { busy, start } = useAction();
+  if (!read.data) return <Unloaded read={read} title="Notifications" />;
+
+  function open({ id, item_type, item_id, read_at }: Notice): void {
+    navigation.navigate(DETAIL_ROUTES[item_type], { id: item_id });
+    // Offline it just stays unread.
+    if (!read_at) markRead(workspace, id).catch(() => {});
+  }
+
+  return (
+    <Screen read={read} title="Notifications" parent={{ name: 'Programs' }}>
+      <PagedBody
+        read={read}
+        list={rowsOf(read)}
+        above={
+          unread > 0 ? (
+            <Button
+              kind="quiet"
+              icon="check"
+              label="Mark all as read"
+              busy={busy}
+              onPress={() => start(() => markRead(workspace))}
+            />
+          ) : undefined
+        }
+        empty={
+          <EmptyState
+            icon="bell-o"
+            title="No notifications"
+            text="Assignments, approvals and reminders show here while notifications are on in your Profile."
+          />
+        }
+      >
+        {(notice) => (
+          <ItemCard
+            leading={<Avatar icon={ITEM_ICONS[notice.item_type]} tone={notice.read_at ? 'muted' : 'accent'} />}
+            title={`${NOTIFICATION_TITLES[notice.kind]}: ${notice.title}`}
+            detail={joined(notice.program_name, formatTime(notice.created_at))}
+            chips={[!notice.read_at && { label: 'New', tone: 'accent' }]}
+            onPress={() => open(notice)}
+          />
+        )}
+      </PagedBody>
+    </Screen>
+  );
+}

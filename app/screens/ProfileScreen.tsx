@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { NameCard, NotificationsCard, PasswordCard } from '@/components/account/ProfileCards';
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { Body } from '@/components/shared/Body';
+import { Screen } from '@/components/shared/Screen';
+import { NoData } from '@/components/shared/Unloaded';
+import { useAccount } from '@/hooks/useAccount';
+import { useRead } from '@/hooks/useRead';
+
+export function ProfileScreen(): ReactNode {
+  const read = useRead('profile', {});
+  const profile = useAccount()?.profile;
+  return (
+    <Screen read={read} title="Profile">
+      <Body read={read}>
+        {profile ? (
+          <>
+            <NameCard profile={profile} />
+            <NotificationsCard profile={profile} />
+            <PasswordCard />
+          </>
+        ) : (
+          <NoData read={read} />
+        )}
+        <SignOutButton />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from 'react';
+import { Bell } from '@/components/account/Bell';
+import { Button } from '@/components/common/Button';
+import { Capped } from '@/components/common/Capped';
+import { EmptyState } from '@/components/common/EmptyState';
+import { NewProgram } from '@/components/editors/ProgramEditor';
+import { InvitationCard } from '@/components/programs/InvitationCard';
+import { ProgramCard } from '@/components/programs/ProgramCard';
+import { Body } from '@/components/shared/Body';
+import { Screen } from '@/components/shared/Screen';
+import { Unloaded } from '@/components/shared/Unloaded';
+import { useRead } from '@/hooks/useRead';
+
+export function ProgramsScreen(): ReactNode {
+  const read = useRead('programs', {});
+  const [creating, setCreating] = useState(false);
+  if (!read.data) return <Unloaded read={read} title="Programs" isTab />;
+
+  const { programs, invitations } = read.data;
+  const create = (
+    <Button
+      kind={programs.length + invitations.length > 0 ? 'secondary' : 'primary'}
+      icon="plus"
+      label="Create program"
+      onPress={() => setCreating(true)}
+    />
+  );
+  return (
+    <Screen read={read} title="Programs" actions={<Bell />}>
+      <Body read={read}>
+        {invitations.map((invitation) => (
+          <InvitationCard key={invitation.id} invitation={invitation} />
+        ))}
+        <Capped items={programs} first={12} noun="programs">
+          {(program) => <ProgramCard key={program.id} program={program} />}
+        </Capped>
+        {programs.length > 0 ? (
+          create
+        ) : (
+          <EmptyState
+            icon="th-large"
+            title="No programs yet"
+            text="Create one to lead it. Members receive invitations from a lead, and those show here."
+          >
+            {create}
+          </EmptyState>
+        )}
+      </Body>
+      {creating && <NewProgram onClose={() => setCreating(false)} />}
+    </Screen>
+  );
+}

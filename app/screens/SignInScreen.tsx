@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react';
+import { CodeForm } from '@/components/account/CodeForm';
+import { PasswordForm } from '@/components/account/PasswordForm';
+import { Callout } from '@/components/common/Callout';
+import { Doorway } from '@/components/common/Doorway';
+
+export function SignInScreen({ expired }: { expired: boolean }): ReactNode {
+  const [{ email, codeSent }, setStep] = useState({ email: '', codeSent: false });
+  if (codeSent) {
+    return (
+      <Doorway title="Check your e-mail" text={`We sent a one-time code to ${email}.`}>
+        <CodeForm email={email} onBack={() => setStep({ email, codeSent: false })} />
+      </Doorway>
+    );
+  }
+  return (
+    <Doorway title="Readymile" text="Know whether your program is ready, and why not.">
+      {expired && (
+        <Callout
+          tone="warn"
+          lead="Your sign-in has ended."
+          text="Sign in again. Unsent work is kept for your account."
+        />
+      )}
+      <PasswordForm email={email} onCodeSent={(address) => setStep({ email: address, codeSent: true })} />
+    </Doorway>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { ROLES } from '@domain/model';
+import { Avatar } from '@/components/common/Avatar';
+import { StateChip } from '@/components/common/Chip';
+import { Labelled } from '@/components/common/Labelled';
+import { Row } from '@/components/common/Row';
+import { Select } from '@/components/common/Select';
+import { Sheet } from '@/components/common/Sheet';
+import { Button } from '@/components/common/Button';
+import { ConfirmedCommand } from '@/components/shared/ConfirmedCommand';
+import { stateOptions } from '@/constants/states';
+import { useCommand } from '@/hooks/useCommand';
+import { useGo } from '@/hooks/useGo';
+import { useOnline } from '@/hooks/useOnline';
+import type { Member } from '@/lib/reads/catalog';
+import type { ProgramFrame } from '@/lib/reads/parts';
+import { InvitationMessage } from './InvitationMessage';
+
+const WHAT_STAYS = 'Owned deliverables and activities become Unassigned. Ratings, verdicts and history stay.';
+
+const REMOVALS = {
+  invited: {
+    verb: 'Withdraw',
+    noun: 'invitation',
+    done: 'Invitation withdrawn',
+    warning: 'Anything assigned to them becomes Unassigned.',
+  },
+  active: {
+    verb: 'Remove',
+    noun: 'member',
+    done: 'Member removed',
+    warning: `They lose access at once. ${WHAT_STAYS}`,
+  },
+};
+
+export function LeaveButton({ program }: { program: ProgramFrame }): ReactNode {
+  const go = useGo();
+  return (
+    <ConfirmedCommand
+      verb="Leave"
+      noun="program"
+      icon="sign-out"
+      warning={`You lose access until a lead invites you again. ${WHAT_STAYS}`}
+      done="You left the program"
+      intent={{ type: 'member.remove', target: program.me.id }}
+      onDone={() => go.reset({ routes: [{ name: 'Programs' }] })}
+    />
+  );
+}
+
+/** What a lead can do about one member. */
+export function MemberSheet({
+  program,
+  member,
+  onClose,
+}: {
+  program: ProgramFrame;
+  member: Member;
+  onClose(): void;
+}): ReactNode {
+  const { id: target, email, role, status } = member;
+  const name = member.display_name ?? email;
+  const { busy, run } = useCommand();
+  const disabled = !useOnline() || busy;
+  return (
+    <Sheet title={status === 'active' ? 'Member' : 'Invitation'} onClose={onClose}>
+      <Row
+        leading={<Avatar name={name} />}
+        title={name}
+        detail={name === email ? undefined : email}
+        trailing={<StateChip state={status} />}
+      />
+      {status === 'invited' && <InvitationMessage program={program} email={email} />}
+      {status === 'invited' || status === 'active' ? (
+        <>
+          <Labelled label="Role">
+            <Select
+              label="Role"
+              value={role}
+              options={stateOptions(ROLES)}
+              disabled={disabled}
+              onChange={(next) => run({ type: 'member.set_role', target, role: next }, 'Role changed')}
+            />
+          </Labelled>
+          {target !== program.me.id && (
+            <ConfirmedCommand
+              {...REMOVALS[status]}
+              icon="user-times"
+              intent={{ type: 'member.remove', target }}
+              onDone={onClose}
+            />
+          )}
+        </>
+      ) : (
+        <Button
+          label="Invite again"
+          disabled={disabled}
+          onPress={() => run({ type: 'member.invite', target: program.id, fields: { email, role } }, 'Invited again')}
+        />
+      )}
+    </Sheet>
+  );
+}

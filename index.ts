@@ -1,0 +1,6 @@
+import './app/gestures';
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { App } from './app/App';
+
+registerRootComponent(App);
