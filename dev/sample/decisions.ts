@@ -1,0 +1,58 @@
+// Made-up decisions, one in each state.
+import type { DecisionValues } from '@domain/fields';
+import { LEAD, memberId, milestoneId, PROGRAM, type Script, stableId } from './script';
+
+export const TRAINING_FORMAT = 'Classroom or remote training?';
+
+type Story = Pick<DecisionValues, 'question' | 'options' | 'chosen_option' | 'rationale'> & {
+  verdict?: 'Approved' | 'Rejected';
+  comment?: string;
+};
+
+const DECISIONS: Story[] = [
+  {
+    question: TRAINING_FORMAT,
+    options: ['Classroom', 'Remote'],
+    chosen_option: 'Remote',
+    rationale: 'It reaches all sites before the gate.',
+    verdict: 'Approved',
+  },
+  {
+    question: 'Cut over all at once, or site by site?',
+    options: ['All at once', 'Site by site'],
+    chosen_option: 'All at once',
+    rationale: 'Running two ledgers side by side costs more than one long weekend.',
+  },
+  {
+    question: 'How many years of history are converted?',
+    options: ['One', 'Three', 'Seven'],
+    chosen_option: 'One',
+    rationale: 'It keeps the conversion within one night.',
+    verdict: 'Rejected',
+    comment: 'The auditors need three years.',
+  },
+  {
+    question: 'How long does the old system stay readable?',
+    options: ['Six months', 'Two years'],
+    chosen_option: null,
+    rationale: '',
+  },
+];
+
+export async function loadDecisions({ run }: Script): Promise<void> {
+  const shared = {
+    decision_date: null,
+    milestone_id: milestoneId('Migration'),
+    approver_ids: [memberId('Sponsor')],
+    approval_guidance: 'Approve if the chosen option fits the budget and the gate date.',
+  };
+  for (const { verdict, comment = '', ...story } of DECISIONS) {
+    const { id: target, version } = await run(
+      LEAD,
+      { type: 'decision.create', target: PROGRAM, fields: { ...shared, ...story } },
+      stableId(story.question),
+    );
+    if (verdict)
+      await run('Sponsor', { type: 'approval.decide', item_type: 'decision', target, version, verdict, comment });
+  }
+}

@@ -1,0 +1,49 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import type { Intent } from '@domain/commands';
+import { addDays, dayIn } from '@domain/days';
+import type { Day, Id } from '@domain/model';
+import type { Result } from '@domain/refusal';
+import { type Actor, succeeded } from '../actor';
+
+export const ROLES = ['Program lead', 'Service desk lead', 'Data lead', 'HR lead', 'Controller', 'Sponsor'] as const;
+export const LEAD = ROLES[0];
+export const TIME_ZONE = 'UTC';
+
+export type Who = (typeof ROLES)[number];
+
+/** The same id on every run, so that an interrupted load carries on where it stopped and repeats nothing. */
+export const stableId = (name: string): Id =>
+  createHash('md5')
+    .update(`readymile sample ${name}`)
+    .digest('hex')
+    .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+
+export const PROGRAM = stableId('program');
+export const memberId = (who: Who): Id => (who === LEAD ? PROGRAM : stableId(who));
+export const milestoneId = (phase: string): Id => stableId(phase);
+export const inDays = (days: number): Day => addDays(dayIn(TIME_ZONE, Date.now()), days);
+
+export const gsaRows = <Row>(name: string): Row[] =>
+  parse(readFileSync(`dev/data/gsa-m3-${name}.csv`), { columns: true });
+
+export type Script = {
+  actors: Record<Who, Actor>;
+  run(who: Who, intent: Intent, id?: Id): Promise<Result>;
+  comment(who: Who, parent: 'assertion' | 'deliverable' | 'decision', id: Id, body: string): Promise<void>;
+};
+
+export function scriptFor(actors: Record<Who, Actor>): Script {
+  let step = 0;
+  const nextId = (): Id => stableId(`step ${step++}`);
+  return {
+    actors,
+    run: (who, intent, id = nextId()) => actors[who].run(intent, id),
+    async comment(who, parent, id, body) {
+      const row = { id: nextId(), program_id: PROGRAM, membership_id: memberId(who), [`${parent}_id`]: id, body };
+      const answer = await actors[who].client.from('comments').insert(row);
+      if (answer.error?.code !== '23505') succeeded(answer);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+// Usage: build.ts [--out FOLDER] [PLATFORM...]
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { generateSW } from 'workbox-build';
+import { readSettings, settingsProblem } from '@/lib/settings';
+
+const { values, positionals } = parseArgs({
+  options: { out: { type: 'string', default: 'dist' } },
+  allowPositionals: true,
+});
+const platforms = positionals.length > 0 ? positionals : ['web', 'ios', 'android'];
+
+if (!process.env.EXPO_NO_DOTENV && existsSync('.env')) process.loadEnvFile();
+// Checked here too, because a secret key must never get as far as a bundle.
+const problem = settingsProblem(readSettings(), false);
+if (problem) {
+  console.error(`${problem}\nSettings come from the environment or from .env (see .env.example).`);
+  process.exit(1);
+}
+
+// Hermes ships no compiler for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+// Without --clear, Metro would reuse the settings of an earlier build.
+execFileSync(
+  'npx',
+  [
+    'expo',
+    'export',
+    '--clear',
+    '--output-dir',
+    values.out,
+    ...bytecode,
+    ...platforms.flatMap((platform) => ['--platform', platform]),
+  ],
+  {
+    stdio: 'inherit',
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, NODE_ENV: 'production' },
+  },
+);
+
+// Lets the web app itself load without a connection. Its data is in the app's own cache.
+if (platforms.includes('web')) {
+  void generateSW({
+    globDirectory: values.out,
+    globPatterns: ['index.html', '_expo/static/{css,js/web}/*', 'assets/**/*.{ttf,png}'],
+    globIgnores: [],
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 5_000_000,
+    navigateFallback: '/index.html',
+    swDest: join(values.out, 'sw.js'),
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+}
