@@ -72,11 +72,9 @@ export function createReader(
     const { data, program_ids } = envelope;
     const at = Date.now();
     const programs = data?.program ? [data.program.id] : program_ids;
-    const held = cache.keys();
-    void cache.keepOnly(program_ids);
-    for (const key of held) {
-      if (!cache.get(key) && key !== cacheKey(name, args))
-        void queries.resetQueries({ queryKey: JSON.parse(key), exact: true });
+    if (cache.keepOnly(program_ids)) {
+      queries.removeQueries({ type: 'inactive' });
+      void queries.invalidateQueries(undefined, { cancelRefetch: false });
     }
     void cache.put(cacheKey(name, args), { at, programs, json: JSON.stringify(data) });
     void cache.put(ACCOUNT_KEY, { at, programs: [], json: JSON.stringify(envelope.account) });

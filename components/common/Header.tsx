@@ -4,6 +4,10 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Wrap } from './Wrap';
 
+// About what two lines between the header's buttons hold on a small phone, in large type and in smaller.
+const LARGE_CHARACTERS = 20;
+const FITS_CHARACTERS = 28;
+
 export type HeaderProps = {
   title: string;
   eyebrow?: string;
@@ -23,7 +27,12 @@ export function Header({ title, eyebrow, chips, detail, actions, onBack }: Heade
           {eyebrow}
         </Text>
       ) : null}
-      <Text kind="header" level={1} numberOfLines={2} maxFontSizeMultiplier={1.25}>
+      <Text
+        kind={title.length > (chips ? LARGE_CHARACTERS * 2 : LARGE_CHARACTERS) ? 'longHeader' : 'header'}
+        level={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.25}
+      >
         {title}
       </Text>
       {detail ? (
@@ -45,10 +54,7 @@ export function Header({ title, eyebrow, chips, detail, actions, onBack }: Heade
   );
 }
 
-// About what two lines of the header hold on a small phone.
-const FITS_CHARACTERS = 44;
-
 /** Repeats a title that the header may have cut. */
-export function FullTitle({ title }: { title: string }): ReactNode {
-  return title.length > FITS_CHARACTERS && <Text kind="heading">{title}</Text>;
+export function FullTitle({ title, ownLine }: { title: string; ownLine?: boolean }): ReactNode {
+  return title.length > (ownLine ? FITS_CHARACTERS * 2 : FITS_CHARACTERS) && <Text kind="heading">{title}</Text>;
 }

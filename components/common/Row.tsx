@@ -37,7 +37,7 @@ export function Row({
     <>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-[8rem] gap-0.5">
+        <View className="shrink grow basis-[7rem] gap-0.5">
           <Text kind={light ? 'body' : 'strong'}>{title}</Text>
           {detail ? <Text kind="small">{detail}</Text> : null}
         </View>

@@ -31,7 +31,8 @@ function ThemedPicker<Value extends string>({ label, value, options, onChange, d
       style={{
         color: ink,
         backgroundColor: card,
-        minHeight: 44,
+        fontFamily: 'System',
+        minHeight: 42,
         borderWidth: 0,
         borderRadius: 8,
         paddingHorizontal: 8,

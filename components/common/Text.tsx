@@ -6,6 +6,7 @@ import { TEXT } from './tones';
 const KINDS = {
   figure: ['text-5xl leading-tight font-black tracking-tighter', 'ink'],
   header: ['text-[24px] leading-[28px] font-black tracking-tight', 'ink'],
+  longHeader: ['text-[18px] leading-[22px] font-black tracking-tight', 'ink'],
   title: ['text-2xl leading-7 font-black tracking-tight', 'ink'],
   heading: ['text-base leading-snug font-bold', 'ink'],
   strong: ['text-sm font-bold', 'ink'],

@@ -13,7 +13,7 @@ export function Proposal({ decision }: { decision: Decision }): ReactNode {
   const { question, options, chosen_option, rationale, decision_date } = decision;
   return (
     <Section title={`Options (${options.length})`} icon="balance-scale">
-      <FullTitle title={question} />
+      <FullTitle ownLine title={question} />
       {options.map((option) => (
         <Row
           key={option}

@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 export function Brief({ deliverable: { title, description, result } }: { deliverable: Deliverable }): ReactNode {
   return (
     <Section title="Description and result" icon="file-text-o">
-      <FullTitle title={title} />
+      <FullTitle ownLine title={title} />
       <Text selectable color={description ? 'body' : 'muted'}>
         {description || 'No description.'}
       </Text>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ROLES } from '@domain/model';
 import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
 import { StateChip } from '@/components/common/Chip';
 import { Labelled } from '@/components/common/Labelled';
 import { Row } from '@/components/common/Row';
 import { Select } from '@/components/common/Select';
 import { Sheet } from '@/components/common/Sheet';
-import { Button } from '@/components/common/Button';
 import { ConfirmedCommand } from '@/components/shared/ConfirmedCommand';
 import { stateOptions } from '@/constants/states';
 import { useCommand } from '@/hooks/useCommand';

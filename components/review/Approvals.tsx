@@ -14,7 +14,7 @@ import type { Subject } from './subject';
 const RESET_CAUSES = { edit: 'by an edit', rejecter_dropped: 'when an approver who rejected was dropped' };
 
 function whyInWords({ decided_at, reset_at, reset_cause }: Approval): string {
-  if (decided_at) return formatTime(decided_at);
+  if (decided_at) return `Decided ${formatTime(decided_at)}`;
   return reset_at && reset_cause ? `Reset ${formatTime(reset_at)} ${RESET_CAUSES[reset_cause]}` : 'No verdict yet';
 }
 

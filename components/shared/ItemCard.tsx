@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { CARD } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
-import { Row } from '@/components/common/Row';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { Wrap } from '@/components/common/Wrap';
 import type { Look } from '@/constants/states';
+
+const STYLE = `flex-row items-center gap-3 px-4 py-3 ${CARD}`;
 
 type Props = {
   title: string;
@@ -12,15 +18,32 @@ type Props = {
   onPress?(): void;
 };
 
-/** One item of a screen that is a list. */
-export function ItemCard({ chips, ...row }: Props): ReactNode {
+/** One item of a screen that is a list. Its chips stand beside the text on a wide screen, and under it on a phone. */
+export function ItemCard({ title, detail, chips, leading, onPress }: Props): ReactNode {
   const shown = chips.filter((chip) => !!chip);
+  const content = (
+    <>
+      {leading}
+      <Wrap className="flex-1">
+        <View className="shrink grow basis-[20rem] gap-0.5">
+          <Text kind="strong">{title}</Text>
+          {detail !== '' && <Text kind="small">{detail}</Text>}
+        </View>
+        {shown.map((chip) => (
+          <Chip key={chip.label} {...chip} />
+        ))}
+      </Wrap>
+    </>
+  );
+  if (!onPress) return <View className={STYLE}>{content}</View>;
   return (
-    <Row
-      {...row}
-      className={`px-4 py-3 ${CARD}`}
-      spoken={shown.map((chip) => chip.label).join(', ')}
-      trailing={shown.length > 0 && shown.map((chip) => <Chip key={chip.label} {...chip} />)}
-    />
+    <Touchable
+      label={[title, detail, ...shown.map((chip) => chip.label)].filter(Boolean).join(', ')}
+      onPress={onPress}
+      className={STYLE}
+    >
+      {content}
+      <Icon name="chevron-right" size={13} />
+    </Touchable>
   );
 }

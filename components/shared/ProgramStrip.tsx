@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Milestone } from '@domain/model';
 import { StateChip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { View } from 'react-native';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import { formatDay, fromToday, joined } from '@/lib/format';
@@ -35,9 +35,16 @@ export function ProgramStrip({
     >
       <Icon name="flag" color="accent" />
       <View className="shrink grow basis-[7rem]">
-        <Text kind="strong" numberOfLines={1}>
-          {title}
-        </Text>
+        <View className="flex-row gap-1">
+          <Text kind="strong" numberOfLines={1} className="shrink">
+            {program.name}
+          </Text>
+          {milestone && (
+            <Text kind="strong" numberOfLines={1} style={{ maxWidth: '60%' }}>
+              · {milestone.name}
+            </Text>
+          )}
+        </View>
         <Text kind="small" numberOfLines={1}>
           {when}
         </Text>

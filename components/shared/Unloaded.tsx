@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { GONE } from '@domain/refusal';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Skeleton } from '@/components/common/Skeleton';
-import { GONE } from '@domain/refusal';
 import { useGo } from '@/hooks/useGo';
 import type { Read } from '@/hooks/useRead';
 import { failedWith, messageFor } from '@/lib/failure';

@@ -20,7 +20,7 @@ import {
 const LAST_STEP = stableId('last step');
 
 const PROGRAM_FIELDS = {
-  name: 'Finance Migration (sample)',
+  name: 'Sample Rollout',
   description:
     'Made-up people, dates and ratings. The phases, tasks and go-live criteria are from the GSA M3 playbook (public domain).',
   time_zone: TIME_ZONE,
@@ -63,6 +63,9 @@ export async function loadSample(): Promise<void> {
   await loadDecisions(script);
   await passEarlierGates(script);
   await loadGoLive(script);
+  for (const { client } of Object.values(actors)) {
+    succeeded(await client.from('notifications').update({ read_at: new Date().toISOString() }).is('read_at', null));
+  }
 
   // After the ratings, so that the one on training shows as changed since rated.
   const changes = { working_status: 'AtRisk', target_date: inDays(9), result: 'The day shift is trained.' } as const;

@@ -58,7 +58,7 @@ const entrySchema = z.object({
 /** Replaces an entry once it is sent, so that what follows it can build on the version that it produced. */
 const receiptSchema = z.object({ format: z.literal(1), at: z.number(), produced: z.number() });
 
-export const storedSchema = z.union([entrySchema, receiptSchema]);
+export const storedSchema = z.union([receiptSchema, entrySchema]);
 
 export type Entry = z.output<typeof entrySchema>;
 export type Receipt = z.output<typeof receiptSchema>;

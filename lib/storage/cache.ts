@@ -25,7 +25,8 @@ export interface Cache {
   put(key: string, entry: Pick<Cached, 'at' | 'programs' | 'json'>): Promise<void>;
   /** These keys are evicted last. */
   favour(keys: ReadonlySet<string>): void;
-  keepOnly(programIds: readonly Id[]): Promise<void>;
+  /** Drops whatever shows any other program, and says whether there was such a thing. */
+  keepOnly(programIds: readonly Id[]): boolean;
 }
 
 /** The last loaded data of each screen. Each entry is a header line, then the JSON. */
@@ -71,9 +72,10 @@ export async function openCache(folder: Folder): Promise<Cache> {
     favour(keys) {
       favoured = keys;
     },
-    keepOnly: (programIds) =>
-      drop(
-        [...entries].filter(([, { programs }]) => programs.some((id) => !programIds.includes(id))).map(([key]) => key),
-      ),
+    keepOnly(programIds) {
+      const lost = [...entries].filter(([, { programs }]) => programs.some((id) => !programIds.includes(id)));
+      void drop(lost.map(([key]) => key));
+      return lost.length > 0;
+    },
   };
 }

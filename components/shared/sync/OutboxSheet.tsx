@@ -6,12 +6,21 @@ import { Capped } from '@/components/common/Capped';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useOnline } from '@/hooks/useOnline';
 import { messageFor } from '@/lib/failure';
+import type { Entry } from '@/lib/outbox/entry';
 import { OutboxEntry } from './OutboxEntry';
 
 export function OutboxSheet({ onClose }: { onClose(): void }): ReactNode {
   const { outbox } = useWorkspace();
   const { waiting, parked, unreadable, stuck } = useStore(outbox.state);
+  const online = useOnline();
+
+  function whyWaiting({ work }: Entry): string {
+    if (!online) return 'It is sent as soon as you are back online.';
+    return stuck?.id === work.id ? messageFor(stuck.error) : 'Waiting its turn.';
+  }
+
   return (
     <Sheet title="Unsent work" onClose={onClose}>
       {waiting.length + parked.length + unreadable.length === 0 && <Callout tone="good" text="Nothing is waiting." />}
@@ -37,14 +46,7 @@ export function OutboxSheet({ onClose }: { onClose(): void }): ReactNode {
         </Callout>
       ))}
       <Capped items={waiting} first={20} noun="changes">
-        {(entry) => (
-          <OutboxEntry
-            key={entry.work.id}
-            entry={entry}
-            state="Queued"
-            reason={stuck?.id === entry.work.id ? messageFor(stuck.error) : 'Waiting its turn.'}
-          />
-        )}
+        {(entry) => <OutboxEntry key={entry.work.id} entry={entry} state="Queued" reason={whyWaiting(entry)} />}
       </Capped>
     </Sheet>
   );

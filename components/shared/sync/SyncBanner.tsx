@@ -8,23 +8,28 @@ import { TINT } from '@/components/common/tones';
 import { Touchable } from '@/components/common/Touchable';
 import { STATES } from '@/constants/states';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useOnline } from '@/hooks/useOnline';
 import type { Read } from '@/hooks/useRead';
 import { failedWith } from '@/lib/failure';
 import { counted, formatTime } from '@/lib/format';
 import { OutboxSheet } from './OutboxSheet';
 
+const SLOW_AFTER_MS = 3_000;
+
 /** Says when the screen's data is not fresh or work is unsent. It takes its own room, and so covers nothing. */
 export function SyncBanner({ read }: { read: Read<unknown> }): ReactNode {
   const { waiting, parked, unreadable, stuck } = useStore(useWorkspace().outbox.state);
   const offline = !useOnline() || failedWith(read.error, 'offline');
+  const slow = useDebounced(read.fetching, SLOW_AFTER_MS, false) && read.fetching;
   const [open, setOpen] = useState(false);
 
   const refused = parked.length + unreadable.length;
   // Work that is on its way this moment is not worth moving the screen for.
   const queued = offline || stuck ? waiting.length : 0;
   const age = read.data === undefined ? '' : ` – last updated ${formatTime(read.updatedAt)}`;
-  const staleness = offline ? `Offline${age}` : read.error && age && `Could not refresh${age}`;
+  const trouble = read.error ? 'Could not refresh' : slow && 'Slow connection';
+  const staleness = offline ? `Offline${age}` : trouble && age && `${trouble}${age}`;
   const look =
     refused > 0
       ? { ...STATES.NeedsAttention, label: `Needs attention (${refused})` }

@@ -89,6 +89,8 @@ const commandSchema = z.discriminatedUnion(
   { errorMap: () => ({ message: 'This is not a command that the server knows.' }) },
 );
 
+export const COMMAND_TYPES = commandSchema.options.map((option) => option.shape.type.value);
+
 export type Command = z.output<typeof commandSchema>;
 export type CommandType = Command['type'];
 export type CommandOf<Type extends CommandType> = Extract<Command, { type: Type }>;

@@ -1,4 +1,5 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
+import { z } from 'zod/v3';
 import { type Push, type PushSender, sendAll } from './deliver.ts';
 import { dataOf } from './store.ts';
 
@@ -13,7 +14,14 @@ export const remindHandler =
     if (!secret || !given || (await digest(given)) !== (await digest(secret))) {
       return Response.json({ message: 'This needs the reminder secret.' }, { status: 401 });
     }
-    const { pushes } = dataOf<{ pushes: Push[] }>(await service.rpc('store_reminders'));
+    // A trial run names one program, and leaves the others alone.
+    const scope = z
+      .object({ program_id: z.string().uuid().optional() })
+      .safeParse(await request.json().catch(() => ({})));
+    if (!scope.success) return Response.json({ message: 'program_id must be a program’s id.' }, { status: 422 });
+    const { pushes } = dataOf<{ pushes: Push[] }>(
+      await service.rpc('store_reminders', { only_program: scope.data.program_id }),
+    );
     await sendAll(sender, pushes);
     return Response.json({ reminded: pushes.length });
   };

@@ -21,7 +21,8 @@ export function readDay(typed: string): Reading<Day> {
       .filter((date) => isValid(date) && date.getFullYear() >= 1000)
       .map((date) => lightFormat(date, 'yyyy-MM-dd')),
   );
-  if (!value) return { problem: `“${typed}” is not a date. Write it like 12 Feb 2027.` };
+  // The parser would take a lone letter for the first month that starts with it.
+  if (!value || /\b[a-z]\b/i.test(words)) return { problem: `“${typed}” is not a date. Write it like 12 Feb 2027.` };
   if (other) return { problem: `In “${typed}”, day and month could be either way round. Write it like 12 Feb 2027.` };
   return value < '1970' || value >= '2200' ? { problem: 'Use a year from 1970 to 2199' } : { value };
 }
@@ -40,5 +41,7 @@ function readTimeZone(typed: string): Reading<string> {
 }
 
 export const day = ruleFrom(readDay);
-export const optionalDay = ruleFrom<Day | null>((typed) => (typed === '' ? { value: null } : readDay(typed)));
+export const optionalDay = ruleFrom<Day | null>((typed) =>
+  typed === '' ? { value: null } : readDay(typed),
+).nullable();
 export const timeZone = ruleFrom(readTimeZone);

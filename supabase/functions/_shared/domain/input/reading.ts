@@ -6,9 +6,9 @@ export type Reading<Value> = { value: Value } | { problem: string };
 /** Turns a function that reads typed text into a rule. */
 export const ruleFrom = <Value>(read: (typed: string) => Reading<Value>): Rule<Value> =>
   z
-    .union([z.string().max(100, 'This is too long'), z.number(), z.null()], { message: 'Enter a value' })
+    .union([z.string().max(100, 'This is too long'), z.number()], { errorMap: () => ({ message: 'Enter a value' }) })
     .transform((typed, context) => {
-      const reading = read(String(typed ?? '').trim());
+      const reading = read(String(typed).trim());
       if ('value' in reading) return reading.value;
       context.addIssue({ code: 'custom', message: reading.problem, fatal: true });
       return z.NEVER;
