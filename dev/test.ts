@@ -1,0 +1,11 @@
+// Starts the local Supabase and runs the three test suites against it.
+import { spawnSync } from 'node:child_process';
+import { startLocalSupabase } from './localSupabase';
+
+const SUITES = [['vitest', 'run'], ['jest'], ['playwright', 'test']];
+
+void startLocalSupabase().then(() => {
+  const failed = SUITES.filter((suite) => spawnSync('npx', suite, { stdio: 'inherit' }).status !== 0);
+  if (failed.length > 0) console.error(`Failed: ${failed.map(([runner]) => runner).join(', ')}`);
+  process.exit(failed.length);
+});

@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { settingsProblem } from '@/lib/settings';
+
+const GOOD = { url: 'https://project.example', key: 'sb_publishable_x', sentryDsn: '' };
+const tokenFor = (role) => `e30.${Buffer.from(JSON.stringify({ role })).toString('base64url')}.x`;
+
+test.each([{}, { url: 'http://127.0.0.1:54321' }, { url: 'http://localhost:54321' }, { key: tokenFor('anon') }])(
+  '%j is accepted',
+  (given) => {
+    expect(settingsProblem({ ...GOOD, ...given }, false)).toBeNull();
+  },
+);
+
+test.each([
+  [{ url: '' }, 'Set EXPO_PUBLIC_SUPABASE_URL'],
+  [{ key: '' }, 'Set EXPO_PUBLIC_SUPABASE_ANON_KEY'],
+  [{ key: 'sb_secret_x' }, 'secret key'],
+  [{ key: tokenFor('service_role') }, 'secret key'],
+  [{ url: 'http://project.example' }, 'https://'],
+  [{ url: 'http://localhost.project.example' }, 'https://'],
+  [{ url: 'project.example' }, 'https://'],
+  [{ sentryDsn: 'http://key@sentry.example/1' }, 'SENTRY_DSN'],
+])('%j is named as the problem', (given, words) => {
+  expect(settingsProblem({ ...GOOD, ...given }, false)).toContain(words);
+});
+
+test('a development build may use plain HTTP', () => {
+  expect(settingsProblem({ ...GOOD, url: 'http://laptop.example:54321' }, true)).toBeNull();
+});

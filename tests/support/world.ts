@@ -1,0 +1,122 @@
+// Each test makes its own accounts and program, and leaves other data alone.
+import { randomUUID } from 'node:crypto';
+import postgres from 'postgres';
+import { addDays, dayIn } from '@domain/days';
+import { enrol, succeeded } from '@/dev/actor';
+import { local } from '@/dev/localSupabase';
+
+export const inDays = (days, timeZone = 'UTC') => addDays(dayIn(timeZone, Date.now()), days);
+export const newEmail = () => `${randomUUID().slice(-12)}@test.example`;
+export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+/** Direct access, for bulk rows and for looking behind the API. */
+export const sql = postgres(local().databaseUrl, { max: 2, idle_timeout: 1, onnotice() {} });
+
+export const newPerson = (name = 'Tester') => enrol(newEmail(), name);
+
+export async function newLogin(name) {
+  const password = randomUUID();
+  return { ...(await enrol(newEmail(), name, password)), password };
+}
+
+export const FIELDS = {
+  program: { name: 'ERP Rollout', description: '', time_zone: 'UTC' },
+  milestone: { name: 'Go-live', gate_date: inDays(16), sort_order: 0 },
+  assertion: {
+    statement: 'Users are trained',
+    guidance: '',
+    assignee_ids: [],
+    linked_deliverable_ids: [],
+    linked_decision_ids: [],
+  },
+  deliverable: {
+    title: 'Mock conversion',
+    description: '',
+    milestone_id: null,
+    owner_id: null,
+    target_date: inDays(10),
+    planned_effort_h: 10,
+    approver_ids: [],
+    approval_guidance: '',
+  },
+  activity: { name: 'Extract', responsible_id: null, start_date: inDays(5), end_date: inDays(8), status: 'NotStarted' },
+  decision: {
+    question: 'Classroom or remote?',
+    options: ['Classroom', 'Remote'],
+    chosen_option: 'Remote',
+    rationale: '',
+    decision_date: null,
+    milestone_id: null,
+    approver_ids: [],
+    approval_guidance: '',
+  },
+};
+
+export const rating = (target, value = 'Ready', version = 0) => ({
+  type: 'assertion.rate',
+  target,
+  version,
+  value,
+  comment: value === 'Ready' ? '' : 'Balances differ.',
+  seen: { statement: 1, evidence: {} },
+});
+
+export const verdict = (target, given = 'Approved', version = 1, item_type = 'deliverable') => ({
+  type: 'approval.decide',
+  item_type,
+  target,
+  version,
+  verdict: given,
+  comment: given === 'Approved' ? '' : 'Credit notes are missing.',
+});
+
+export const edit = (entity, target, changes, version = 1) => ({ type: `${entity}.update`, target, version, changes });
+
+/** A program with one gate. A person's `seat` is their membership's id. */
+export async function newProgram(fields = {}, founder = undefined) {
+  const person = founder ?? (await newPerson('Program lead'));
+  const { id } = await person.run({ type: 'program.create', fields: { ...FIELDS.program, ...fields } });
+  const lead = { ...person, seat: id };
+  const add = async (entity, target, given, type = `${entity}.create`) =>
+    (await lead.run({ type, target, fields: { ...FIELDS[entity], ...given } })).id;
+  const gate = await add('milestone', id, {});
+
+  async function invite(invitee, role = 'stakeholder') {
+    const { id: seat } = await lead.run({ type: 'member.invite', target: id, fields: { email: invitee.email, role } });
+    return { ...invitee, seat };
+  }
+
+  return {
+    id,
+    gate,
+    lead,
+    invite,
+    async join(who = 'Data lead', role = 'stakeholder') {
+      const member = await invite(typeof who === 'string' ? await newPerson(who) : who, role);
+      await member.run({ type: 'member.respond', target: member.seat, accept: true });
+      return member;
+    },
+    milestone: (given = {}) => add('milestone', id, given),
+    assertion: (given = {}, milestone = gate) => add('assertion', milestone, given),
+    sub: (parent, given = {}) => add('assertion', parent, given, 'assertion.create_sub'),
+    deliverable: (given = {}) => add('deliverable', id, { milestone_id: gate, ...given }),
+    activity: (deliverable, given = {}) => add('activity', deliverable, given),
+    decision: (given = {}) => add('decision', id, { milestone_id: gate, ...given }),
+    async comment(member, parent, body) {
+      succeeded(
+        await member.client
+          .from('comments')
+          .insert({ id: randomUUID(), program_id: id, membership_id: member.seat, body, ...parent }),
+      );
+    },
+    standing: async (target = gate) => (await lead.read('milestone', { target })).milestone,
+    async passing(target = gate, reason = 'Agreed at the review.') {
+      const { seats_revision } = (await lead.read('milestone', { target })).milestone;
+      return { type: 'milestone.pass', target, seats_revision, reason };
+    },
+    manyDeliverables: (count, owner = null, description = '') => sql`
+      insert into deliverables (id, program_id, title, description, owner_id, baseline_date, target_date)
+      select gen_random_uuid(), ${id}, 'Task ' || n, ${description}, ${owner}, current_date, current_date + (n + 2) / 3 + n / ${count}
+      from generate_series(1, ${count}::integer) n`,
+  };
+}

@@ -1,0 +1,12 @@
+import { resolve } from 'node:path';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@domain': resolve('supabase/functions/_shared/domain'), '@': resolve('.') } },
+  test: {
+    include: ['tests/{domain,lib,api}/*.test.ts'],
+    setupFiles: ['tests/support/seed.ts'],
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+  },
+});
