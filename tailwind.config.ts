@@ -14,10 +14,13 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module typings
   presets: [require('nativewind/preset')],
   theme: {
-    // In pixels, so that large text gets the room and the gutters do not.
+    // In pixels, so that large text gets the room and the gutters and corners do not.
     spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
-    colors: {
+    borderRadius: { lg: '8px', xl: '12px', '2xl': '16px', '3xl': '32px', full: '9999px' },
+ colors: {
       transparent: 'transparent',
+// Tailwind's reset colours placeholders with this one.
+ gray: { 400: 'rgb(var(--muted))' },
       ...Object.fromEntries(
         Object.keys(PALETTES.light).map((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]),
       ),

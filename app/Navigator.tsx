@@ -1,6 +1,8 @@
 import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Covered } from '@/components/common/Covered';
 import { PALETTES } from '@/constants/colors';
 import type { Routes } from '@/constants/routes';
 import { usePalette } from '@/hooks/usePalette';
@@ -9,6 +11,12 @@ import { SCREENS } from './screenTable';
 import { Shell } from './Shell';
 
 const Stack = createNativeStackNavigator();
+
+// On the web any other presentation takes the screen underneath out of the layout, and a long list loses its place.
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 const linking: LinkingOptions<Routes> = {
   prefixes: ['readymile://'],
@@ -36,7 +44,11 @@ export function Navigator(): ReactNode {
       theme={{ ...DefaultTheme, dark: palette === PALETTES.dark, colors }}
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Programs'} · Readymile` }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <Shell {...props} />}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <Covered>{children}</Covered>}
+        layout={(props) => <Shell {...props} />}
+      >
         {Object.entries(SCREENS).map(([name, { title, component }]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} options={{ title }} />
         ))}

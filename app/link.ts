@@ -14,7 +14,8 @@ export function forgetLink(): void {
 
 export function holdLinks(): () => void {
   const links = Linking.addEventListener('url', ({ url }) => {
-    held = url;
+    // Once signed in, the navigator hears links itself.
+    if (!session.getState().userId) held = url;
   });
   const unsubscribe = session.subscribe((now, before) => before.userId && now.userId === undefined && forgetLink());
   return () => {

@@ -30,6 +30,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
       <ListBody read={read} rows={members} below={program.archived ? undefined : <LeaveButton program={program} />}>
         {({ id, email, display_name, role, status }) => (
           <ItemCard
+            compact
             leading={<Avatar name={display_name ?? email} />}
             title={display_name ?? email}
             detail={joined(id === program.me.id && 'You', display_name && email)}

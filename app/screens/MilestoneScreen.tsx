@@ -25,6 +25,8 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
 
   const { program, milestone } = gate;
   const close = (): void => setSheet(null);
+  const isBare = gate.families.length === 0;
+  const assertions = <AssertionList gate={gate} onAdd={() => setSheet('assertion')} />;
   return (
     <Screen
       read={read}
@@ -41,12 +43,12 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
           main={
             <>
               <ScoreCard gate={gate} />
-              {milestone.state !== 'Passed' && gate.families.length > 0 && <InTheWay gate={gate} />}
+              {isBare ? assertions : milestone.state !== 'Passed' && <InTheWay gate={gate} />}
               {gate.records.length > 0 && <GateRecords gate={gate} />}
               {canManage(program) && <GateDecision gate={gate} />}
             </>
           }
-          side={<AssertionList gate={gate} onAdd={() => setSheet('assertion')} />}
+          side={!isBare && assertions}
         />
       </Body>
       {sheet === 'edit' && <MilestoneEditor data={gate} onClose={close} />}

@@ -20,7 +20,7 @@ export function Calendar({ value, onPick }: Props): ReactNode {
       mode="single"
       firstDayOfWeek={1}
       // Both ways the day is read on the device's own clock, so its time zone cannot shift it.
-      date={value && parseISO(value)}
+      date={value ? parseISO(value) : undefined}
       onChange={({ date }) => date && onPick(lightFormat(date.valueOf(), 'yyyy-MM-dd'))}
       components={{ IconPrev: <Icon name="chevron-left" />, IconNext: <Icon name="chevron-right" /> }}
       styles={{

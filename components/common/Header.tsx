@@ -4,8 +4,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Wrap } from './Wrap';
 
-// About what two lines between the header's buttons hold on a small phone, in large type and in smaller.
-const LARGE_CHARACTERS = 20;
+// About what fits between the header's buttons on a small phone: one line in large type, or two in smaller.
+const LARGE_CHARACTERS = 14;
 const FITS_CHARACTERS = 28;
 
 export type HeaderProps = {
@@ -28,10 +28,10 @@ export function Header({ title, eyebrow, chips, detail, actions, onBack }: Heade
         </Text>
       ) : null}
       <Text
-        kind={title.length > (chips ? LARGE_CHARACTERS * 2 : LARGE_CHARACTERS) ? 'longHeader' : 'header'}
+        kind={title.length > (chips ? LARGE_CHARACTERS * 3 : LARGE_CHARACTERS) ? 'longHeader' : 'header'}
         level={1}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.25}
+        
       >
         {title}
       </Text>

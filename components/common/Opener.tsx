@@ -15,7 +15,7 @@ export function Opener({ label, text, onPress, disabled }: Props): ReactNode {
       disabled={disabled}
       className={`${INPUT} flex-row items-center justify-between gap-2 border-edge`}
     >
-      <Text color="ink" className="shrink">
+      <Text color="ink" numberOfLines={3} className="shrink">
         {text}
       </Text>
       <Icon name="caret-down" color="ink" />

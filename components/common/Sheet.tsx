@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
 import { IconButton } from './IconButton';
+import { useIsTopmost, useOpenSheet } from './openSheets';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -12,12 +13,16 @@ type Props = { title: string; onClose(): void; footer?: ReactNode; children: Rea
 export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const { sidebar: wide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
+  const id = useOpenSheet();
+  const covered = !useIsTopmost(id);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // The phones hide a covered sheet from screen readers themselves.
+      aria-hidden={Platform.OS === 'web' && covered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
@@ -27,11 +32,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
           style={{ paddingTop: top + 24 }}
         >
           <View
-            className={`z-10 w-full max-w-xl shrink border border-line bg-card ${wide ? 'rounded-[32px]' : 'rounded-t-[32px] border-b-0'}`}
+            className={`z-10 w-full max-w-xl shrink border border-line bg-card ${wide ? 'rounded-3xl' : 'rounded-t-3xl border-b-0'}`}
             style={{ paddingBottom: wide ? 8 : bottom }}
           >
             <View className="flex-row items-center gap-2 pl-5 pr-3 pt-4">
-              <Text kind="title" level={2} className="flex-1">
+              <Text kind="header" level={2} className="flex-1">
                 {title}
               </Text>
               <IconButton bare label="Close" icon="times" onPress={onClose} />
@@ -54,7 +59,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
           />
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost sheetId={id} />
     </Modal>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { usePalette } from '@/hooks/usePalette';
 
 export const INPUT = 'min-h-11 rounded-lg border bg-card px-3 py-2';
 
@@ -12,9 +11,9 @@ export function TextBox({ label, invalid, className = '', ...props }: TextBoxPro
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
-      placeholderTextColor={usePalette().muted}
+
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className={`${INPUT} text-base text-ink ${state} ${props.multiline ? 'min-h-[5.5rem]' : ''} ${className}`}
+      className={`${INPUT} text-base text-ink placeholder:text-muted ${state} ${props.multiline ? 'min-h-[5.5rem]' : ''} ${className}`}
       {...props}
     />
   );

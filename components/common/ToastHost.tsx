@@ -1,27 +1,20 @@
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import { toasts } from '@/lib/toast';
 import { Icon } from './Icon';
+import { useIsTopmost } from './openSheets';
 import { Text } from './Text';
 import { OUTLINE } from './tones';
 
 const ICONS = { good: 'check-circle', bad: 'exclamation-circle', info: 'clock-o' } as const;
 
-// A sheet covers the app's own host, so each sheet has one too. The topmost shows the toast.
-const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
-
-export function ToastHost(): ReactNode {
-  const id = useId();
-  const isTopmost = useHosts(({ ids }) => ids.at(-1) === id);
+/** A sheet covers the app's own host, so each sheet has one too. The topmost shows the toast. */
+export function ToastHost({ sheetId }: { sheetId?: string }): ReactNode {
+  const isTopmost = useIsTopmost(sheetId);
   const toast = useStore(toasts, (state) => (isTopmost ? state.toast : null));
   const { top } = useSafeAreaInsets();
-
-  useEffect(() => {
-    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
 
   useEffect(() => {
     // iOS has no live regions.

@@ -72,13 +72,11 @@ function Family({ gate, family }: { gate: Gate; family: GateFamily }): ReactNode
 
 export function AssertionList({ gate, onAdd }: { gate: Gate; onAdd(): void }): ReactNode {
   const { families, program } = gate;
+  const advice = isLead(program) ? 'Add what must be true at this gate, and who vouches for it.' : 'A lead adds them.';
   return (
     <Section title={`Assertions (${families.length})`} icon="list-ul">
       {families.length === 0 && (
-        <Text>
-          No assertions yet.{' '}
-          {isLead(program) ? 'Add what must be true at this gate, and who vouches for it.' : 'A lead adds them.'}
-        </Text>
+        <Text>{isFrozen(gate) ? 'This gate has no assertions.' : `No assertions yet. ${advice}`}</Text>
       )}
       <Capped items={families} first={5} noun="assertions">
         {(family) => <Family key={family.top.id} gate={gate} family={family} />}

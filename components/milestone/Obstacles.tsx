@@ -25,7 +25,7 @@ export function Remarks({ gate, rating, onOpen }: Props & { rating: 'NotReady' |
       {({ seat, assertion }) => (
         <Callout key={assertion.id + seat.membership_id} tone={tone}>
           <Row
-            leading={<Avatar name={nameOf(gate.people, seat.membership_id)} />}
+            leading={<Avatar name={nameOf(gate.people, seat.membership_id)} tone={tone} />}
             title={`${holderOf(gate.people, seat.membership_id, gate.program.me.id)}: ${label}`}
             detail={assertion.statement}
             trailing={seat.queued && <StateChip state="Queued" />}

@@ -7,9 +7,9 @@ import { StateChip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { FILL } from '@/components/common/tones';
 import { Wrap } from '@/components/common/Wrap';
-import { BreakdownBar } from '@/components/shared/ReadinessBar';
+import { BreakdownBar, ScoreFigure } from '@/components/shared/ReadinessBar';
 import { STATES } from '@/constants/states';
-import { formatDay, formatNumber, formatPct } from '@/lib/format';
+import { formatDay, formatNumber } from '@/lib/format';
 import type { Gate } from '@/lib/reads/milestone';
 
 export function ScoreCard({ gate: { milestone, seats } }: { gate: Gate }): ReactNode {
@@ -17,9 +17,9 @@ export function ScoreCard({ gate: { milestone, seats } }: { gate: Gate }): React
     <View role="group" aria-label="Readiness" className={`gap-3 px-4 pb-4 pt-2 ${CARD}`}>
       <View>
         <Wrap>
-          <Text kind="figure" className="grow">
-            {formatPct(milestone.readiness_pct)}
-          </Text>
+          <View className="grow">
+            <ScoreFigure score={milestone} />
+          </View>
           {[milestone, ...seats].some((row) => row.queued) && <StateChip state="Queued" />}
           <StateChip state={milestone.state} />
         </Wrap>

@@ -4,10 +4,10 @@ import { CardTitle, LinkCard } from '@/components/common/Card';
 import { StateChip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
-import { ReadinessBar, scoreInWords } from '@/components/shared/ReadinessBar';
+import { ReadinessBar, ScoreFigure, scoreInWords } from '@/components/shared/ReadinessBar';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
-import { answersInWords, dayAndDistance, formatPct } from '@/lib/format';
+import { answersInWords, dayAndDistance } from '@/lib/format';
 import type { OverviewRead } from '@/lib/reads/overview';
 
 export function NextGate({ data }: { data: OverviewRead }): ReactNode {
@@ -25,10 +25,10 @@ export function NextGate({ data }: { data: OverviewRead }): ReactNode {
       <CardTitle title="Next gate" icon="flag" chevron="right" />
       <Wrap className="-my-1">
         <View className="shrink grow basis-[8rem] gap-0.5">
-          <Text kind="title">{gate.name}</Text>
+          <Text kind="title" numberOfLines={3}>{gate.name}</Text>
           <Text kind="small">{dayAndDistance(gate.gate_date, today)}</Text>
         </View>
-        <Text kind="figure">{formatPct(gate.readiness_pct)}</Text>
+        <ScoreFigure score={gate} />
       </Wrap>
       <ReadinessBar score={gate} />
       <Wrap>

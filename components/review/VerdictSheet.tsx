@@ -60,7 +60,7 @@ export function VerdictSheet({ verdict, firstShown, onDone, onClose, ...props }:
         <Callout
           tone="warn"
           lead="This is not complete yet."
-          text={`It is ${STATES[item.working_status].label.toLowerCase()} at ${item.pct_complete}%. You will be asked again when its commitment changes.`}
+          text={`Its status is ${STATES[item.working_status].label}, with ${item.pct_complete}% done. You will be asked again when its commitment changes.`}
         />
       )}
       <TextField name="comment" label={approving ? 'Comment (optional)' : 'Comment (required)'} multiline />

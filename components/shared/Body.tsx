@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, Platform, RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+import { FlatList, Platform, RefreshControl, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
 import type { Read } from '@/hooks/useRead';
@@ -11,7 +11,7 @@ function useScrolling(read: Refreshable, wide = false): ScrollViewProps {
   const { accent } = usePalette();
   return {
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: { width: '100%', maxWidth: wide ? 1152 : 768, alignSelf: 'center', gap: 12, padding: 16 },
+    contentContainerStyle: { width: '100%', maxWidth: wide ? 1152 : 768, alignSelf: 'center', padding: 16 },
     // The web has a button in the header instead.
     refreshControl:
       Platform.OS === 'web' ? undefined : (
@@ -23,8 +23,12 @@ function useScrolling(read: Refreshable, wide = false): ScrollViewProps {
 type BodyProps = { read: Refreshable; wide?: boolean; ref?: Ref<ScrollView>; children: ReactNode };
 
 /** The scrolling part of a screen. */
-export function Body({ read, wide, ...props }: BodyProps): ReactNode {
-  return <ScrollView {...useScrolling(read, wide)} {...props} />;
+export function Body({ read, wide, ref, children }: BodyProps): ReactNode {
+  return (
+    <ScrollView ref={ref} {...useScrolling(read, wide)}>
+      <View className="gap-3">{children}</View>
+    </ScrollView>
+  );
 }
 
 type ListProps<Row> = {
@@ -51,9 +55,11 @@ export function ListBody<Row extends { id: string }>({
     <FlatList
       {...useScrolling(read)}
       data={rows}
-      renderItem={({ item }) => children(item)}
+      // Inside the cell, because the list does not count a gap between cells when it places them.
+      renderItem={({ item }) => <View className="pb-3">{children(item)}</View>}
       windowSize={5}
       ListHeaderComponent={above}
+      ListHeaderComponentStyle={{ paddingBottom: 12 }}
       ListEmptyComponent={empty}
       ListFooterComponent={below}
       onEndReached={onEnd}

@@ -15,17 +15,19 @@ type Props = {
   detail: string;
   chips: (Look | false | null | undefined)[];
   leading?: ReactNode;
+  /** The text is short enough to share its line with the chips on a phone too. */
+  compact?: boolean;
   onPress?(): void;
 };
 
 /** One item of a screen that is a list. Its chips stand beside the text on a wide screen, and under it on a phone. */
-export function ItemCard({ title, detail, chips, leading, onPress }: Props): ReactNode {
+export function ItemCard({ title, detail, chips, leading, compact, onPress }: Props): ReactNode {
   const shown = chips.filter((chip) => !!chip);
   const content = (
     <>
       {leading}
       <Wrap className="flex-1">
-        <View className="shrink grow basis-[20rem] gap-0.5">
+        <View className={`shrink grow gap-0.5 ${compact ? 'basis-[8rem]' : 'basis-[20rem]'}`}>
           <Text kind="strong">{title}</Text>
           {detail !== '' && <Text kind="small">{detail}</Text>}
         </View>

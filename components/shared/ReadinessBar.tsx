@@ -12,6 +12,10 @@ type Props = { score: Pick<Milestone, 'state' | 'readiness_pct'> };
 export const scoreInWords = (score: Props['score']): string =>
   `${formatPct(score.readiness_pct)}, ${STATES[score.state].label}`;
 
+export function ScoreFigure({ score: { readiness_pct } }: Props): ReactNode {
+  return <Text kind={readiness_pct === null ? 'noFigure' : 'figure'}>{formatPct(readiness_pct)}</Text>;
+}
+
 export function ScoreAndState({ score }: Props): ReactNode {
   return (
     <>

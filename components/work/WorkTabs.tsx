@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Covered } from '@/components/common/Covered';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -83,6 +84,7 @@ export function WorkTabs(props: Props): ReactNode {
   return (
     <Tabs.Navigator
       backBehavior="none"
+      screenLayout={({ children }) => <Covered>{children}</Covered>}
       tabBar={(bar) => <TabBar {...bar} data={props.data} />}
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
     >

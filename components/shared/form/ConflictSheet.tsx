@@ -49,7 +49,7 @@ export function ConflictSheet({ programId, base, mine, theirs, onReapply, onDisc
       {both.map((field) => (
         <View key={field} role="radiogroup" aria-label={FIELDS[field].label} className="gap-2">
           <Text kind="caption">You both changed: {FIELDS[field].label}</Text>
-          <Pair>
+          <Pair stacked={FIELDS[field].kind === 'text'}>
             <Choice
               role="radio"
               title={formatField(field, theirs.values[field], names)}
