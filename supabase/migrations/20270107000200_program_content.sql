@@ -17,6 +17,7 @@ create table public.milestones (
   created_at timestamptz not null default now(),
   unique (program_id, id)
 );
+create index milestones_stale on public.milestones (program_id) where scored_revision < seats_revision;
 
 create table public.gate_records (
   id uuid primary key,
@@ -48,7 +49,7 @@ create table public.assertions (
   -- With the last foreign key, these two keep sub-assertions one level deep and in their parent's milestone.
   is_top boolean generated always as (parent_assertion_id is null) stored,
   parent_is_top boolean generated always as (true) stored,
-  unique (program_id, id),
+  unique (id, program_id),
   unique (milestone_id, id, is_top),
   foreign key (program_id, milestone_id) references public.milestones (program_id, id) on delete cascade,
   foreign key (milestone_id, parent_assertion_id, parent_is_top)
@@ -107,7 +108,8 @@ create table public.deliverables (
   foreign key (program_id, owner_id) references public.memberships (program_id, id)
 );
 create index deliverables_by_target on public.deliverables (program_id, target_date, id);
-create index deliverables_by_owner on public.deliverables (owner_id);
+create index deliverables_by_status on public.deliverables (program_id, status);
+create index deliverables_by_owner on public.deliverables (owner_id, program_id);
 create index deliverables_by_milestone on public.deliverables (milestone_id);
 
 create table public.activities (
@@ -124,7 +126,7 @@ create table public.activities (
   foreign key (program_id, responsible_id) references public.memberships (program_id, id)
 );
 create index activities_by_deliverable on public.activities (deliverable_id);
-create index activities_by_responsible on public.activities (responsible_id);
+create index activities_by_responsible on public.activities (responsible_id, program_id);
 create index activities_unfinished on public.activities (program_id, end_date) where status <> 'Done';
 
 create table public.decisions (
@@ -146,6 +148,7 @@ create table public.decisions (
   foreign key (program_id, milestone_id) references public.milestones (program_id, id)
 );
 create index decisions_by_milestone on public.decisions (milestone_id);
+create index decisions_open on public.decisions (program_id, id) where status = 'Open';
 
 create table public.assertion_links (
   id uuid primary key default gen_random_uuid(),

@@ -52,26 +52,33 @@ begin
   end case;
 end $$;
 
--- Soonest first, and where asked, work that is ready for a verdict before work that is not.
-create function private.work_page(ids uuid[], finished_first boolean, after text) returns jsonb
+-- Soonest first. Among approvals, work that is ready for a verdict comes before work that is not.
+create function private.work_page(ids uuid[], list text, after text) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
   size constant integer := case when after is null then 40 else 200 end;
+  -- Spares the search for the ids in tables that cannot hold them.
+  kinds constant text[] := case
+    when list in ('overdue', 'commitments') then '{deliverable, activity}'
+    when list = 'approvals' then '{deliverable, decision}'
+    when list = 'decisions' then '{decision}'
+    when list = 'assessments' then '{assertion}' end;
+  from_place constant integer := coalesce(split_part(after, ' ', 1), '0');
+  from_id constant uuid := coalesce(split_part(after, ' ', 2), '00000000-0000-0000-0000-000000000000');
 begin
   return (
     select jsonb_build_object(
-      'rows', coalesce(jsonb_agg(to_jsonb(r) - 'place' - 'n' order by n) filter (where n <= size), '[]'),
+      'rows', coalesce(jsonb_agg(to_jsonb(r) - '{place, n}'::text[] order by n) filter (where n <= size), '[]'),
       'total', cardinality(ids),
       'people', private.people(array_agg(person_id)),
-      'next', min(place) filter (where n > size))
+      'next', min(place || ' ' || id) filter (where n > size))
     from (
-      select *, row_number() over (order by place) as n from (
+      select *, row_number() over (order by place, id) as n from (
         select * from (
-          select w.*, concat(
-            (finished_first and kind = 'deliverable' and status <> 'Complete')::integer,
-            coalesce(date - date '1600-01-01', 999999), id) collate "C" as place
-          from private.work_rows w where id = any (ids)) placed
-        where place >= coalesce(after, '') order by place limit size + 1) page) r);
+          select w.*, coalesce(date - date '0001-01-01', 4999999)
+            + case when list = 'approvals' and kind = 'deliverable' and status <> 'Complete' then 5000000 else 0 end as place
+          from private.work_rows w where id = any (ids) and coalesce(kind = any (kinds), true)) placed
+        where (place, id) >= (from_place, from_id) order by place, id limit size + 1) page) r);
 end $$;
 
 create function public.read_worklist(target uuid, list text, after text default null) returns json
@@ -82,7 +89,7 @@ declare
 begin
   if frame is null then return private.envelope(null); end if;
   return private.envelope((
-    private.work_page(private.listed_ids(target, list, today), list = 'approvals', after) || jsonb_build_object('program', frame))::json);
+    private.work_page(private.listed_ids(target, list, today), list, after) || jsonb_build_object('program', frame))::json);
 end $$;
 
 create function public.read_overview(target uuid) returns json
@@ -126,7 +133,7 @@ begin
     when 'approvals' then ids := array(select item_id from private.awaited_verdicts where approver_id = any (mine));
     else raise exception 'There is no such list' using errcode = 'invalid_parameter_value';
   end case;
-  return private.work_page(ids, list = 'approvals', after);
+  return private.work_page(ids, list, after);
 end $$;
 
 create function public.read_my_work() returns json
