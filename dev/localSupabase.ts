@@ -10,8 +10,11 @@ const START_TRIES = 120;
 
 export const hasSupabaseCommand = (): boolean => spawnSync('supabase', ['--help']).error === undefined;
 
+/** Empty for the project's own Supabase. The benchmark names another. */
+export const supabaseFlags: string[] = [];
+
 export const supabase = (...args: string[]): string =>
-  execFileSync('supabase', args, { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
+  execFileSync('supabase', [...args, ...supabaseFlags], { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 
 let known: LocalSupabase | undefined;
 

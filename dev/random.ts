@@ -16,3 +16,6 @@ export function seededRandom(seed: number): Random {
     pick: <Item>(items: readonly Item[]) => items[below(items.length)] as Item,
   };
 }
+
+export const times = <Item>(count: number, make: (index: number) => Item): Item[] =>
+  Array.from({ length: count }, (_, index) => make(index));

@@ -22,6 +22,14 @@ export const environmentWith = ({ url, key, sentryDsn }: Settings): NodeJS.Proce
   EXPO_PUBLIC_SENTRY_DSN: sentryDsn,
 });
 
+/** Makes the release build. Its progress goes to standard error. */
+export function build(folder: string, settings: Settings, ...platforms: string[]): void {
+  execFileSync('npx', ['tsx', 'scripts/build.ts', '--out', folder, ...platforms], {
+    stdio: ['ignore', 2, 2],
+    env: environmentWith(settings),
+  });
+}
+
 /** Makes the release web build in `.cache/<name>`, unless the one there has the same sources and settings. */
 export function buildWeb(name: string, settings: Settings): string {
   const folder = join('.cache', name);
@@ -31,10 +39,7 @@ export function buildWeb(name: string, settings: Settings): string {
   const stamp = hash.digest('hex');
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return folder;
 
-  execFileSync('npx', ['tsx', 'scripts/build.ts', '--out', folder, 'web'], {
-    stdio: 'inherit',
-    env: environmentWith(settings),
-  });
+  build(folder, settings, 'web');
   for (const file of filesIn(folder))
     if (/\.(js|css|ttf)$/.test(file)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   writeFileSync(stampFile, stamp);

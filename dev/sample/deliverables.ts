@@ -3,7 +3,8 @@ import type { DeliverableValues } from '@domain/fields';
 import { groupBy } from '@domain/gate';
 import type { ActivityStatus, Id } from '@domain/model';
 import type { Result } from '@domain/refusal';
-import { gsaRows, inDays, LEAD, memberId, milestoneId, PROGRAM, type Script, stableId, type Who } from './script';
+import { inDays } from '../fields';
+import { gsaRows, LEAD, memberId, milestoneId, PROGRAM, type Script, stableId, type Who } from './script';
 
 /** Each phase's gate, in days from today. */
 export const GATE_DAYS: Record<string, number> = {

@@ -1,21 +1,11 @@
 import { type Actor, enrol, succeeded } from '../actor';
+import { inDays } from '../fields';
 import { local, localClient } from '../localSupabase';
 import logins from '../logins.json';
 import { loadDecisions } from './decisions';
 import { deliverableId, GATE_DAYS, loadDeliverables, TRAINING } from './deliverables';
 import { loadGoLive, passEarlierGates } from './gates';
-import {
-  inDays,
-  LEAD,
-  memberId,
-  milestoneId,
-  PROGRAM,
-  ROLES,
-  scriptFor,
-  stableId,
-  TIME_ZONE,
-  type Who,
-} from './script';
+import { LEAD, memberId, milestoneId, PROGRAM, ROLES, scriptFor, stableId, type Who } from './script';
 
 const LAST_STEP = stableId('last step');
 
@@ -23,7 +13,7 @@ const PROGRAM_FIELDS = {
   name: 'Sample Rollout',
   description:
     'Made-up people, dates and ratings. The phases, tasks and go-live criteria are from the GSA M3 playbook (public domain).',
-  time_zone: TIME_ZONE,
+  time_zone: 'UTC',
 };
 
 async function enrolAll(): Promise<Record<Who, Actor>> {

@@ -2,14 +2,13 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import type { Intent } from '@domain/commands';
-import { addDays, dayIn } from '@domain/days';
-import type { Day, Id } from '@domain/model';
+
+import type { Id } from '@domain/model';
 import type { Result } from '@domain/refusal';
 import { type Actor, succeeded } from '../actor';
 
 export const ROLES = ['Program lead', 'Service desk lead', 'Data lead', 'HR lead', 'Controller', 'Sponsor'] as const;
 export const LEAD = ROLES[0];
-export const TIME_ZONE = 'UTC';
 
 export type Who = (typeof ROLES)[number];
 
@@ -23,7 +22,6 @@ export const stableId = (name: string): Id =>
 export const PROGRAM = stableId('program');
 export const memberId = (who: Who): Id => (who === LEAD ? PROGRAM : stableId(who));
 export const milestoneId = (phase: string): Id => stableId(phase);
-export const inDays = (days: number): Day => addDays(dayIn(TIME_ZONE, Date.now()), days);
 
 export const gsaRows = <Row>(name: string): Row[] =>
   parse(readFileSync(`dev/data/gsa-m3-${name}.csv`), { columns: true });

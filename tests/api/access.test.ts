@@ -214,7 +214,8 @@ describe('functions', () => {
       approver_ids: [who.holder.seat, who.invitee.seat],
       target_date: inDays(0),
     });
-    const id = { ...(await freshItems()), urgent }[kind];
+    await who.lead.run(edit('deliverable', urgent, { working_status: 'Complete' }));
+const id = { ...(await freshItems()), urgent }[kind];
     expect(
       await thoseWho(async ({ client }) => JSON.stringify((await client.rpc(`read_${name}`, args)).data).includes(id)),
     ).toEqual(allowed);

@@ -1,13 +1,15 @@
 // Each test makes its own accounts and program, and leaves other data alone.
 import { randomUUID } from 'node:crypto';
 import postgres from 'postgres';
-import { addDays, dayIn } from '@domain/days';
+
 import { enrol, succeeded } from '@/dev/actor';
+import { FIELDS, inDays } from '@/dev/fields';
 import { local } from '@/dev/localSupabase';
 
-export const inDays = (days, timeZone = 'UTC') => addDays(dayIn(timeZone, Date.now()), days);
+export { FIELDS, inDays };
+export { times } from '@/dev/random';
+
 export const newEmail = () => `${randomUUID().slice(-12)}@test.example`;
-export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 /** Direct access, for bulk rows and for looking behind the API. */
 export const sql = postgres(local().databaseUrl, { max: 2, idle_timeout: 1, onnotice() {} });
@@ -18,39 +20,6 @@ export async function newLogin(name) {
   const password = randomUUID();
   return { ...(await enrol(newEmail(), name, password)), password };
 }
-
-export const FIELDS = {
-  program: { name: 'ERP Rollout', description: '', time_zone: 'UTC' },
-  milestone: { name: 'Go-live', gate_date: inDays(16), sort_order: 0 },
-  assertion: {
-    statement: 'Users are trained',
-    guidance: '',
-    assignee_ids: [],
-    linked_deliverable_ids: [],
-    linked_decision_ids: [],
-  },
-  deliverable: {
-    title: 'Mock conversion',
-    description: '',
-    milestone_id: null,
-    owner_id: null,
-    target_date: inDays(10),
-    planned_effort_h: 10,
-    approver_ids: [],
-    approval_guidance: '',
-  },
-  activity: { name: 'Extract', responsible_id: null, start_date: inDays(5), end_date: inDays(8), status: 'NotStarted' },
-  decision: {
-    question: 'Classroom or remote?',
-    options: ['Classroom', 'Remote'],
-    chosen_option: 'Remote',
-    rationale: '',
-    decision_date: null,
-    milestone_id: null,
-    approver_ids: [],
-    approval_guidance: '',
-  },
-};
 
 export const rating = (target, value = 'Ready', version = 0) => ({
   type: 'assertion.rate',

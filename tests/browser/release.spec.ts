@@ -1,0 +1,64 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import logins from '@/dev/logins.json';
+import { build } from '@/dev/webBuild';
+import { newProgram } from '../support/world';
+import { expect, test } from './app';
+
+test('the web loads at most 420 kB of compressed script before sign-in', async ({ open }) => {
+  const scripts = [];
+  const prepare = (context) =>
+    context.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.body()));
+  const app = await open(null, '/', { prepare });
+  await expect(app.button('Sign in')).toBeVisible();
+  await app.page.waitForLoadState('networkidle');
+  const sizes = (await Promise.all(scripts)).map((script) => gzipSync(script).length);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(420_000);
+});
+
+test('each screen needs one request, even from a cold start', async ({ open }) => {
+  const program = await newProgram();
+  const inProgram = ['', '/members', '/deliverables', '/decisions', '/overdue', '/approvals', '/unassigned'];
+  const paths = [
+    ...['/programs', '/my-work', '/profile', '/notifications', `/milestones/${program.gate}`],
+    ...inProgram.map((list) => `/programs/${program.id}${list}`),
+    `/assertions/${await program.assertion()}`,
+    `/deliverables/${await program.deliverable()}`,
+    `/decisions/${await program.decision()}`,
+  ];
+  for (const path of paths) {
+    // Only the first request is answered. The one that may follow is the background fetch of My Work.
+    const requests = [];
+    const prepare = (context) =>
+      context.route(/\/v1\//, (route) => requests.push(route.request().url()) === 1 && route.continue());
+    const app = await open(program.lead, path, { prepare });
+    await expect(app.button('Refresh')).toBeVisible();
+    await expect(app.page.getByRole('progressbar')).toHaveCount(0);
+    await app.seesNo('Retry');
+    expect(
+      requests.slice(1).filter((url) => !url.endsWith('read_my_work')),
+      path,
+    ).toEqual([]);
+    await app.page.close();
+  }
+});
+
+test('the release build holds both phone bundles, the given settings, and nothing from dev/', () => {
+  test.setTimeout(900_000);
+  const settings = { url: 'https://customer.example', key: 'customer-key', sentryDsn: '' };
+  const out = test.info().outputPath('dist');
+  build(out, settings);
+
+  const bundles = readdirSync(out, { recursive: true }).filter((file) => /static.js.*\.(hbc|js)$/.test(file));
+  for (const platform of ['web', 'ios', 'android']) {
+    const code = bundles
+      .filter((file) => file.includes(platform))
+      .map((file) => readFileSync(`${out}/${file}`, 'latin1'))
+      .join();
+    const holds = (text) => code.includes(text);
+    expect(
+      [settings.url, '127.0.0.1:54321', 'Sample Rollout', ...logins.map(({ password }) => password)].filter(holds),
+      platform,
+    ).toEqual([settings.url]);
+  }
+});

@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, test } from '@jest/globals';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { colorScheme } from 'nativewind';
+import { processColor, StyleSheet } from 'react-native';
+import { PALETTES } from '@/constants/colors';
+import { inDays, newEmail, newLogin, newProgram, sql } from '../support/world';
+import { closesSheets, control, fill, goOffline, launch, sees, select, tap } from './phone';
+
+afterAll(() => sql.end());
+
+const eventually = (read, expected) => waitFor(async () => expect(await read()).toMatchObject(expected));
+
+test('a lead sets up a gate, rates it and passes it', async () => {
+  await launch(await newLogin('Program lead'));
+  await tap('Create program');
+  await fill('Name', 'ERP Rollout');
+  await tap('Create');
+  await tap('ERP Rollout');
+  await tap('Add milestone');
+  await fill('Name', 'Go-live');
+  await tap(/^Calendar/);
+  await tap('15');
+  await tap('Save');
+  await tap(/^Next gate: Go-live/);
+  await tap('Add assertion');
+  await fill('Statement', 'Users are trained');
+  await tap(/^Assignees/);
+  await tap('Program lead', 'checkbox');
+  await tap('Done');
+  await tap('Save');
+  await tap(/^Users are trained/);
+
+  await tap('Not ready', 'radio');
+  await tap('Save');
+  await sees('Comment required');
+  await fill('Comment (required)', 'The night shift is missing.');
+  await tap('Save');
+  await control(/0%, Not ready$/);
+  await select('Assessment', 'Ready');
+  await tap('Save');
+  await tap(/100%, Ready$/);
+  await waitFor(() => expect(screen.queryByText('Queued')).toBeNull());
+  await tap('Mark as Passed');
+  await tap('Pass the gate');
+  expect(await sees('Passed by Program lead')).toBeOnTheScreen();
+});
+
+test('a stakeholder updates, comments offline and approves from My Work', async () => {
+  const program = await newProgram();
+  const me = await program.join(await newLogin('Data lead'));
+  const target = await program.deliverable({ owner_id: me.seat, approver_ids: [me.seat] });
+  await program.activity(target, { responsible_id: me.seat });
+  const decision = await program.decision({ approver_ids: [me.seat] });
+  await launch(me);
+  await tap('My Work (4)', 'tab');
+  await tap('Approvals (2)', 'tab');
+  await tap(/^Mock conversion/);
+  await tap('Update commitment');
+  await fill('Actual hours', '1,5');
+  await select('Status', 'Complete');
+  await tap('Save');
+  await closesSheets();
+
+  const reconnect = await goOffline();
+  await select('Status of Extract', 'Done');
+  await tap('Comments (0)');
+  await fill('New comment', 'From the plane');
+  await tap('Add comment');
+  await tap('2 queued');
+  await tap('Close');
+  expect(await control('Approve')).toBeDisabled();
+  reconnect();
+  await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
+
+  await tap('Approve');
+  await tap('Approve');
+  await tap('Next approval');
+  await sees('Chosen');
+  await tap('Reject');
+  await fill('Comment (required)', 'Too costly.');
+  await tap('Reject');
+  await sees('Rejected by Data lead');
+  expect((await me.read('decision', { target: decision })).decision.status).toBe('Rejected');
+  expect(await me.read('deliverable', { target })).toMatchObject({
+    deliverable: { status: 'Approved', actual_effort_h: 1.5, pct_complete: 100 },
+    activities: [{ status: 'Done' }],
+    comments: { rows: [{ body: 'From the plane' }] },
+  });
+});
+
+test('the lists, Members and the bell open from links and act', async () => {
+  const program = await newProgram({}, await newLogin('Program lead'));
+  await program.deliverable({ target_date: inDays(-1), approver_ids: [program.lead.seat] });
+  const deputy = await program.join('Deputy', 'lead');
+  await deputy.run({
+    type: 'decision.update',
+    target: await program.decision(),
+    version: 1,
+    changes: { approver_ids: [program.lead.seat] },
+  });
+  const open = await launch(program.lead);
+
+  for (const list of ['overdue', 'approvals', 'unassigned', 'deliverables']) {
+    await open(`programs/${program.id}/${list}`);
+    await tap(/^Mock conversion/);
+    await control('Schedule and effort');
+    await tap('Back');
+  }
+  await tap('Mine', 'checkbox');
+  await sees('Nothing matches');
+  await open(`programs/${program.id}/decisions`);
+  await control(/^Classroom or remote/);
+  await open('notifications');
+  await tap(/^Your approval is needed/);
+  await sees('Chosen');
+
+  await open(`programs/${program.id}/members`);
+  await tap('Invite member');
+  await fill('E-mail', newEmail());
+  await tap('Invite');
+  expect(await control('Share')).toBeOnTheScreen();
+});
+
+test('the device registers for push, opens a tapped notification, and unregisters after an offline sign-out', async () => {
+  const program = await newProgram({}, await newLogin('Program lead'));
+  const token = randomUUID();
+  const devices = async () => [...(await sql`select user_id from push_devices where token = ${token}`)];
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ type: 'ios', data: token });
+  await launch(program.lead);
+  await eventually(devices, [{ user_id: program.lead.session.user.id }]);
+
+  const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  await act(async () =>
+    onTap({ notification: { request: { content: { data: { item_type: 'milestone', item_id: program.gate } } } } }),
+  );
+  await control('Mark as Passed');
+
+  await tap('Profile', 'tab');
+  const reconnect = await goOffline();
+  await tap('Sign out');
+  await control('Send me a code');
+  expect(await devices()).toHaveLength(1);
+  reconnect();
+  await eventually(devices, []);
+});
+
+test('Profile shows the hint for a denied permission, in the colours of either theme', async () => {
+  await launch(await newLogin('Data lead'));
+  await tap('Profile', 'tab');
+  for (const scheme of ['light', 'dark']) {
+    await act(async () => colorScheme.set(scheme));
+    const { color } = StyleSheet.flatten((await sees(/^Notifications are blocked on this device.\s*$/)).props.style);
+    expect(processColor(color)).toBe(processColor(PALETTES[scheme].ink));
+  }
+  expect(await control('Sign out')).toHaveStyle({ minHeight: 48, borderRadius: 12, flexDirection: 'row' });
+});

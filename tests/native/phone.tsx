@@ -1,0 +1,54 @@
+import { afterEach, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Picker } from '@react-native-picker/picker';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Modal, Platform } from 'react-native';
+import { App } from '@/app/App';
+import { markOffline } from '@/lib/connection';
+
+const realFetch = globalThis.fetch;
+
+afterEach(async () => {
+  cleanup();
+  globalThis.fetch = realFetch;
+  await AsyncStorage.clear();
+});
+
+export const sees = async (text) => (await screen.findAllByText(text)).at(-1);
+export const control = async (name, role = 'button') => (await screen.findAllByRole(role, { name })).at(-1);
+export const tap = async (name, role) => fireEvent.press(await control(name, role));
+export const fill = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+
+export const closesSheets = () =>
+  waitFor(() => {
+    if (screen.UNSAFE_queryAllByType(Modal).length > 0) throw new Error('A sheet is still open');
+  });
+
+/** On iOS a select opens a wheel in a sheet. On Android it is the picker itself. */
+export async function select(label, value) {
+  if (Platform.OS === 'ios') await tap(new RegExp(`^${label}:`));
+  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === label);
+  fireEvent(picker, 'valueChange', value);
+  if (Platform.OS === 'ios') await tap('Done');
+}
+
+export async function goOffline() {
+  globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  await act(markOffline);
+  return () => (globalThis.fetch = realFetch);
+}
+
+/** Starts the app and signs in. Returns a function that opens a deep link. */
+export async function launch({ email, password }) {
+  const listeners = new Set();
+  jest.spyOn(Linking, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  render(<App />);
+  await fill('E-mail', email);
+  await fill('Password', password);
+  await tap('Sign in');
+  await control('Create program');
+  return (path) => act(async () => listeners.forEach((listener) => listener({ url: `readymile://${path}` })));
+}
