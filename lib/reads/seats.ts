@@ -58,8 +58,11 @@ export function overlaySeating<Data extends Seating>(data: Data, change: Change)
       updated_at: timeOf(change),
       ...(version === null ? { queued: true } : { version }),
     };
+    // A rating's version is the gate's next revision. When nothing else came between, this copy has seen it all.
+    const seats_revision = version === milestone.seats_revision + 1 ? version : milestone.seats_revision;
     return {
       ...data,
+      milestone: { ...milestone, seats_revision },
       people: withMe(data.people, program),
       seats: mine ? seats.map((seat) => (seat === mine ? rated : seat)) : [...seats, rated],
     };

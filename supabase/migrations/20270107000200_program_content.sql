@@ -70,7 +70,7 @@ create table public.assessments (
   seen jsonb,
   updated_at timestamptz,
   version integer not null default 0,
-  unique (assertion_id, membership_id),
+  unique (assertion_id, membership_id) include (program_id),
   check (value not in ('Concerns', 'NotReady') or comment is not null),
   foreign key (program_id, milestone_id) references public.milestones (program_id, id) on delete cascade,
   foreign key (program_id, assertion_id) references public.assertions (program_id, id) on delete cascade,
@@ -107,7 +107,7 @@ create table public.deliverables (
   foreign key (program_id, milestone_id) references public.milestones (program_id, id),
   foreign key (program_id, owner_id) references public.memberships (program_id, id)
 );
-create index deliverables_by_target on public.deliverables (program_id, target_date, id);
+create index deliverables_by_target on public.deliverables (program_id, target_date, id) include (status);
 create index deliverables_by_status on public.deliverables (program_id, status);
 create index deliverables_by_owner on public.deliverables (owner_id, program_id);
 create index deliverables_by_milestone on public.deliverables (milestone_id);

@@ -3,13 +3,16 @@ language plpgsql stable security definer set search_path = '' as $$
 declare
   caller constant uuid := auth.uid();
   address constant text := private.confirmed_email();
+  mine constant uuid[] := array(
+    select m.id from public.memberships m where m.user_id = caller
+    union all select m.id from public.memberships m where m.user_id is null and m.email = address);
 begin
   return query
   select m.id, p.name, coalesce(inviter.display_name, inviter.email), m.role
   from public.memberships m
   join public.programs p on p.id = m.program_id and not p.archived
   left join public.memberships inviter on inviter.id = m.invited_by
-  where m.status = 'invited' and (m.user_id = caller or (m.user_id is null and m.email = address))
+  where m.status = 'invited' and m.id = any (mine)
   order by m.invited_at desc;
 end $$;
 
@@ -62,8 +65,7 @@ begin
     -- A bound row follows its account, so it never passes to the next holder of the address.
     select * into member from public.memberships m
     where m.program_id = program.id
-      and (m.user_id is null and m.email = request ->> 'email'
-           or m.user_id in (select u.id from auth.users u where u.email = request ->> 'email'))
+      and request ->> 'email' = case when m.user_id is null then m.email else (select u.email from auth.users u where u.id = m.user_id) end
     order by m.status in ('active', 'invited') desc, m.invited_at desc limit 1;
   end if;
 
@@ -96,8 +98,10 @@ begin
         'deliverables', array(select id from public.deliverables where id = any (refs) and program_id = program.id),
         'decisions', array(select id from public.decisions where id = any (refs) and program_id = program.id)),
       'gate', case when (request ->> 'whole_gate')::boolean then json_build_object(
-        'assertions', array(select a from private.linked_assertions a where a.milestone_id = milestone.id order by a.position),
-        'seats', array(select s from public.assessments s where s.milestone_id = milestone.id),
+        'assertions', array(select a from (
+          select id, parent_assertion_id, statement from public.assertions where milestone_id = milestone.id order by position) a),
+        'seats', array(select s from (
+          select assertion_id, membership_id, value, comment, updated_at from public.assessments where milestone_id = milestone.id) s),
         'people', private.people(array(select membership_id from public.assessments where milestone_id = milestone.id))) end);
   end if;
 

@@ -77,8 +77,10 @@ begin
   family := top || array(select id from public.assertions where parent_assertion_id = top);
 
   select coalesce(json_agg(s), '[]'), array_agg(membership_id) into seats, raters
-  from (select assertion_id, membership_id, value, comment, seen, updated_at, version from public.assessments
-        where milestone_id = gate and (assertion_id = any (family) or membership_id = me) order by membership_id) s;
+  from (select assertion_id, membership_id, value, comment, seen, updated_at, version from (
+          select * from public.assessments where assertion_id = any (family)
+          union all select * from public.assessments where membership_id = me and milestone_id = gate and assertion_id <> all (family)) s
+        order by membership_id) s;
 
   return private.envelope(json_build_object(
     'program', frame,

@@ -63,6 +63,8 @@ declare
     when list = 'approvals' then '{deliverable, decision}'
     when list = 'decisions' then '{decision}'
     when list = 'assessments' then '{assertion}' end;
+  -- For very many ids, one pass over the caller's programs is quicker than a lookup of each.
+  many constant boolean := cardinality(ids) > 1000;
   from_place constant integer := coalesce(split_part(after, ' ', 1), '0');
   from_id constant uuid := coalesce(split_part(after, ' ', 2), '00000000-0000-0000-0000-000000000000');
 begin
@@ -77,7 +79,9 @@ begin
         select * from (
           select w.*, coalesce(date - date '0001-01-01', 4999999)
             + case when list = 'approvals' and kind = 'deliverable' and status <> 'Complete' then 5000000 else 0 end as place
-          from private.work_rows w where id = any (ids) and coalesce(kind = any (kinds), true)) placed
+          from (select * from private.work_rows where not many and id = any (ids)
+                union all select * from private.work_rows where many and (id in (select unnest(ids))) is true) w
+          where coalesce(kind = any (kinds), true)) placed
         where (place, id) >= (from_place, from_id) order by place, id limit size + 1) page) r);
 end $$;
 

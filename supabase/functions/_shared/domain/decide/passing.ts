@@ -16,9 +16,7 @@ function standingOf(scene: Scene): Standing {
   const answers = families
     .flatMap(({ top, subs }) => [top, ...subs])
     .map((assertion) => ({
-      id: assertion.id,
-      parent_assertion_id: assertion.parent_assertion_id,
-      statement: assertion.statement,
+      ...assertion,
       seats: assertion.seats.map(({ membership_id, value, comment, updated_at }) => ({
         membership_id,
         person: people[membership_id] ?? null,
