@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { settingsProblem } from '@/lib/settings';
+import { projectKey } from '@/supabase/functions/_shared/server/keys';
 
 const GOOD = { url: 'https://project.example', key: 'sb_publishable_x', sentryDsn: '' };
 const tokenFor = (role) => `e30.${Buffer.from(JSON.stringify({ role })).toString('base64url')}.x`;
@@ -26,4 +27,15 @@ test.each([
 
 test('a development build may use plain HTTP', () => {
   expect(settingsProblem({ ...GOOD, url: 'http://laptop.example:54321' }, true)).toBeNull();
+});
+
+test.each([
+  ['{"billing":"b","default":"d"}', 'd'],
+  ['{"rotated":"r"}', 'r'],
+  ['{}', 'legacy'],
+  [undefined, 'legacy'],
+])('of the secret keys %s, the functions use %s', (SUPABASE_SECRET_KEYS, used) => {
+  const env = new Map(Object.entries({ SUPABASE_SECRET_KEYS, SUPABASE_SERVICE_ROLE_KEY: 'legacy' }));
+  expect(projectKey('secret', env)).toBe(used);
+  expect(() => projectKey('publishable', env)).toThrow('SUPABASE_PUBLISHABLE_KEYS holds no key');
 });

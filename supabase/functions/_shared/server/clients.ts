@@ -1,17 +1,12 @@
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
+import { projectKey } from './keys.ts';
 import { relayGateway } from './relay.ts';
 
-function setting(name: string): string {
-  const value = Deno.env.get(name);
-  if (!value) throw new Error(`${name} is not set`);
-  return value;
-}
-
 const clientWith = (key: string): SupabaseClient =>
-  createClient(setting('SUPABASE_URL'), setting(key), { auth: { persistSession: false, autoRefreshToken: false } });
+  createClient(Deno.env.get('SUPABASE_URL') ?? '', key, { auth: { persistSession: false, autoRefreshToken: false } });
 
-export const anonymousClient = clientWith('SUPABASE_ANON_KEY');
-export const serviceClient = clientWith('SUPABASE_SERVICE_ROLE_KEY');
+export const anonymousClient = clientWith(projectKey('publishable', Deno.env));
+export const serviceClient = clientWith(projectKey('secret', Deno.env));
 export const push = relayGateway(serviceClient, {
   url: Deno.env.get('PUSH_RELAY_URL'),
   secret: Deno.env.get('PUSH_RELAY_SECRET'),
