@@ -1,7 +1,7 @@
 // Usage: build.ts [--out FOLDER] [PLATFORM...]
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { basename, join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { generateSW } from 'workbox-build';
 import { readSettings, settingsProblem } from '@/lib/settings';
@@ -29,6 +29,8 @@ execFileSync(
     'expo',
     'export',
     '--clear',
+    '--source-maps',
+    'external',
     '--output-dir',
     values.out,
     ...bytecode,
@@ -39,6 +41,13 @@ execFileSync(
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, NODE_ENV: 'production' },
   },
 );
+
+// With source maps, Hermes leaves its debug tables out of the bytecode. The maps are for Sentry, not for the web host.
+const maps = `${resolve(values.out)}-maps`;
+rmSync(maps, { recursive: true, force: true });
+mkdirSync(maps);
+for (const file of readdirSync(values.out, { recursive: true, encoding: 'utf8' }))
+  if (file.endsWith('.map')) renameSync(join(values.out, file), join(maps, basename(file)));
 
 // Lets the web app itself load without a connection. Its data is in the app's own cache.
 if (platforms.includes('web')) {
