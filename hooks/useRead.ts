@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { Answer } from '@/lib/reader';
 import { OVERLAYS, type ReadArgs, type ReadData, type ReadName } from '@/lib/reads/catalog';
+import { useIsShown } from './useIsShown';
 
 export type Read<Data> = {
   /** Undefined until it has been loaded once. Null when the item is gone. */
@@ -22,6 +21,8 @@ export type Read<Data> = {
 
 type Options = { enabled?: boolean; keepPrevious?: boolean };
 
+const neverNotify = () => (): void => {};
+
 /** A screen's data: the cache at once, the server's on each focus, and queued work laid over both. */
 export function useRead<Name extends ReadName>(
   name: Name,
@@ -30,7 +31,12 @@ export function useRead<Name extends ReadName>(
 ): Read<ReadData[Name]> {
   const { enabled = true, keepPrevious } = options;
   const { reader, outbox } = useWorkspace();
-  const waiting = useStore(outbox.state, (state) => state.waiting);
+  // A covered screen follows neither the queue nor the server. It catches up when it is shown again.
+  const shown = useIsShown();
+  const waiting = useSyncExternalStore(
+    shown ? outbox.state.subscribe : neverNotify,
+    () => outbox.state.getState().waiting,
+  );
 
   async function loadPage(after: string | null): Promise<Answer<Name>> {
     if (after === null) return reader.load(name, args);
@@ -53,7 +59,7 @@ export function useRead<Name extends ReadName>(
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     refetchOnMount: 'always',
     refetchOnWindowFocus: false,
-    subscribed: useIsFocused(),
+    subscribed: shown,
     enabled,
   });
 
