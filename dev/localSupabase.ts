@@ -41,11 +41,12 @@ export async function startLocalSupabase(): Promise<LocalSupabase> {
     throw new Error('This needs the Supabase CLI on PATH: https://supabase.com/docs/guides/local-development');
   supabase('start');
   supabase('migration', 'up');
-  // The functions come up last. Ours answers a caller without a session with 401.
+  // The first requests after a start can fail. Our function answers a caller without a session with 401.
   for (let tries = 0; tries < START_TRIES; tries++) {
+    const { error } = await localClient(local().secretKey).from('programs').select('id').limit(1);
     const { response } = await localClient().functions.invoke('command', { body: {} });
-    if (response?.status === 401) return local();
+    if (!error && response?.status === 401) return local();
     await sleep(1_000);
   }
-  throw new Error('The local Supabase started, but its command function does not answer.');
+  throw new Error('The local Supabase started, but its API or its command function does not answer.');
 }

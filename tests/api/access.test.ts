@@ -215,7 +215,7 @@ describe('functions', () => {
       target_date: inDays(0),
     });
     await who.lead.run(edit('deliverable', urgent, { working_status: 'Complete' }));
-const id = { ...(await freshItems()), urgent }[kind];
+    const id = { ...(await freshItems()), urgent }[kind];
     expect(
       await thoseWho(async ({ client }) => JSON.stringify((await client.rpc(`read_${name}`, args)).data).includes(id)),
     ).toEqual(allowed);

@@ -16,7 +16,7 @@ afterEach(async () => {
 
 export const sees = async (text) => (await screen.findAllByText(text)).at(-1);
 export const control = async (name, role = 'button') => (await screen.findAllByRole(role, { name })).at(-1);
-export const tap = async (name, role) => fireEvent.press(await control(name, role));
+export const tap = (name, role) => control(name, role).then((found) => act(async () => void fireEvent.press(found)));
 export const fill = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 
 export const closesSheets = () =>
