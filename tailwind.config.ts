@@ -17,10 +17,10 @@ export default {
     // In pixels, so that large text gets the room and the gutters and corners do not.
     spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),
     borderRadius: { lg: '8px', xl: '12px', '2xl': '16px', '3xl': '32px', full: '9999px' },
- colors: {
+    colors: {
       transparent: 'transparent',
-// Tailwind's reset colours placeholders with this one.
- gray: { 400: 'rgb(var(--muted))' },
+      // Tailwind's reset colours placeholders with this one.
+      gray: { 400: 'rgb(var(--muted))' },
       ...Object.fromEntries(
         Object.keys(PALETTES.light).map((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]),
       ),

@@ -46,7 +46,7 @@ export const FIELDS = {
 
 export type FieldName = keyof typeof FIELDS;
 
-export const isField = (name: string): name is FieldName => Object.hasOwn(FIELDS, name);
+const isField = (name: string): name is FieldName => Object.hasOwn(FIELDS, name);
 
 /** The known fields among some names, in the order in which they are shown. */
 export const inFieldOrder = (names: readonly string[]): FieldName[] =>

@@ -1,4 +1,4 @@
-import { groupBy } from '@domain/gate';
+import { groupBy } from '@domain/lists';
 import { cacheKey, type Reader } from './reader';
 import { detailTypeOf, MY_LISTS, type WorkRow } from './reads/work';
 import { type Cache, CACHE_BUDGET_BYTES } from './storage/cache';

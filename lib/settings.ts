@@ -10,7 +10,7 @@ export const readSettings = (): Settings => ({
 
 export const settings = readSettings();
 
-export function isSecretKey(key: string): boolean {
+function isSecretKey(key: string): boolean {
   if (key.startsWith('sb_secret_')) return true;
   try {
     return atob((key.split('.')[1] ?? '').replace(/-/g, '+').replace(/_/g, '/')).includes('"service_role"');

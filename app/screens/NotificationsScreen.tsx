@@ -58,7 +58,6 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
       >
         {(notice) => (
           <ItemCard
-            
             leading={<Avatar icon={ITEM_ICONS[notice.item_type]} tone={notice.read_at ? 'muted' : 'accent'} />}
             title={`${NOTIFICATION_TITLES[notice.kind]}: ${notice.title}`}
             detail={joined(notice.program_name, formatTime(notice.created_at))}

@@ -31,7 +31,6 @@ export function Header({ title, eyebrow, chips, detail, actions, onBack }: Heade
         kind={title.length > (chips ? LARGE_CHARACTERS * 3 : LARGE_CHARACTERS) ? 'longHeader' : 'header'}
         level={1}
         numberOfLines={2}
-        
       >
         {title}
       </Text>

@@ -24,9 +24,7 @@ export function IconButton({ label, icon, onPress, count = 0, busy, bare }: Prop
       )}
       {count > 0 && (
         <View className="absolute -right-1 -top-1 min-w-5 items-center rounded-full bg-bad-bar px-1 py-0.5">
-          <Text kind="badge">
-            {count > 99 ? '99+' : count}
-          </Text>
+          <Text kind="badge">{count > 99 ? '99+' : count}</Text>
         </View>
       )}
     </Touchable>

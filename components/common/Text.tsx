@@ -9,7 +9,7 @@ const KINDS = {
   header: ['text-[24px] leading-[28px] font-black tracking-tight', 'ink'],
   longHeader: ['text-[18px] leading-[22px] font-black tracking-tight', 'ink'],
   badge: ['text-[12px] leading-[16px] font-bold', 'on-action'],
- title: ['text-2xl leading-7 font-black tracking-tight', 'ink'],
+  title: ['text-2xl leading-7 font-black tracking-tight', 'ink'],
   heading: ['text-base leading-snug font-bold', 'ink'],
   strong: ['text-sm font-bold', 'ink'],
   body: ['text-sm', 'body'],
@@ -28,6 +28,11 @@ export function Text({ kind = 'body', color, level, className = '', ...props }: 
   const [style, usualColor] = KINDS[kind];
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
-    <NativeText className={`min-w-0 ${style} ${TEXT[color ?? usualColor]} ${className}`} maxFontSizeMultiplier={MAX_SCALE[kind]} {...heading} {...props} />
+    <NativeText
+      className={`min-w-0 ${style} ${TEXT[color ?? usualColor]} ${className}`}
+      maxFontSizeMultiplier={MAX_SCALE[kind]}
+      {...heading}
+      {...props}
+    />
   );
 }

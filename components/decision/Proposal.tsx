@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import type { Decision } from '@domain/model';
 import { Chip } from '@/components/common/Chip';
 import { Divided } from '@/components/common/Divided';
+import { Fact } from '@/components/common/Fact';
 import { FullTitle } from '@/components/common/Header';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
-import { Fact } from '@/components/shared/FieldChanges';
 import { formatDay } from '@/lib/format';
 
 export function Proposal({ decision }: { decision: Decision }): ReactNode {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { DELIVERABLE_STATUSES } from '@domain/model';
 import { Icon } from '@/components/common/Icon';
 import { Pair } from '@/components/common/Pair';
+import { SearchBox } from '@/components/common/SearchBox';
 import { Select } from '@/components/common/Select';
 import { Text } from '@/components/common/Text';
-import { TextBox } from '@/components/common/TextBox';
 import { OUTLINE } from '@/components/common/tones';
 import { Touchable } from '@/components/common/Touchable';
 import { Wrap } from '@/components/common/Wrap';
@@ -38,14 +38,7 @@ export function Filters({ filters, onChange }: Props): ReactNode {
   return (
     <View className="gap-3">
       <Pair>
-        <TextBox
-          label="Search"
-          placeholder="Search titles"
-          inputMode="search"
-          autoCorrect={false}
-          value={typed}
-          onChangeText={setTyped}
-        />
+        <SearchBox placeholder="Search titles" value={typed} onChangeText={setTyped} />
         <Select
           label="Status"
           value={filters.status ?? ''}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { daysBetween } from '@domain/days';
-import { groupBy } from '@domain/gate';
+import { groupBy } from '@domain/lists';
 import type { Day } from '@domain/model';
 import { Text } from '@/components/common/Text';
 import { FILL } from '@/components/common/tones';

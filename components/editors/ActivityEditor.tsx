@@ -3,9 +3,9 @@ import { activityDatesProblem } from '@domain/deliverable';
 import { activityFields, valuesOf } from '@domain/fields';
 import { type Activity, ACTIVITY_STATUSES, type Id } from '@domain/model';
 import { Row } from '@/components/common/Row';
+import { SearchBox } from '@/components/common/SearchBox';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
-import { TextBox } from '@/components/common/TextBox';
 import { TextField } from '@/components/common/TextField';
 import { CommandSheet } from '@/components/shared/form/CommandSheet';
 import { DateField } from '@/components/shared/form/DateField';
@@ -41,7 +41,7 @@ function ParentPicker({ program, onPick, onClose }: NewProps & { onPick(parent: 
   );
   return (
     <Sheet title="For which deliverable?" onClose={onClose}>
-      <TextBox label="Search" placeholder="Search" inputMode="search" value={search} onChangeText={setSearch} />
+      <SearchBox value={search} onChangeText={setSearch} />
       {!read.data && <NoData read={read} />}
       {read.data?.rows.length === 0 && (
         <Text color="muted">No deliverable found. An activity is a step of a deliverable.</Text>

@@ -3,16 +3,16 @@ import type { Id } from '@domain/model';
 import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
 import { Choice } from '@/components/common/Choice';
+import { SearchBox } from '@/components/common/SearchBox';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
-import { TextBox } from '@/components/common/TextBox';
 import { NoData } from '@/components/shared/Unloaded';
 import type { Read } from '@/hooks/useRead';
 
 type Props = {
   title: string;
   read: Read<unknown>;
-  rows: { id: Id; title: string; detail?: string }[];
+  rows: { id: Id; title: string }[];
   picked: readonly Id[];
   onChange(picked: Id[]): void;
   search: string;
@@ -26,14 +26,7 @@ export function PickSheet({ title, read, rows, picked, onChange, search, onSearc
     onChange(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id].sort());
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
-      <TextBox
-        label="Search"
-        placeholder="Search"
-        inputMode="search"
-        autoCorrect={false}
-        value={search}
-        onChangeText={onSearch}
-      />
+      <SearchBox value={search} onChangeText={onSearch} />
       {!read.data ? <NoData read={read} /> : rows.length === 0 && <Text color="muted">Nothing found.</Text>}
       <Capped items={rows} first={30} noun="choices">
         {({ id, ...row }) => (

@@ -1,6 +1,7 @@
 // The parts of "What stands in the way". The confirmation for passing shows them too, without links.
 import { type ReactNode, useState } from 'react';
-import { groupBy, hasLeft, seatless } from '@domain/gate';
+import { hasLeft, seatless } from '@domain/gate';
+import { groupBy } from '@domain/lists';
 import type { Assertion, Id } from '@domain/model';
 import { Avatar } from '@/components/common/Avatar';
 import { Callout } from '@/components/common/Callout';

@@ -25,7 +25,9 @@ export function NextGate({ data }: { data: OverviewRead }): ReactNode {
       <CardTitle title="Next gate" icon="flag" chevron="right" />
       <Wrap className="-my-1">
         <View className="shrink grow basis-[8rem] gap-0.5">
-          <Text kind="title" numberOfLines={3}>{gate.name}</Text>
+          <Text kind="title" numberOfLines={3}>
+            {gate.name}
+          </Text>
           <Text kind="small">{dayAndDistance(gate.gate_date, today)}</Text>
         </View>
         <ScoreFigure score={gate} />

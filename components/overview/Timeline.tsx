@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import type { Day } from '@domain/model';
-import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
 import { StateChip } from '@/components/common/Chip';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { TimelineStep } from '@/components/common/TimelineStep';
 import { Touchable } from '@/components/common/Touchable';
 import { ReadinessBar, ScoreAndState, scoreInWords } from '@/components/shared/ReadinessBar';
 import { STATES } from '@/constants/states';
@@ -42,16 +41,11 @@ function Gate({
     <Touchable
       label={`${gate.name}, ${when}, ${scoreInWords(gate)}`}
       onPress={() => go.navigate('Milestone', { id: gate.id })}
-      className="flex-row gap-3"
     >
-      <View className="items-center">
-        <Avatar icon={icon} tone={tone} />
-        {!isLast && <View className="-mb-3 w-0.5 grow bg-line" />}
-      </View>
-      <View className="flex-1 gap-2 pb-1">
+      <TimelineStep icon={icon} tone={tone} isLast={isLast}>
         <Row title={gate.name} detail={when} trailing={standing} />
         <ReadinessBar score={gate} />
-      </View>
+      </TimelineStep>
     </Touchable>
   );
 }

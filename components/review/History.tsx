@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { People } from '@domain/model';
-import { Avatar } from '@/components/common/Avatar';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { TimelineStep } from '@/components/common/TimelineStep';
 import { FieldChange } from '@/components/shared/FieldChanges';
 import { MoreButton } from '@/components/shared/PagedBody';
 import { useRows } from '@/hooks/useRows';
@@ -16,23 +15,17 @@ import type { Subject } from './subject';
 function SaveEntry({ save, people, isLast }: { save: Save; people: People; isLast: boolean }): ReactNode {
   const { headline, icon, tone, fields, notes } = tellSave(save, people);
   return (
-    <View className="flex-row gap-3">
-      <View className="items-center">
-        <Avatar icon={icon} tone={tone} />
-        {!isLast && <View className="-mb-3 w-0.5 grow bg-line" />}
-      </View>
-      <View className="flex-1 gap-1 pb-1">
-        <Row title={headline} detail={formatTime(save.at)} />
-        {fields.map(({ field, old_value, new_value, names }) => (
-          <FieldChange key={field} field={field} before={old_value} after={new_value} names={names ?? people} />
-        ))}
-        {notes.map((note) => (
-          <Text key={note} selectable>
-            {note}
-          </Text>
-        ))}
-      </View>
-    </View>
+    <TimelineStep icon={icon} tone={tone} isLast={isLast}>
+      <Row title={headline} detail={formatTime(save.at)} />
+      {fields.map(({ field, old_value, new_value, names }) => (
+        <FieldChange key={field} field={field} before={old_value} after={new_value} names={names ?? people} />
+      ))}
+      {notes.map((note) => (
+        <Text key={note} selectable>
+          {note}
+        </Text>
+      ))}
+    </TimelineStep>
   );
 }
 

@@ -1,6 +1,6 @@
 // The 64 tasks of the GSA schedule. Their people, dates, figures and results are made up.
 import type { DeliverableValues } from '@domain/fields';
-import { groupBy } from '@domain/gate';
+import { groupBy } from '@domain/lists';
 import type { ActivityStatus, Id } from '@domain/model';
 import type { Result } from '@domain/refusal';
 import { inDays } from '../fields';

@@ -1,6 +1,6 @@
 // The GSA go-live checklist, and the gates before it. Assignees, ratings and comments are made up.
 import type { AssertionValues } from '@domain/fields';
-import { groupBy } from '@domain/gate';
+import { groupBy } from '@domain/lists';
 import type { Id, Rating } from '@domain/model';
 import { TRAINING_FORMAT } from './decisions';
 import { CUTOVER, deliverableId, GATE_DAYS, MOCK_CONVERSIONS, TRAINING } from './deliverables';

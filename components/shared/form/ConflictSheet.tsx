@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { compareEdits, without } from '@domain/changes';
+import { compareEdits } from '@domain/changes';
+import { without } from '@domain/lists';
 import type { FieldValues, Id } from '@domain/model';
 import { CHANGED_BY_SOMEONE_ELSE, type Theirs } from '@domain/refusal';
 import { Button } from '@/components/common/Button';

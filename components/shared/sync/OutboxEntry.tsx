@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button';
 import { CARD } from '@/components/common/Card';
 import { StateChip } from '@/components/common/Chip';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { Fact } from '@/components/common/Fact';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
@@ -15,7 +16,7 @@ import { useAction } from '@/hooks/useAction';
 import { useNames } from '@/hooks/useNames';
 import { formatField, formatTime } from '@/lib/format';
 import { type Entry, inputOf, overTheirs } from '@/lib/outbox/entry';
-import { Fact, FieldChanges } from '../FieldChanges';
+import { FieldChanges } from '../FieldChanges';
 import { ConflictSheet } from '../form/ConflictSheet';
 
 type Props = { entry: Entry; state: 'Queued' | 'NeedsAttention'; reason: string };

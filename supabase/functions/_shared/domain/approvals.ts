@@ -1,5 +1,5 @@
 // Verdicts, as deliverables and decisions share them.
-import { without } from './changes.ts';
+import { without } from './lists.ts';
 import type { Approval, Id, Verdict } from './model.ts';
 
 type Vote = Pick<Approval, 'approver_id' | 'verdict'>;

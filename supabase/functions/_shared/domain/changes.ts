@@ -1,6 +1,7 @@
+import { without } from './lists.ts';
 import type { FieldValue, FieldValues } from './model.ts';
 
-export const sameValue = (a: FieldValue | undefined, b: FieldValue | undefined): boolean =>
+const sameValue = (a: FieldValue | undefined, b: FieldValue | undefined): boolean =>
   JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 
 /** The entries of `after` that differ from `before`. */
@@ -10,11 +11,6 @@ export const changedValues = <Values extends FieldValues>(before: FieldValues, a
   ) as Partial<Values>;
 
 export const isEmpty = (values: object): boolean => Object.keys(values).length === 0;
-
-export function without<Item>(all: readonly Item[], dropped: readonly Item[]): Item[] {
-  const drop = new Set(dropped);
-  return all.filter((item) => !drop.has(item));
-}
 
 export type Overlap = { both: string[]; onlyMine: string[]; onlyTheirs: string[] };
 

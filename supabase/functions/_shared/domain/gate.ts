@@ -1,5 +1,6 @@
 // The shape of a gate: assertions, their sub-assertions and their seats.
 import type { AssertionValues } from './fields.ts';
+import { groupBy } from './lists.ts';
 import type { Assertion, Id, Person, Seat } from './model.ts';
 import type { PooledSeats } from './readiness.ts';
 
@@ -9,16 +10,6 @@ type Answer = Pick<Seat, 'assertion_id' | 'value'>;
 export type Seated<A, S> = A & { seats: S[] };
 /** A top-level assertion, its sub-assertions, and the seats of them all. */
 export type Family<A, S> = { top: Seated<A, S>; subs: Seated<A, S>[]; pool: S[] };
-
-export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
-}
 
 export function familiesOf<A extends Node, S extends Answer>(
   assertions: readonly A[],

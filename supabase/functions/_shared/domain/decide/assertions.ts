@@ -1,7 +1,8 @@
-import { changedValues, isEmpty, without } from '../changes.ts';
+import { changedValues, isEmpty } from '../changes.ts';
 import type { CommandOf } from '../commands.ts';
 import { type AssertionValues, MAX_SEATS } from '../fields.ts';
 import { assertionValues } from '../gate.ts';
+import { without } from '../lists.ts';
 import type { Id } from '../model.ts';
 import { refuse } from '../refusal.ts';
 import { present, requireKnown, requireLead, requireVersion, unpassedMilestone } from './checks.ts';

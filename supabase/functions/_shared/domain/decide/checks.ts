@@ -1,5 +1,5 @@
 // Checks that several commands share. Each returns quietly or refuses.
-import { without } from '../changes.ts';
+import { without } from '../lists.ts';
 import type { FieldValue, FieldValues, Milestone } from '../model.ts';
 import { CHANGED_BY_SOMEONE_ELSE, GONE, type Refusal, refuse, Refused } from '../refusal.ts';
 import type { Scene } from './situation.ts';

@@ -41,7 +41,11 @@ export type Scene = {
   last_save: { by: string; at: Timestamp } | null;
   /** Which of the ids that the command names belong to this program. People must be active or invited. */
   known: Record<'people' | 'milestones' | 'deliverables' | 'decisions', Id[]>;
-  gate: { assertions: Omit<RecordedAnswers, 'seats'>[]; seats: Omit<Seat, 'seen' | 'version'>[]; people: People } | null;
+  gate: {
+    assertions: Omit<RecordedAnswers, 'seats'>[];
+    seats: Omit<Seat, 'seen' | 'version'>[];
+    people: People;
+  } | null;
 };
 
 export type Situation = {
