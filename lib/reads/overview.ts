@@ -6,7 +6,7 @@ export type Share = { all: number; mine: number };
 export type OverviewRead = {
   program: ProgramFrame;
   details: Queueable<Program>;
-  milestones: Queueable<Milestone>[];
+  milestones: Queueable<Omit<Milestone, 'sort_order' | 'seats_revision' | 'scored_revision'>>[];
   next_milestone_id: Id | null;
   deliverables: Partial<Record<DeliverableStatus, number>>;
   overdue: Share;

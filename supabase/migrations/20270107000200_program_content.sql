@@ -50,7 +50,7 @@ create table public.assertions (
   is_top boolean generated always as (parent_assertion_id is null) stored,
   parent_is_top boolean generated always as (true) stored,
   unique (id, program_id),
-  unique (milestone_id, id, is_top),
+  unique (milestone_id, id, is_top) include (program_id),
   foreign key (program_id, milestone_id) references public.milestones (program_id, id) on delete cascade,
   foreign key (milestone_id, parent_assertion_id, parent_is_top)
     references public.assertions (milestone_id, id, is_top) on delete cascade

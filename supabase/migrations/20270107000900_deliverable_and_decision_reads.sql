@@ -103,7 +103,7 @@ language plpgsql stable set search_path = '' as $$
 declare
   frame constant json := private.program_frame(target);
   today constant date := (now() at time zone (frame ->> 'time_zone'))::date;
-  size constant integer := case when after is null then 40 else 200 end;
+  size constant integer := case when after is null then 25 else 200 end;
   wanted_status constant text := filters ->> 'status';
   wanted_owner constant uuid := case when filters ? 'mine' then frame -> 'me' ->> 'id' end;
   due_from constant date := case when filters ? 'soon' then today else '-infinity' end;

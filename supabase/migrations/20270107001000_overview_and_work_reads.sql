@@ -56,7 +56,7 @@ end $$;
 create function private.work_page(ids uuid[], list text, after text) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
-  size constant integer := case when after is null then 40 else 200 end;
+  size constant integer := case when after is null then 25 else 200 end;
   -- Spares the search for the ids in tables that cannot hold them.
   kinds constant text[] := case
     when list in ('overdue', 'commitments') then '{deliverable, activity}'
@@ -107,7 +107,10 @@ begin
   return private.envelope(json_build_object(
     'program', frame,
     'details', (select p from public.programs p where id = target),
-    'milestones', array(select m from public.milestones m where program_id = target order by gate_date, sort_order, created_at),
+    'milestones', array(
+      select m from (
+        select id, name, gate_date, state, readiness_pct, breakdown, version from public.milestones
+        where program_id = target order by gate_date, sort_order, created_at) m),
     'next_milestone_id', private.next_milestone(target) ->> 'id',
     'deliverables', (select coalesce(json_object_agg(status, count), '{}')
                      from (select status, count(*) from public.deliverables where program_id = target group by status) counts),
