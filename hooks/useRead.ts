@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { Answer } from '@/lib/reader';
@@ -12,7 +12,7 @@ export type Read<Data> = {
   pages: Data[];
   /** Why the latest attempt failed. The data of an earlier one is still there. */
   error: Error | null;
-  updatedAt: number;
+  key: QueryKey;
   fetching: boolean;
   hasMore: boolean;
   loadMore(): void;
@@ -46,8 +46,9 @@ export function useRead<Name extends ReadName>(
       .catch((error: unknown) => reader.cached(name, pageArgs)?.data ?? Promise.reject(error));
   }
 
+  const key = [name, args];
   const query = useInfiniteQuery({
-    queryKey: [name, args],
+    queryKey: key,
     queryFn: ({ pageParam }) => loadPage(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => (page && 'next' in page ? page.next : null),
@@ -77,8 +78,11 @@ export function useRead<Name extends ReadName>(
     data: loaded && (pages[0] ?? null),
     pages,
     error: query.error,
-    updatedAt: query.dataUpdatedAt,
-    fetching: query.isFetching,
+    key,
+    // Only a screen that reads this is drawn again for a reload that brings nothing new.
+    get fetching() {
+      return query.isFetching;
+    },
     hasMore: query.hasNextPage,
     loadMore: () => void query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage }),
     refresh: query.refetch,

@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,15 +20,18 @@ const SLOW_AFTER_MS = 3_000;
 
 /** Says when the screen's data is not fresh or work is unsent. It takes its own room, and so covers nothing. */
 export function SyncBanner({ read }: { read: Read<unknown> }): ReactNode {
-  const { waiting, parked, unreadable, stuck } = useStore(useWorkspace().outbox.state);
+  const { outbox, reader } = useWorkspace();
+  const { waiting, parked, unreadable, stuck } = useStore(outbox.state);
+  const fetching = useIsFetching({ queryKey: read.key, exact: true }) > 0;
+  const updatedAt = reader.queries.getQueryState(read.key)?.dataUpdatedAt;
   const offline = !useOnline() || failedWith(read.error, 'offline');
-  const slow = useDebounced(read.fetching, SLOW_AFTER_MS, false) && read.fetching;
+  const slow = useDebounced(fetching, SLOW_AFTER_MS, false) && fetching;
   const [open, setOpen] = useState(false);
 
   const refused = parked.length + unreadable.length;
   // Work that is on its way this moment is not worth moving the screen for.
   const queued = offline || stuck ? waiting.length : 0;
-  const age = read.data === undefined ? '' : ` – last updated ${formatTime(read.updatedAt)}`;
+  const age = updatedAt ? ` – last updated ${formatTime(updatedAt)}` : '';
   const trouble = read.error ? 'Could not refresh' : slow && 'Slow connection';
   const staleness = offline ? `Offline${age}` : trouble && age && `${trouble}${age}`;
   const look =
