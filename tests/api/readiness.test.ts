@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { scoreOf } from '@domain/readiness';
 import { gateSeats } from '@/lib/reads/assertion';
 import { gateOf } from '@/lib/reads/milestone';
+import { overlaySeating } from '@/lib/reads/seats';
 import { edit, inDays, newProgram, rating, sql, times } from '../support/world';
 
 async function seated() {
@@ -146,4 +147,18 @@ test('the next milestone is the earliest that is not Passed, even if late', asyn
   expect((await lead.read('programs')).programs[0].next_milestone.id).toBe(first);
   await lead.run(await program.passing(first));
   expect((await lead.read('overview', { target: program.id })).next_milestone_id).toBe(second);
+});
+
+test.each([
+  [false, 200],
+  [true, 409],
+])('a lead’s own rating counts as seen; with another in between (%s), passing answers %i', async (between, status) => {
+  const { lead, gate, assertion, join, passing } = await newProgram();
+  const colleague = await join();
+  const work = rating(await assertion({ assignee_ids: [lead.seat, colleague.seat] }));
+  const cached = await lead.read('milestone', { target: gate });
+  if (between) await colleague.run(work);
+  const { version } = await lead.run(work);
+  const { seats_revision } = overlaySeating(cached, { work, version, at: 0, about: { milestone_id: gate } }).milestone;
+  expect((await lead.attempt({ ...(await passing()), seats_revision })).status).toBe(status);
 });

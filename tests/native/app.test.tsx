@@ -82,8 +82,8 @@ test('a stakeholder updates, comments offline and approves from My Work', async 
   await fill('Comment (required)', 'Too costly.');
   await tap('Reject');
   await sees('Rejected by Data lead');
-  expect((await me.read('decision', { target: decision })).decision.status).toBe('Rejected');
-  expect(await me.read('deliverable', { target })).toMatchObject({
+  await eventually(() => me.read('decision', { target: decision }), { decision: { status: 'Rejected' } });
+  await eventually(() => me.read('deliverable', { target }), {
     deliverable: { status: 'Approved', actual_effort_h: 1.5, pct_complete: 100 },
     activities: [{ status: 'Done' }],
     comments: { rows: [{ body: 'From the plane' }] },
