@@ -25,8 +25,6 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
 
   const { program, milestone } = gate;
   const close = (): void => setSheet(null);
-  const isBare = gate.families.length === 0;
-  const assertions = <AssertionList gate={gate} onAdd={() => setSheet('assertion')} />;
   return (
     <Screen
       read={read}
@@ -43,12 +41,16 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
           main={
             <>
               <ScoreCard gate={gate} />
-              {isBare ? assertions : milestone.state !== 'Passed' && <InTheWay gate={gate} />}
+              {milestone.state !== 'Passed' && gate.families.length > 0 && <InTheWay gate={gate} />}
               {gate.records.length > 0 && <GateRecords gate={gate} />}
+            </>
+          }
+          side={
+            <>
+              <AssertionList gate={gate} onAdd={() => setSheet('assertion')} />
               {canManage(program) && <GateDecision gate={gate} />}
             </>
           }
-          side={!isBare && assertions}
         />
       </Body>
       {sheet === 'edit' && <MilestoneEditor data={gate} onClose={close} />}

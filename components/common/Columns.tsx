@@ -8,7 +8,7 @@ export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): R
   return (
     <View className={twoColumns ? 'flex-row items-start gap-4' : 'gap-3'}>
       <View className={`gap-3 ${twoColumns ? 'shrink grow-[6] basis-0' : ''}`}>{main}</View>
-      {side && <View className={`gap-3 ${twoColumns ? 'shrink grow-[5] basis-0' : ''}`}>{side}</View>}
+      <View className={`gap-3 ${twoColumns ? 'shrink grow-[5] basis-0' : ''}`}>{side}</View>
     </View>
   );
 }
