@@ -11,7 +11,7 @@ export function SubjectChips({ subject: { item, mine } }: { subject: Subject }):
   return (
     <>
       <StateChip state={item.status} />
-      {mine?.verdict === 'Pending' && item.status !== 'Open' && <Chip label="Your approval" tone="warn" icon="gavel" />}
+      {mine?.verdict === 'Pending' && item.status !== 'Open' && <Chip label="Your approval" tone="warn" />}
       {item.queued && <StateChip state="Queued" />}
     </>
   );
