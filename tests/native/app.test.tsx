@@ -1,16 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { colorScheme } from 'nativewind';
 import { processColor, StyleSheet } from 'react-native';
+import { App } from '@/app/App';
 import { PALETTES } from '@/constants/colors';
+import { mailedCode } from '@/dev/mailbox';
 import { inDays, newEmail, newLogin, newProgram, sql } from '../support/world';
 import { closesSheets, control, fill, goOffline, launch, sees, select, tap } from './phone';
 
 afterAll(() => sql.end());
 
 const eventually = (read, expected) => waitFor(async () => expect(await read()).toMatchObject(expected));
+
+test('a first sign-in by code asks for a name', async () => {
+  const email = newEmail();
+  render(<App />);
+  await fill('E-mail', email);
+  await fill('Code', await mailedCode(email, () => tap('Send me a code').then(() => sees('Check your e-mail'))));
+  await tap('Sign in');
+  await fill('Your name', 'Data lead');
+  await tap('Continue');
+  expect(await sees('No programs yet')).toBeOnTheScreen();
+});
 
 test('a lead sets up a gate, rates it and passes it', async () => {
   await launch(await newLogin('Program lead'));
