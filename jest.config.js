@@ -4,7 +4,6 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-
   roots: ['<rootDir>/tests/native'],
   setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
   moduleNameMapper: { '^@domain/(.*)$': '<rootDir>/supabase/functions/_shared/domain/$1', '^@/(.*)$': '<rootDir>/$1' },

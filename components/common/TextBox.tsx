@@ -11,7 +11,6 @@ export function TextBox({ label, invalid, className = '', ...props }: TextBoxPro
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
-
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={`${INPUT} text-base text-ink placeholder:text-muted ${state} ${props.multiline ? 'min-h-[5.5rem]' : ''} ${className}`}
       {...props}

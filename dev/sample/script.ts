@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import type { Intent } from '@domain/commands';
-
 import type { Id } from '@domain/model';
 import type { Result } from '@domain/refusal';
 import { type Actor, succeeded } from '../actor';

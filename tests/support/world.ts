@@ -1,12 +1,12 @@
 // Each test makes its own accounts and program, and leaves other data alone.
 import { randomUUID } from 'node:crypto';
 import postgres from 'postgres';
-
 import { enrol, succeeded } from '@/dev/actor';
 import { FIELDS, inDays } from '@/dev/fields';
 import { local } from '@/dev/localSupabase';
 
 export { FIELDS, inDays };
+export { rating, verdict } from '@/dev/intents';
 export { times } from '@/dev/random';
 
 export const newEmail = () => `${randomUUID().slice(-12)}@test.example`;
@@ -20,24 +20,6 @@ export async function newLogin(name) {
   const password = randomUUID();
   return { ...(await enrol(newEmail(), name, password)), password };
 }
-
-export const rating = (target, value = 'Ready', version = 0) => ({
-  type: 'assertion.rate',
-  target,
-  version,
-  value,
-  comment: value === 'Ready' ? '' : 'Balances differ.',
-  seen: { statement: 1, evidence: {} },
-});
-
-export const verdict = (target, given = 'Approved', version = 1, item_type = 'deliverable') => ({
-  type: 'approval.decide',
-  item_type,
-  target,
-  version,
-  verdict: given,
-  comment: given === 'Approved' ? '' : 'Credit notes are missing.',
-});
 
 export const edit = (entity, target, changes, version = 1) => ({ type: `${entity}.update`, target, version, changes });
 
