@@ -4,6 +4,10 @@ const { withNativeWind } = require('nativewind/metro');
 // Expo's defaults, plus the ids that match a crash report to its source map.
 const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 
+// Settings are written into the code that Metro caches, so each set of them needs a cache of its own.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion = JSON.stringify(settings.sort());
+
 module.exports = withNativeWind(config, {
   input: './global.css',
   configPath: './tailwind.config.ts',

@@ -22,13 +22,11 @@ if (problem) {
 
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-// Without --clear, Metro would reuse the settings of an earlier build.
 execFileSync(
   'npx',
   [
     'expo',
     'export',
-    '--clear',
     '--source-maps',
     'external',
     '--output-dir',
