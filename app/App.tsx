@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '@/components/common/Button';
 import { Doorway } from '@/components/common/Doorway';
-import { ToastHost } from '@/components/common/ToastHost';
+import { SheetHost } from '@/components/common/SheetHost';
 import { session, startSession } from '@/lib/auth/session';
 import { watchNetwork } from '@/lib/connection';
 import { reportError, startCrashReports } from '@/lib/crash/reports';
@@ -41,10 +41,11 @@ export function App(): ReactNode {
           {problem ? (
             <Doorway title="Readymile is not set up yet" text={`${problem} Then build the app again.`} />
           ) : (
-            <Entrance />
+            <SheetHost>
+              <Entrance />
+            </SheetHost>
           )}
         </ErrorBoundary>
-        <ToastHost />
       </View>
     </SafeAreaProvider>
   );

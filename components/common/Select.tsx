@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactNode, useState } from 'react';
 import { Platform, View } from 'react-native';
+import { useEcho } from '@/hooks/useEcho';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
 import { Opener } from './Opener';
@@ -18,14 +19,15 @@ type Props<Value extends string> = {
 
 function ThemedPicker<Value extends string>({ label, value, options, onChange, disabled }: Props<Value>): ReactNode {
   const { ink, card } = usePalette();
+  const [shown, change] = useEcho(value, onChange);
   return (
     <Picker
       aria-label={label}
       accessibilityLabel={label}
       mode="dropdown"
       enabled={!disabled}
-      selectedValue={value}
-      onValueChange={(picked) => onChange(picked)}
+      selectedValue={shown}
+      onValueChange={change}
       dropdownIconColor={ink}
       itemStyle={{ color: ink }}
       style={{

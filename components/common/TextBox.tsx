@@ -1,11 +1,13 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useEcho } from '@/hooks/useEcho';
 
 export const INPUT = 'min-h-11 rounded-lg border bg-card px-3 py-2';
 
 export type TextBoxProps = TextInputProps & { label: string; invalid?: boolean; ref?: Ref<TextInput> };
 
 export function TextBox({ label, invalid, className = '', ...props }: TextBoxProps): ReactNode {
+  const [value, change] = useEcho(props.value, props.onChangeText);
   const state = `${invalid ? 'border-bad' : 'border-edge focus:border-accent'} ${props.readOnly ? 'opacity-60' : ''}`;
   return (
     <TextInput
@@ -14,6 +16,8 @@ export function TextBox({ label, invalid, className = '', ...props }: TextBoxPro
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={`${INPUT} text-base text-ink placeholder:text-muted ${state} ${props.multiline ? 'min-h-[5.5rem]' : ''} ${className}`}
       {...props}
+      value={value}
+      onChangeText={change}
     />
   );
 }

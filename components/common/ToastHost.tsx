@@ -4,16 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { toasts } from '@/lib/toast';
 import { Icon } from './Icon';
-import { useIsTopmost } from './openSheets';
 import { Text } from './Text';
 import { OUTLINE } from './tones';
 
 const ICONS = { good: 'check-circle', bad: 'exclamation-circle', info: 'clock-o' } as const;
 
-/** A sheet covers the app's own host, so each sheet has one too. The topmost shows the toast. */
-export function ToastHost({ sheetId }: { sheetId?: string }): ReactNode {
-  const isTopmost = useIsTopmost(sheetId);
-  const toast = useStore(toasts, (state) => (isTopmost ? state.toast : null));
+export function ToastHost(): ReactNode {
+  const { toast } = useStore(toasts);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {

@@ -1,17 +1,20 @@
-import { useEffect, useId } from 'react';
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
-const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
+export type OpenSheet = { id: string; title: string; onClose(): void; layer: ReactNode };
 
-/** Counts a sheet as open while it is rendered, and returns its id. */
-export function useOpenSheet(): string {
-  const id = useId();
-  useEffect(() => {
-    useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
-  return id;
-}
+/** From the bottom layer to the top one. */
+export const useOpenSheets = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
-/** Whether nothing covers a sheet or, without an id, the app itself. */
-export const useIsTopmost = (sheetId?: string): boolean => useOpenSheets(({ ids }) => ids.at(-1) === sheetId);
+/** Puts a new sheet on top, or redraws an open one in its place. */
+export const drawSheet = (sheet: OpenSheet): void =>
+  useOpenSheets.setState(({ sheets }) => ({
+    sheets: sheets.some(({ id }) => id === sheet.id)
+      ? sheets.map((open) => (open.id === sheet.id ? sheet : open))
+      : [...sheets, sheet],
+  }));
+
+export const removeSheet = (id: string): void =>
+  useOpenSheets.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open.id !== id) }));
+
+export const closeTopSheet = (): void => useOpenSheets.getState().sheets.at(-1)?.onClose();
