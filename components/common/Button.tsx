@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { TextColor } from '@/constants/colors';
 import type { IconName } from '@/constants/states';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon } from './Icon';
+import { ReadOnly } from './ReadOnly';
+import { Settling } from './Settling';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,11 +42,12 @@ export function Button({
 }: ButtonProps): ReactNode {
   const [style, color] = KINDS[kind];
   const palette = usePalette();
+  const held = use(Settling) || use(ReadOnly);
   return (
     <Touchable
       label={spokenLabel}
       onPress={onPress}
-      disabled={disabled || busy}
+      disabled={disabled || busy || held}
       aria-busy={busy}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2 ${style} ${grow ? 'grow' : ''}`}
     >

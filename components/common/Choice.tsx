@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
+import { ReadOnly } from './ReadOnly';
 import { Text } from './Text';
 import { OUTLINE } from './tones';
 import { Touchable } from './Touchable';
@@ -26,7 +27,7 @@ export function Choice({ role, title, detail, checked, disabled, onPress }: Prop
       role={role}
       label={detail ? `${title}, ${detail}` : title}
       aria-checked={checked}
-      disabled={disabled}
+      disabled={use(ReadOnly) || disabled}
       onPress={onPress}
       className={`grow flex-row items-center gap-3 rounded-xl border px-3 py-2 ${checked ? OUTLINE.accent : 'border-line'}`}
     >

@@ -6,14 +6,23 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type Props = { label: string; icon: IconName; onPress(): void; count?: number; busy?: boolean; bare?: boolean };
+type Props = {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  count?: number;
+  busy?: boolean;
+  bare?: boolean;
+  disabled?: boolean;
+};
 
-export function IconButton({ label, icon, onPress, count = 0, busy, bare }: Props): ReactNode {
+export function IconButton({ label, icon, onPress, count = 0, busy, bare, disabled }: Props): ReactNode {
   const palette = usePalette();
   return (
     <Touchable
       label={label}
       onPress={onPress}
+      disabled={disabled}
       aria-busy={busy}
       className={`h-11 w-11 items-center justify-center rounded-full ${bare ? '' : 'border border-line bg-card'}`}
     >

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Icon } from './Icon';
+import { ReadOnly } from './ReadOnly';
 import { Text } from './Text';
 import { INPUT } from './TextBox';
 import { Touchable } from './Touchable';
@@ -12,7 +13,7 @@ export function Opener({ label, text, onPress, disabled }: Props): ReactNode {
     <Touchable
       label={`${label}: ${text}`}
       onPress={onPress}
-      disabled={disabled}
+      disabled={use(ReadOnly) || disabled}
       className={`${INPUT} flex-row items-center justify-between gap-2 border-edge`}
     >
       <Text color="ink" numberOfLines={3} className="shrink">

@@ -1,10 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useEcho } from '@/hooks/useEcho';
 import { usePalette } from '@/hooks/usePalette';
 import { Button } from './Button';
 import { Opener } from './Opener';
+import { ReadOnly } from './ReadOnly';
 import { Sheet } from './Sheet';
 
 export type Option<Value extends string = string> = { value: Value; label: string };
@@ -78,7 +79,8 @@ function WheelSelect<Value extends string>(props: Props<Value>): ReactNode {
   );
 }
 
-export function Select<Value extends string>(props: Props<Value>): ReactNode {
+export function Select<Value extends string>(given: Props<Value>): ReactNode {
+  const props = { ...given, disabled: use(ReadOnly) || given.disabled };
   if (Platform.OS === 'ios') return <WheelSelect {...props} />;
   return (
     <View

@@ -3,8 +3,11 @@ import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
 import { usePullDown } from '@/hooks/usePullDown';
+import { useSettling } from '@/hooks/useSettling';
 import { IconButton } from './IconButton';
 import { useOpenSheets } from './openSheets';
+import { ReadOnly } from './ReadOnly';
+import { Settling } from './Settling';
 import { focusLayer } from './sheetFocus';
 import { Text } from './Text';
 
@@ -15,13 +18,15 @@ export function SheetLayer({ id, title, onClose, footer, children }: SheetProps 
   const { sidebar: wide } = useLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const covered = useOpenSheets(({ sheets }) => sheets.at(-1)?.id !== id);
+  const settling = useSettling(covered) || covered;
   const { distance, grip } = usePullDown(onClose);
   const panel = useRef<View>(null);
   const heading = useRef<View>(null);
 
+  // Once more after settling, as a disabled button cannot take the focus back.
   useEffect(() => {
     if (!covered && panel.current && heading.current) focusLayer(panel.current, heading.current);
-  }, [covered]);
+  }, [covered, settling]);
 
   return (
     <View
@@ -49,10 +54,12 @@ export function SheetLayer({ id, title, onClose, footer, children }: SheetProps 
             <IconButton bare label="Close" icon="times" onPress={onClose} />
           </View>
         </View>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-4 pt-2">
-          {children}
-        </ScrollView>
-        {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
+        <Settling value={settling}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-4 pt-2">
+            {children}
+          </ScrollView>
+          <ReadOnly value={false}>{footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}</ReadOnly>
+        </Settling>
       </View>
       <Pressable
         aria-hidden
@@ -61,6 +68,8 @@ export function SheetLayer({ id, title, onClose, footer, children }: SheetProps 
         onPress={onClose}
         className="absolute inset-0 bg-scrim/60"
       />
+      {/* Takes the stray tap that would land on a row, on Close or on the scrim. */}
+      {settling && <View collapsable={false} className="absolute inset-0 z-20 web:select-none" />}
     </View>
   );
 }

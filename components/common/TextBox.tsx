@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useEcho } from '@/hooks/useEcho';
+import { ReadOnly } from './ReadOnly';
 
 export const INPUT = 'min-h-11 rounded-lg border bg-card px-3 py-2';
 
@@ -8,7 +9,8 @@ export type TextBoxProps = TextInputProps & { label: string; invalid?: boolean; 
 
 export function TextBox({ label, invalid, className = '', ...props }: TextBoxProps): ReactNode {
   const [value, change] = useEcho(props.value, props.onChangeText);
-  const state = `${invalid ? 'border-bad' : 'border-edge focus:border-accent'} ${props.readOnly ? 'opacity-60' : ''}`;
+  const readOnly = use(ReadOnly) || props.readOnly;
+  const state = `${invalid ? 'border-bad' : 'border-edge focus:border-accent'} ${readOnly ? 'opacity-60' : ''}`;
   return (
     <TextInput
       aria-label={label}
@@ -16,6 +18,7 @@ export function TextBox({ label, invalid, className = '', ...props }: TextBoxPro
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={`${INPUT} text-base text-ink placeholder:text-muted ${state} ${props.multiline ? 'min-h-[5.5rem]' : ''} ${className}`}
       {...props}
+      readOnly={readOnly}
       value={value}
       onChangeText={change}
     />

@@ -6,6 +6,7 @@ export function releaseFocus(): void {
 }
 
 export function focusLayer(area: HTMLElement): void {
+  if (area !== document.activeElement && area.contains(document.activeElement)) return;
   const opener = openers.findLast((element) => area.contains(element));
   opener?.focus({ preventScroll: true });
   if (!area.contains(document.activeElement)) area.focus({ preventScroll: true });

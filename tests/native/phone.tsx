@@ -16,8 +16,17 @@ afterEach(async () => {
 
 export const sees = async (text) => (await screen.findAllByText(text)).at(-1);
 export const control = async (name, role = 'button') => (await screen.findAllByRole(role, { name })).at(-1);
-export const tap = (name, role) => control(name, role).then((found) => act(async () => void fireEvent.press(found)));
 export const fill = async (label, text) => fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+
+/** Waits for the control to be enabled, as the buttons of a new sheet are not. */
+export async function tap(name, role = 'button') {
+  let found;
+  await waitFor(() => {
+    found = screen.getAllByRole(role, { name }).at(-1);
+    if (found.props.accessibilityState?.disabled) throw new Error(`${name} is disabled`);
+  });
+  await act(async () => void fireEvent.press(found));
+}
 
 export const closesSheets = () =>
   waitFor(() => {

@@ -2,6 +2,10 @@ import { afterAll, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createContext, use, useState } from 'react';
 import { Modal, Platform, TextInput } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Choice } from '@/components/common/Choice';
+import { Opener } from '@/components/common/Opener';
+import { ReadOnly } from '@/components/common/ReadOnly';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetHost } from '@/components/common/SheetHost';
 import { Text } from '@/components/common/Text';
@@ -88,4 +92,36 @@ test('H1: on iOS a sheet waits until the Modal of the last one is gone', () => {
   expect(modal().props.visible).toBe(Platform.OS !== 'ios');
   act(() => modal().props.onDismiss());
   expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('B6: buttons are disabled for 400 ms after their sheet opens or is uncovered, and fields while read-only', () => {
+  const form = (readOnly, above) => (
+    <ReadOnly value={readOnly}>
+      <Sheet title="Form" onClose={() => {}} footer={<Button label="Save" />}>
+        <TextBox label="Name" />
+        <Opener label="Owner" text="Nobody" />
+        <Choice role="checkbox" title="Mine" checked />
+        <Button label="Delete" />
+        {above}
+      </Sheet>
+    </ReadOnly>
+  );
+  const disabledAfter = (ms) => {
+    act(() => jest.advanceTimersByTime(ms));
+    return screen.queryAllByRole(/button|checkbox/, { disabled: true }).map(({ props }) => props.accessibilityLabel);
+  };
+  jest.useFakeTimers();
+  try {
+    render(form(false), { wrapper: SheetHost });
+    expect([disabledAfter(399), disabledAfter(1)]).toEqual([['Delete', 'Save'], []]);
+    screen.rerender(form(false, sheet('Question')));
+    screen.rerender(form(false));
+    expect([disabledAfter(399), disabledAfter(1)]).toEqual([['Delete', 'Save'], []]);
+
+    screen.rerender(form(true));
+    expect(disabledAfter(0)).toEqual(['Owner: Nobody', 'Mine', 'Delete']);
+    expect(screen.getByLabelText('Name').props.readOnly).toBe(true);
+  } finally {
+    jest.useRealTimers();
+  }
 });

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 import { readDay } from '@domain/input/day';
 import type { Day } from '@domain/model';
 import { Calendar } from '@/components/common/Calendar';
 import { IconButton } from '@/components/common/IconButton';
 import { Labelled } from '@/components/common/Labelled';
+import { ReadOnly } from '@/components/common/ReadOnly';
 import { Sheet } from '@/components/common/Sheet';
 import { TextBox } from '@/components/common/TextBox';
 import { type FieldName, FIELDS } from '@/constants/fields';
@@ -50,6 +51,7 @@ export function DateField({ name, hint }: { name: FieldName; hint?: string }): R
             bare
             label={`Calendar for ${label.toLowerCase()}`}
             icon="calendar"
+            disabled={use(ReadOnly)}
             onPress={() => setPicking(true)}
           />
         </View>
