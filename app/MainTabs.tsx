@@ -8,18 +8,28 @@ import { useAccount } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { formatNumber } from '@/lib/format';
 
-type Props = { root: string | undefined; onPick(name: string): void };
+const TABS = [
+  { name: 'Programs', title: 'Programs', icon: 'th-large' },
+  { name: 'MyWork', title: 'My Work', icon: 'check-square-o' },
+  { name: 'Profile', title: 'Profile', icon: 'user-circle' },
+] as const;
+
+type Stack = readonly { name: string }[];
+
+/** Where in the stack the screens of the current tab begin. */
+export const currentTabIndex = (routes: Stack): number =>
+  Math.max(
+    0,
+    routes.findLastIndex((route) => TABS.some((tab) => tab.name === route.name)),
+  );
+
+type Props = { routes: Stack; onPick(name: string): void };
 
 /** Bottom tabs on a phone, and a sidebar from 768 px. */
-export function MainTabs({ root, onPick }: Props): ReactNode {
+export function MainTabs({ routes, onPick }: Props): ReactNode {
   const { sidebar } = useLayout();
   const count = useAccount()?.work_count ?? 0;
-  const tabs = [
-    { name: 'Programs', label: 'Programs', icon: 'th-large' },
-    { name: 'MyWork', label: count > 0 ? `My Work (${formatNumber(count)})` : 'My Work', icon: 'check-square-o' },
-    { name: 'Profile', label: 'Profile', icon: 'user-circle' },
-  ] as const;
-  const current = tabs.find((tab) => tab.name === root) ?? tabs[0];
+  const current = TABS.find((tab) => tab.name === routes[currentTabIndex(routes)]?.name) ?? TABS[0];
 
   return (
     <View role="navigation" className={`border-line ${sidebar ? 'w-56 gap-4 border-r p-3' : 'border-t'}`}>
@@ -30,7 +40,8 @@ export function MainTabs({ root, onPick }: Props): ReactNode {
         </View>
       )}
       <View role="tablist" className={sidebar ? 'gap-1' : 'flex-row'}>
-        {tabs.map(({ name, label, icon }) => {
+        {TABS.map(({ name, title, icon }) => {
+          const label = name === 'MyWork' && count > 0 ? `${title} (${formatNumber(count)})` : title;
           const selected = name === current.name;
           const color = selected ? 'accent' : 'muted';
           const wide = `flex-row gap-3 rounded-xl px-3 ${selected ? 'bg-accent/10' : 'bg-card'}`;

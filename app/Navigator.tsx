@@ -2,11 +2,11 @@ import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Covered } from '@/components/common/Covered';
 import { PALETTES } from '@/constants/colors';
 import type { Routes } from '@/constants/routes';
 import { usePalette } from '@/hooks/usePalette';
 import { openingLink } from './link';
+import { ScreenSlot } from './ScreenSlot';
 import { SCREENS } from './screenTable';
 import { Shell } from './Shell';
 
@@ -46,7 +46,7 @@ export function Navigator(): ReactNode {
     >
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
-        screenLayout={({ children }) => <Covered>{children}</Covered>}
+        screenLayout={({ route, children }) => <ScreenSlot route={route}>{children}</ScreenSlot>}
         layout={(props) => <Shell {...props} />}
       >
         {Object.entries(SCREENS).map(([name, { title, component }]) => (

@@ -1,7 +1,8 @@
 import type { NavigationHelpers, NavigationState, ParamListBase } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { closeAllSheets } from '@/components/common/openSheets';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { useLayout } from '@/hooks/useLayout';
 import { usePush } from '@/hooks/usePush';
@@ -16,10 +17,15 @@ type Props = { state: NavigationState; navigation: NavigationHelpers<ParamListBa
 export function Shell({ state, navigation, children }: Props): ReactNode {
   const { sidebar } = useLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  usePush(({ item_type, item_id }) => navigation.navigate(DETAIL_ROUTES[item_type], { id: item_id }));
+  usePush(({ item_type, item_id }) => {
+    closeAllSheets();
+    navigation.navigate(DETAIL_ROUTES[item_type], { id: item_id });
+  });
 
-  const names = state.routes.map((route) => route.name);
-  const tabs = <MainTabs root={names[0]} onPick={(name) => navigation.reset({ routes: [{ name }] })} />;
+  // On the web a tab is a page like any other, which the browser's Back leaves again.
+  const openTab = (name: string): void =>
+    Platform.OS === 'web' ? navigation.navigate(name) : navigation.reset({ routes: [{ name }] });
+  const tabs = <MainTabs routes={state.routes} onPick={openTab} />;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View
@@ -30,7 +36,7 @@ export function Shell({ state, navigation, children }: Props): ReactNode {
         <View role="main" className="flex-1">
           {children}
         </View>
-        {!sidebar && !WITHOUT_TABS.includes(names[state.index] ?? '') && tabs}
+        {!sidebar && !WITHOUT_TABS.includes(state.routes[state.index]?.name ?? '') && tabs}
       </View>
     </KeyboardAvoidingView>
   );

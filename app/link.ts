@@ -1,5 +1,6 @@
 // The address that the navigator opens on. It survives a sign-in, but not a sign-out or a crash.
 import { Linking, Platform } from 'react-native';
+import { closeAllSheets } from '@/components/common/openSheets';
 import { session } from '@/lib/auth/session';
 
 // Undefined while the link that started the app still stands.
@@ -12,14 +13,26 @@ export function forgetLink(): void {
   if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
 }
 
+/** A link that reaches the running app, or the browser's Back and Forward. */
+function onOutsideLink(listener: (url: string) => void): () => void {
+  if (Platform.OS !== 'web') {
+    const links = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => links.remove();
+  }
+  const onMove = (): void => listener(window.location.href);
+  window.addEventListener('popstate', onMove);
+  return () => window.removeEventListener('popstate', onMove);
+}
+
 export function holdLinks(): () => void {
-  const links = Linking.addEventListener('url', ({ url }) => {
+  const stopListening = onOutsideLink((url) => {
+    closeAllSheets();
     // Once signed in, the navigator hears links itself.
     if (!session.getState().userId) held = url;
   });
   const unsubscribe = session.subscribe((now, before) => before.userId && now.userId === undefined && forgetLink());
   return () => {
-    links.remove();
+    stopListening();
     unsubscribe();
   };
 }

@@ -18,3 +18,8 @@ export const removeSheet = (id: string): void =>
   useOpenSheets.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open.id !== id) }));
 
 export const closeTopSheet = (): void => useOpenSheets.getState().sheets.at(-1)?.onClose();
+
+/** Closes each as its Close button would, so drafts stay. */
+export function closeAllSheets(): void {
+  for (const { onClose } of [...useOpenSheets.getState().sheets].reverse()) onClose();
+}

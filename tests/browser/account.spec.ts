@@ -84,3 +84,22 @@ test('an address that leads nowhere offers the way back', async ({ open }) => {
     await app.sees('No programs yet');
   }
 });
+
+test('F9: Back and Forward go through the tabs and their screens, and close an open sheet', async ({ open }) => {
+  const program = await newProgram({}, await newLogin('Program lead'));
+  const app = await open(program.lead, '/programs');
+  await app.tap(/^ERP Rollout/);
+  await app.tap('My Work', 'tab');
+  await app.sees('Nothing assigned to you');
+  await app.tap('Profile', 'tab');
+  await expect(app.page).toHaveURL('/profile');
+  await app.page.goBack();
+  await expect(app.control('tab', 'My Work')).toHaveAttribute('aria-selected', 'true');
+  await app.page.goBack();
+  await expect(app.button(/^Next gate/)).toBeVisible();
+  await app.page.goBack();
+  await app.tap('Create program');
+  await app.page.goForward();
+  await app.closesSheets();
+  await expect(app.button(/^Next gate/)).toBeVisible();
+});

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, test } from '@jest/globals';
+import { afterAll, expect, jest, test } from '@jest/globals';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { colorScheme } from 'nativewind';
-import { processColor, StyleSheet } from 'react-native';
+import { Linking, processColor, StyleSheet } from 'react-native';
 import { App } from '@/app/App';
 import { PALETTES } from '@/constants/colors';
 import { mailedCode } from '@/dev/mailbox';
 import { inDays, newEmail, newLogin, newProgram, sql } from '../support/world';
-import { closesSheets, control, fill, goOffline, launch, sees, select, tap } from './phone';
+import { closesSheets, control, fill, goOffline, launch, pushAbout, sees, select, tap, tapPush } from './phone';
 
 afterAll(() => sql.end());
 
@@ -136,7 +136,7 @@ test('the lists, Members and the bell open from links and act', async () => {
   expect(await control('Share')).toBeOnTheScreen();
 });
 
-test('the device registers for push, opens a tapped notification, and unregisters after an offline sign-out', async () => {
+test('the device registers for push, and unregisters after an offline sign-out', async () => {
   const program = await newProgram({}, await newLogin('Program lead'));
   const token = randomUUID();
   const devices = async () => [...(await sql`select user_id from push_devices where token = ${token}`)];
@@ -145,12 +145,6 @@ test('the device registers for push, opens a tapped notification, and unregister
   await launch(program.lead);
   await eventually(devices, [{ user_id: program.lead.session.user.id }]);
 
-  const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-  await act(async () =>
-    onTap({ notification: { request: { content: { data: { item_type: 'milestone', item_id: program.gate } } } } }),
-  );
-  await control('Mark as Passed');
-
   await tap('Profile', 'tab');
   const reconnect = await goOffline();
   await tap('Sign out');
@@ -158,6 +152,33 @@ test('the device registers for push, opens a tapped notification, and unregister
   expect(await devices()).toHaveLength(1);
   reconnect();
   await eventually(devices, []);
+});
+
+test('H4: a push or a link opens its item from a cold start, and from under a sheet whose draft stays', async () => {
+  const program = await newProgram({}, await newLogin('Program lead'));
+  const pilot = await program.milestone({ name: 'Pilot' });
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(pushAbout('milestone', program.gate));
+  const open = await launch(program.lead, 'Edit milestone');
+  await tap('Edit milestone');
+  await fill('Name', 'Half typed');
+  await tap('Cancel');
+
+  await tapPush(pushAbout('milestone', pilot));
+  await closesSheets();
+  await control('Pilot', 'heading');
+  await tap('Edit milestone');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pilot');
+
+  await open('notifications');
+  await closesSheets();
+  await open(`milestones/${program.gate}`);
+  await tap('Edit milestone');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Half typed');
+
+  screen.unmount();
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`readymile://milestones/${pilot}`);
+  render(<App />);
+  expect(await control('Pilot', 'heading')).toBeOnTheScreen();
 });
 
 test('Profile shows the hint for a denied permission, in the colours of either theme', async () => {

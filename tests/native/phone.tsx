@@ -2,6 +2,7 @@ import { afterEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Picker } from '@react-native-picker/picker';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
 import { Linking, Modal, Platform } from 'react-native';
 import { App } from '@/app/App';
 import { markOffline } from '@/lib/connection';
@@ -47,8 +48,15 @@ export async function goOffline() {
   return () => (globalThis.fetch = realFetch);
 }
 
-/** Starts the app and signs in. Returns a function that opens a deep link. */
-export async function launch({ email, password }) {
+export const pushAbout = (item_type, item_id) => ({
+  notification: { request: { content: { data: { item_type, item_id } } } },
+});
+
+export const tapPush = (push) =>
+  act(async () => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](push));
+
+/** Starts the app, signs in, and waits for a button. Returns a function that opens a deep link. */
+export async function launch({ email, password }, firstButton = 'Create program') {
   const listeners = new Set();
   jest.spyOn(Linking, 'addEventListener').mockImplementation((_event, listener) => {
     listeners.add(listener);
@@ -58,6 +66,6 @@ export async function launch({ email, password }) {
   await fill('E-mail', email);
   await fill('Password', password);
   await tap('Sign in');
-  await control('Create program');
+  await control(firstButton);
   return (path) => act(async () => listeners.forEach((listener) => listener({ url: `readymile://${path}` })));
 }

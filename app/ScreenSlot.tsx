@@ -1,0 +1,15 @@
+import { type Route, useNavigationState } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Covered } from '@/components/common/Covered';
+import { currentTabIndex } from './MainTabs';
+
+type Props = { route: Route<string, { id?: string } | undefined>; children: ReactNode };
+
+export function ScreenSlot({ route, children }: Props): ReactNode {
+  // The web keeps earlier tabs in the stack for the browser's Back. They are drawn again when it leads there.
+  const inEarlierTab = useNavigationState(({ routes }) =>
+    routes.slice(0, currentTabIndex(routes)).some(({ key }) => key === route.key),
+  );
+  // The navigator reuses a route for another item of its kind, and nothing of one item may carry over to the next.
+  return !inEarlierTab && <Covered key={route.params?.id}>{children}</Covered>;
+}
