@@ -1,15 +1,26 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { CodeForm } from '@/components/account/CodeForm';
 import { PasswordForm } from '@/components/account/PasswordForm';
 import { Callout } from '@/components/common/Callout';
 import { Doorway } from '@/components/common/Doorway';
+import { awaitedAddress, stopAwaitingCode } from '@/lib/auth/awaitedCode';
 
 export function SignInScreen({ expired }: { expired: boolean }): ReactNode {
   const [{ email, codeSent }, setStep] = useState({ email: '', codeSent: false });
+
+  useEffect(() => {
+    void awaitedAddress().then((address) => address && setStep({ email: address, codeSent: true }));
+  }, []);
+
+  function back(): void {
+    void stopAwaitingCode();
+    setStep({ email, codeSent: false });
+  }
+
   if (codeSent) {
     return (
       <Doorway title="Check your e-mail" text={`We sent a one-time code to ${email}.`}>
-        <CodeForm email={email} onBack={() => setStep({ email, codeSent: false })} />
+        <CodeForm email={email} onBack={back} />
       </Doorway>
     );
   }

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import type { z } from 'zod/v3';
 import type { FieldValues } from '@domain/model';
 import { Button, type ButtonProps } from '@/components/common/Button';
+import { EnterKey } from '@/components/common/EnterKey';
 import { NeedsConnection } from '@/components/shared/NeedsConnection';
 import { useAction } from '@/hooks/useAction';
 import { useOnline } from '@/hooks/useOnline';
@@ -28,10 +29,11 @@ export function AccountForm<Fields extends z.AnyZodObject>({
   const { busy, start } = useAction();
   const online = useOnline();
   const saveAndClear = form.handleSubmit((entered) => save(entered).then(() => form.resetField('password')));
+  const send = (): Promise<void> => start(saveAndClear);
   return (
     <FormProvider {...form}>
-      {children}
-      <Button {...submit} busy={busy} disabled={!online} onPress={() => start(saveAndClear)} />
+      <EnterKey value={online ? send : undefined}>{children}</EnterKey>
+      <Button {...submit} busy={busy} disabled={!online} onPress={send} />
       <NeedsConnection action="This" />
     </FormProvider>
   );

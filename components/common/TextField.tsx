@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { type FieldName, FIELDS } from '@/constants/fields';
 import { useField } from '@/hooks/useField';
+import { EnterKey } from './EnterKey';
 import { Labelled } from './Labelled';
 import { TextBox, type TextBoxProps } from './TextBox';
 
@@ -21,7 +22,7 @@ type Props = Partial<TextBoxProps> & { name: FieldName; hint?: string };
 /** A text input of the surrounding form. */
 export function TextField({ name, hint, ...given }: Props): ReactNode {
   const { value, set, error, attach } = useField(name);
-  const props = { label: FIELDS[name].label, ...KEYBOARDS[name], ...given };
+  const props = { label: FIELDS[name].label, onSubmitEditing: use(EnterKey), ...KEYBOARDS[name], ...given };
   return (
     <Labelled label={props.label} hint={hint} error={error}>
       <TextBox ref={attach} value={String(value ?? '')} onChangeText={set} invalid={error !== undefined} {...props} />

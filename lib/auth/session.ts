@@ -6,6 +6,7 @@ import { onReconnect, whileOnline } from '../connection';
 import { Failure } from '../failure';
 import { folderPrefix, removeUnder, writeEssential } from '../storage/disk';
 import { onOtherTabWrite } from '../storage/tabs';
+import { stopAwaitingCode } from './awaitedCode';
 import { type AuthClient, createAuthClient, SESSION_KEY } from './client';
 
 // Offline with an expired token the SDK names no user, so the app remembers who was signed in.
@@ -42,6 +43,7 @@ function onAuthChange(event: AuthChangeEvent, current: Session | null): void {
   if (leaving || !current || current.user.id === session.getState().userId) return;
   session.setState({ userId: current.user.id, expired: false });
   void writeEssential(AsyncStorage, USER_KEY, current.user.id);
+  void stopAwaitingCode();
 }
 
 const recallUser = async (): Promise<void> => session.setState({ userId: await AsyncStorage.getItem(USER_KEY) });

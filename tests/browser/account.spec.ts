@@ -3,11 +3,15 @@ import { mailedCode } from '@/dev/mailbox';
 import { newEmail, newLogin, newProgram } from '../support/world';
 import { expect, signIn, test } from './app';
 
-test('a first sign-in by code asks for a name, and the code works once (check 1)', async ({ open }) => {
+test('F9: a first sign-in by code outlasts a reload and asks for a name, and the code works once (check 1)', async ({
+  open,
+}) => {
   const login = { email: newEmail(), password: randomUUID() };
   const app = await open(null);
   await app.fill('E-mail', ` ${login.email.toUpperCase()} `);
   const code = await mailedCode(login.email, () => app.tap('Send me a code'));
+  await app.sees('Check your e-mail');
+  await app.page.reload();
   await app.fill('Code', code.replace(/.../, '$& '));
   await app.tap('Sign in');
   await app.fill('Your name', 'Data lead');
@@ -15,7 +19,7 @@ test('a first sign-in by code asks for a name, and the code works once (check 1)
   await app.tap('Continue');
   await app.sees('Use at least 8 characters');
   await app.fill('Password (optional)', login.password);
-  await app.tap('Continue');
+  await app.page.keyboard.press('Enter');
 
   await app.sees('No programs yet');
   await expect(app.button('Create program')).toBeVisible();
@@ -38,15 +42,29 @@ test('a first sign-in by code asks for a name, and the code works once (check 1)
   await second.sees('No programs yet');
 });
 
-test('a wrong password is announced and keeps the input, and a link survives the sign-in', async ({ open }) => {
+test('H5, H6, F10: a refused sign-in says why and keeps the input, and a link survives the sign-in', async ({
+  open,
+}) => {
   const login = await newLogin('Program lead');
   const program = await newProgram({}, login);
   const app = await open(null, `/milestones/${program.gate}`);
+  await app.fill('E-mail', login.email);
+  // Only hosted Supabase gives these.
+  for (const [status, error_code, words] of [
+    [400, 'email_address_not_authorized', 'no mail server (SMTP)'],
+    [429, 'over_email_send_rate_limit', 'this hour’s mail is used up'],
+    [429, 'over_request_rate_limit', 'from your network. Try again in 5 minutes'],
+  ]) {
+    await app.page.route('**/otp', (route) => route.fulfill({ status, json: { error_code } }), { times: 1 });
+    await app.tap('Send me a code');
+    await app.sees(words);
+  }
   await signIn(app, { ...login, password: 'not the one' });
   await expect(app.page.getByRole('status')).toContainText('do not match');
   await expect(app.field('E-mail')).toHaveValue(login.email);
   await signIn(app, login);
   await expect(app.card('Readiness')).toContainText('—');
+  expect(await app.text('do not match').count()).toBe(0);
   await app.page.reload();
   await app.tap('Back');
   await expect(app.page).toHaveURL(`/programs/${program.id}`);
