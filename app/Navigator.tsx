@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { PALETTES } from '@/constants/colors';
 import type { Routes } from '@/constants/routes';
 import { usePalette } from '@/hooks/usePalette';
+import { APP_SCHEME } from '@/lib/settings';
 import { openingLink } from './link';
 import { ScreenSlot } from './ScreenSlot';
 import { SCREENS } from './screenTable';
@@ -19,7 +20,7 @@ const SCREEN_OPTIONS = {
 } as const;
 
 const linking: LinkingOptions<Routes> = {
-  prefixes: ['readymile://'],
+  prefixes: [APP_SCHEME],
   getInitialURL: openingLink,
   config: {
     screens: Object.fromEntries(

@@ -14,12 +14,14 @@ const SOURCES = `app assets components constants contexts hooks lib public scrip
 const filesIn = (path: string): string[] =>
   statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesIn(join(path, name)));
 
-export const environmentWith = ({ url, key, sentryDsn }: Settings): NodeJS.ProcessEnv => ({
+export const environmentWith = ({ url, key, sentryDsn, privacyUrl, webUrl }: Settings): NodeJS.ProcessEnv => ({
   ...process.env,
   EXPO_NO_DOTENV: '1',
   EXPO_PUBLIC_SUPABASE_URL: url,
   EXPO_PUBLIC_SUPABASE_ANON_KEY: key,
   EXPO_PUBLIC_SENTRY_DSN: sentryDsn,
+  EXPO_PUBLIC_PRIVACY_URL: privacyUrl ?? '',
+  EXPO_PUBLIC_WEB_URL: webUrl ?? '',
 });
 
 /** Makes the release build. Its progress goes to standard error. */

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { NameCard, NotificationsCard, PasswordCard } from '@/components/account/ProfileCards';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { Body } from '@/components/shared/Body';
@@ -23,6 +24,7 @@ export function ProfileScreen(): ReactNode {
           <NoData read={read} />
         )}
         <SignOutButton />
+        <PrivacyLink />
       </Body>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { CodeForm } from '@/components/account/CodeForm';
 import { PasswordForm } from '@/components/account/PasswordForm';
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { Callout } from '@/components/common/Callout';
 import { Doorway } from '@/components/common/Doorway';
 import { awaitedAddress, stopAwaitingCode } from '@/lib/auth/awaitedCode';
@@ -34,6 +35,7 @@ export function SignInScreen({ expired }: { expired: boolean }): ReactNode {
         />
       )}
       <PasswordForm email={email} onCodeSent={(address) => setStep({ email: address, codeSent: true })} />
+      <PrivacyLink />
     </Doorway>
   );
 }

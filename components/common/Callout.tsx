@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/states';
+import { isolate } from '@/lib/bidi';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TINT } from './tones';
@@ -30,7 +31,7 @@ export function Callout({ tone, heading, lead, text, children }: Props): ReactNo
       {lead || text ? (
         <Text>
           {lead ? <Text kind="strong">{lead} </Text> : null}
-          {text}
+          {lead && text ? isolate(text) : text}
         </Text>
       ) : null}
       {children}

@@ -1,5 +1,6 @@
 import { diffWordsWithSpace } from 'diff/lib/diff/word.js';
 import type { ReactNode } from 'react';
+import { isolate } from '@/lib/bidi';
 import { Text } from './Text';
 
 // Past this many edits the texts have little in common, and are shown whole.
@@ -17,7 +18,7 @@ const Removed = ({ text }: { text: string }): ReactNode => (
 export function Replaced({ before, after }: Props): ReactNode {
   return (
     <Text className="shrink">
-      <Removed text={before} /> → <Text kind="strong">{after}</Text>
+      <Removed text={isolate(before)} /> → <Text kind="strong">{isolate(after)}</Text>
     </Text>
   );
 }

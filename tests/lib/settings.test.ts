@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { settingsProblem } from '@/lib/settings';
+import { expect, test, vi } from 'vitest';
+import { settings, settingsProblem, webAddress } from '@/lib/settings';
 import { projectKey } from '@/supabase/functions/_shared/server/keys';
 
 const GOOD = { url: 'https://project.example', key: 'sb_publishable_x', sentryDsn: '' };
@@ -21,8 +21,21 @@ test.each([
   [{ url: 'http://localhost.project.example' }, 'https://'],
   [{ url: 'project.example' }, 'https://'],
   [{ sentryDsn: 'http://key@sentry.example/1' }, 'SENTRY_DSN'],
+  [{ privacyUrl: 'javascript:alert(1)' }, 'PRIVACY_URL'],
+  [{ webUrl: 'ready.example' }, 'WEB_URL'],
 ])('%j is named as the problem', (given, words) => {
   expect(settingsProblem({ ...GOOD, ...given }, false)).toContain(words);
+});
+
+test.each([
+  ['web', 'https://ready.example', 'https://page.example/milestones/1'],
+  ['ios', 'https://ready.example', 'https://ready.example/milestones/1'],
+  ['android', '', 'readymile://milestones/1'],
+])('on %s with the web app at %j, a shared link is %s', (platform, webUrl, link) => {
+  vi.stubEnv('EXPO_OS', platform).stubGlobal('location', { origin: 'https://page.example' });
+  settings.webUrl = webUrl;
+  expect([webAddress('/milestones/1'), webAddress('milestones/1')]).toEqual([link, link]);
+  vi.unstubAllEnvs().unstubAllGlobals();
 });
 
 test('a development build may use plain HTTP', () => {

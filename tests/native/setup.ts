@@ -32,7 +32,12 @@ jest.mock('expo-notifications', () => ({
 }));
 
 globalThis.WebSocket ??= WebSocket;
-Object.assign(settings, { url: local().url, key: local().key, sentryDsn: '' });
+Object.assign(settings, {
+  url: local().url,
+  key: local().key,
+  sentryDsn: '',
+  privacyUrl: 'https://ready.example/privacy',
+});
 configure({ asyncUtilTimeout: 30_000 });
 
 const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
