@@ -187,7 +187,7 @@ test('H4: a push or a link opens its item from a cold start, and from under a sh
   expect(await control('Pilot', 'heading')).toBeOnTheScreen();
 });
 
-test('Profile shows the hint for a denied permission, in the colours of either theme', async () => {
+test('H9: Profile shows the hint for a denied permission in either theme, and inputs without a line height', async () => {
   await launch(await newLogin('Data lead'));
   await tap('Profile', 'tab');
   for (const scheme of ['light', 'dark']) {
@@ -196,4 +196,6 @@ test('Profile shows the hint for a denied permission, in the colours of either t
     expect(processColor(color)).toBe(processColor(PALETTES[scheme].ink));
   }
   expect(await control('Sign out')).toHaveStyle({ minHeight: 48, borderRadius: 12, flexDirection: 'row' });
+  const { fontSize, lineHeight } = StyleSheet.flatten(screen.getByLabelText('Your name').props.style);
+  expect([fontSize, lineHeight]).toEqual([16, undefined]);
 });
