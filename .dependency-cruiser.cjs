@@ -45,7 +45,10 @@ module.exports = {
     rule(
       'server-stays-on-the-server',
       { pathNot: '^supabase/' },
-      { path: `^supabase/functions/_shared/(server|domain/decide)/` },
+      {
+        path: `^supabase/functions/_shared/(server/|domain/decide/|domain/commands)`,
+        dependencyTypesNot: ['type-only'],
+      },
     ),
     rule('nothing-ships-dev', { pathNot: '^(dev|tests)/' }, { path: '^(dev|tests)/' }),
     rule('no-cycles', {}, { circular: true }),

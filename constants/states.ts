@@ -7,8 +7,10 @@ import type {
   MilestoneState,
   Rating,
   Role,
+  SetAside,
   Verdict,
 } from '@domain/model';
+import type { RecordAction } from '@domain/record';
 import type { Tone } from './colors';
 
 export type IconName = keyof typeof FontAwesome.glyphMap;
@@ -28,6 +30,11 @@ export type State =
   | 'Queued'
   | 'NeedsAttention'
   | 'ChangedSinceRated'
+  | 'ApprovedEarly'
+  | 'ToConfirm'
+  | 'SetAside'
+  | 'NotKnownYet'
+  | 'Deleted'
   | 'Archived';
 
 /** The word, colour and icon of every state that people see. */
@@ -47,6 +54,7 @@ export const STATES: Record<State, Look> = {
   Proposed: { label: 'Proposed', tone: 'info' },
   Pending: { label: 'Pending', tone: 'muted' },
   Approved: { label: 'Approved', tone: 'good', icon: 'check' },
+  ApprovedEarly: { label: 'Approved early', tone: 'warn', icon: 'check' },
   Rejected: { label: 'Rejected', tone: 'bad', icon: 'times' },
 
   lead: { label: 'Lead', tone: 'accent' },
@@ -60,6 +68,10 @@ export const STATES: Record<State, Look> = {
   Queued: { label: 'Queued', tone: 'info', icon: 'clock-o' },
   NeedsAttention: { label: 'Needs attention', tone: 'bad', icon: 'exclamation-triangle' },
   ChangedSinceRated: { label: 'Changed since rated', tone: 'warn', icon: 'history' },
+  ToConfirm: { label: 'To confirm', tone: 'info', icon: 'repeat' },
+  SetAside: { label: 'Set aside', tone: 'warn', icon: 'ban' },
+  NotKnownYet: { label: 'Not known yet', tone: 'warn', icon: 'question' },
+  Deleted: { label: 'Deleted', tone: 'muted', icon: 'trash-o' },
   Archived: { label: 'Archived', tone: 'muted', icon: 'archive' },
 };
 
@@ -68,6 +80,20 @@ export const RATING_CHOICES: Record<Rating, Required<Look>> = {
   Ready: { ...STATES.Ready, icon: 'check-circle' },
   Concerns: { ...STATES.Concerns, label: 'Ready with concerns', icon: 'exclamation-circle' },
   NotReady: { ...STATES.NotReady, icon: 'times-circle' },
+};
+
+export const SET_ASIDE_NOUNS: Record<SetAside['value'], string> = {
+  NotReady: 'objection',
+  Concerns: 'concern',
+  Rejected: 'rejection',
+};
+
+export const RECORD_LOOKS: Record<RecordAction, { label: string; icon: IconName }> = {
+  passed: { label: 'Passed', icon: 'lock' },
+  reopened: { label: 'Reopened', icon: 'unlock' },
+  deleted: { label: 'Deleted', icon: 'trash-o' },
+  no_go: { label: 'No-go', icon: 'gavel' },
+  rehearsal: { label: 'Rehearsal', icon: 'gavel' },
 };
 
 export const isState = (value: string): value is State => Object.hasOwn(STATES, value);

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Session, SupabaseClient } from '@supabase/supabase-js';
 import type { Intent } from '@domain/commands';
+import { agreeingTo } from '@domain/consent';
 import type { Reply, Result } from '@domain/refusal';
 import type { ReadArgs, ReadData, ReadName } from '@/lib/reads/catalog';
 import { localClient } from './localSupabase';
@@ -16,12 +17,19 @@ export type Actor = {
   attempt(intent: Intent, id?: string): Promise<Reply & { status: number }>;
   /** Throws on a refusal. */
   run(intent: Intent, id?: string): Promise<Result>;
+  /** Like `run`, by someone who agrees to whatever the command takes away. */
+  insist(intent: Intent, reason?: string, id?: string): Promise<Result>;
   read<Name extends ReadName>(name: Name, args?: ReadArgs[Name]): Promise<ReadData[Name]>;
 };
 
-export function succeeded<Answer extends { error: unknown }>(answer: Answer): Answer {
-  if (answer.error) throw new Error(JSON.stringify(answer.error));
-  return answer;
+export function succeeded<Response extends { error: unknown }>(response: Response): Response {
+  if (response.error) throw new Error(JSON.stringify(response.error));
+  return response;
+}
+
+function resultOf(intent: Intent, reply: Reply): Result {
+  if (!reply.ok) throw new Error(`${intent.type} failed: ${JSON.stringify(reply)}`);
+  return reply.result;
 }
 
 export function actorOf(client: SupabaseClient, session: Session, name: string): Actor {
@@ -36,10 +44,11 @@ export function actorOf(client: SupabaseClient, session: Session, name: string):
     session,
     client,
     attempt,
-    async run(intent, id) {
+    run: async (intent, id) => resultOf(intent, await attempt(intent, id)),
+    async insist(intent, reason = 'Agreed at the review.', id) {
       const reply = await attempt(intent, id);
-      if (!reply.ok) throw new Error(`${intent.type} failed: ${JSON.stringify(reply)}`);
-      return reply.result;
+      const asked = !reply.ok && reply.refusal?.consequences;
+      return resultOf(intent, asked ? await attempt({ ...intent, ...agreeingTo(asked, reason) }, id) : reply);
     },
     read: async (read, args) => succeeded(await client.rpc(`read_${read}`, args)).data.data,
   };

@@ -1,5 +1,5 @@
-import type { Id, NotificationKind } from '@domain/model';
-import type { PushGateway, PushPayload } from '@domain/push';
+import type { Id } from '@domain/model';
+import type { NotificationKind, PushGateway, PushPayload } from '@domain/push';
 
 type Sent = { userId: Id; kind: NotificationKind; payload: PushPayload };
 

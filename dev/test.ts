@@ -1,8 +1,11 @@
-// Starts the local Supabase and runs the three test suites against it.
+// Starts the local Supabase and runs the three test suites against it. --quick runs the first, with fewer random cases.
 import { spawnSync } from 'node:child_process';
 import { startLocalSupabase } from './localSupabase';
 
-const SUITES = [['vitest', 'run'], ['jest'], ['playwright', 'test']];
+const quick = process.argv.includes('--quick');
+if (quick) process.env.QUICK = '1';
+
+const SUITES = [['vitest', 'run'], ...(quick ? [] : [['jest'], ['playwright', 'test']])];
 
 void startLocalSupabase().then(() => {
   const failed = SUITES.filter((suite) => spawnSync('npx', suite, { stdio: 'inherit' }).status !== 0);

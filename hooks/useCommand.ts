@@ -1,20 +1,28 @@
 import type { Intent } from '@domain/commands';
+import type { Refusal } from '@domain/refusal';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { toast } from '@/lib/toast';
 import { useAction } from './useAction';
 
-export type CommandRunner = { busy: boolean; run(intent: Intent, done: string, onDone?: () => void): Promise<void> };
+type Handlers = { onDone?(): void; onRefused?(refusal: Refusal): void };
 
-/** An online-only command that has no form. Its outcome is a toast. */
-export function useCommand(): CommandRunner {
+export type CommandRunner = { busy: boolean; run(intent: Intent, done: string, handlers?: Handlers): Promise<void> };
+
+const toastRefusal = ({ message }: Refusal): void => toast(message, 'bad');
+
+/** An online-only command that has no form. Its outcome is a toast, which names it by `title` if it comes late. */
+export function useCommand(title: string): CommandRunner {
   const { writer } = useWorkspace();
   const { busy, start } = useAction();
   return {
     busy,
-    run: (intent, done, onDone) =>
+    run: (intent, done, { onDone, onRefused = toastRefusal } = {}) =>
       start(async () => {
-        const reply = await writer.run(intent, onDone);
-        toast(reply.ok ? done : reply.refusal.message, reply.ok ? 'good' : 'bad');
+        const key = `${intent.type}:${'target' in intent ? intent.target : ''}`;
+        const reply = await writer.run(intent, { key, title, program_id: null });
+        if (!reply.ok) return onRefused(reply.refusal);
+        toast(done);
+        onDone?.();
       }),
   };
 }

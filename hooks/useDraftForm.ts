@@ -1,63 +1,90 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { z } from 'zod/v3';
-import { changedValues, isEmpty } from '@domain/changes';
+import { useStore } from 'zustand';
+import { changedValues, isEmpty, pickValues } from '@domain/changes';
 import type { FieldValues, Id } from '@domain/model';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import type { Draft } from '@/lib/storage/drafts';
+import { baseNow } from '@/lib/editing';
+import type { Base } from '@/lib/storage/drafts';
 import { type RuledForm, useRuledForm } from './useRuledForm';
 
 type Options<Fields> = {
   fields: Fields;
   draftKey: string;
+  /** What the draft is listed as, and the item on whose screen the form is. */
+  title: string;
+  itemId?: Id;
   programId: Id | null;
   values: FieldValues;
   version?: number;
 };
-type Base = NonNullable<Draft['base']>;
 
 export type DraftForm<Fields extends z.AnyZodObject> = {
   form: RuledForm<Fields>;
-  /** What the input started from. */
+  /** What the input stands on. */
   base: Base;
+  /** What was typed and differs from the item, as far as the rules can read it. */
+  input: Partial<z.output<Fields>>;
   /** Whether the form opened with input from an earlier visit. */
   restored: boolean;
-  hasInput(): boolean;
   /** Starts again from a base, with `input` typed over it. */
   restart(base: Base, input?: FieldValues): void;
   forget(): void;
 };
 
-/** A form whose input survives leaving the screen and a restart. */
+const NOTHING: FieldValues = {};
+
+/** What the rules cannot read yet counts as it is typed. */
+const readSoFar = (fields: z.AnyZodObject, typed: FieldValues): FieldValues =>
+  Object.fromEntries(
+    Object.entries(typed).map(([field, value]) => {
+      const parsed = fields.shape[field]?.safeParse(value);
+      return [field, parsed?.success ? parsed.data : value];
+    }),
+  );
+
+/** A form whose input survives leaving the screen and a restart. Fields that were not touched follow the item. */
 export function useDraftForm<Fields extends z.AnyZodObject>(options: Options<Fields>): DraftForm<Fields> {
-  const { fields, draftKey, programId, values, version = 0 } = options;
+  const { fields, draftKey, title, itemId, programId, values, version = 0 } = options;
   const { drafts } = useWorkspace();
-  const own = (all: FieldValues): FieldValues =>
-    Object.fromEntries(Object.keys(fields.shape).map((field) => [field, all[field]]));
+  const draft = useStore(drafts.state, (all) => all.get(draftKey));
+  const own = (all: FieldValues): FieldValues => pickValues(all, Object.keys(fields.shape));
 
-  const [draft, setDraft] = useState(() => drafts.get(draftKey));
-  const [base, setBase] = useState(draft?.base ?? { version, values });
-  const form = useRuledForm(fields, own({ ...base.values, ...draft?.values }));
+  const typed = draft?.values ?? NOTHING;
+  const read = readSoFar(fields, typed);
+  const base = baseNow(draft?.base ?? { version, values }, { version, values }, read);
+  const newest = base.version > version ? base.values : values;
+  const input = changedValues<z.output<Fields>>(newest, read);
+  const [restored, setRestored] = useState(!isEmpty(input));
+  const form = useRuledForm(fields, own({ ...newest, ...typed }));
 
-  function keep(from: Base, typed: FieldValues): void {
-    const input = changedValues(from.values, typed);
-    drafts.set(draftKey, isEmpty(input) ? null : { program_id: programId, values: input, base: from });
-  }
+  const keep = (from: Base, touched: FieldValues): void =>
+    drafts.type(draftKey, { program_id: programId, title, item_id: itemId, values: touched, base: from });
 
   useEffect(() =>
-    form.subscribe({ formState: { values: true }, callback: (state) => state.name && keep(base, state.values) }),
+    form.subscribe({
+      formState: { values: true },
+      callback: (state) => state.name && keep(base, changedValues(newest, state.values)),
+    }),
   );
+
+  const followItem = useEffectEvent(() => {
+    const wanted = own({ ...newest, ...typed });
+    if (!isEmpty(changedValues(form.getValues(), wanted))) form.reset(wanted, { keepErrors: true });
+  });
+  const newestText = JSON.stringify(newest);
+  useEffect(() => followItem(), [newestText]);
 
   return {
     form,
     base,
-    restored: draft !== undefined,
-    hasInput: () => drafts.get(draftKey) !== undefined,
-    restart(next, input = {}) {
-      setBase(next);
-      setDraft(undefined);
-      form.reset(own({ ...next.values, ...input }));
-      keep(next, input);
+    input,
+    restored,
+    restart(next, touched = {}) {
+      setRestored(false);
+      form.reset(own({ ...next.values, ...touched }));
+      keep(next, touched);
     },
-    forget: () => drafts.set(draftKey, null),
+    forget: () => drafts.forget(draftKey),
   };
 }

@@ -1,8 +1,10 @@
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
+import type { Id } from '@domain/model';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import type { Answer } from '@/lib/reader';
-import { OVERLAYS, type ReadArgs, type ReadData, type ReadName } from '@/lib/reads/catalog';
+import { queuedChanges } from '@/lib/outbox/queue';
+import type { Loaded } from '@/lib/reader';
+import { overlaid, type ReadArgs, type ReadData, type ReadName } from '@/lib/reads/catalog';
 import { useIsShown } from './useIsShown';
 
 export type Read<Data> = {
@@ -13,6 +15,9 @@ export type Read<Data> = {
   /** Why the latest attempt failed. The data of an earlier one is still there. */
   error: Error | null;
   key: QueryKey;
+  target: Id | undefined;
+  /** Whether the server has answered since the screen opened. */
+  isFresh: boolean;
   fetching: boolean;
   hasMore: boolean;
   loadMore(): void;
@@ -38,7 +43,7 @@ export function useRead<Name extends ReadName>(
     () => outbox.state.getState().waiting,
   );
 
-  async function loadPage(after: string | null): Promise<Answer<Name>> {
+  async function loadPage(after: string | null): Promise<Loaded<Name>> {
     if (after === null) return reader.load(name, args);
     const pageArgs = { ...args, after };
     return reader
@@ -65,20 +70,20 @@ export function useRead<Name extends ReadName>(
   });
 
   const loaded = enabled ? query.data?.pages : undefined;
-  const pages = useMemo(() => {
-    const overlay = OVERLAYS[name];
-    return (loaded ?? []).flatMap((page) =>
-      page
-        ? [waiting.reduce<ReadData[Name]>((data, entry) => overlay?.(data, { ...entry, version: null }) ?? data, page)]
-        : [],
-    );
-  }, [name, loaded, waiting]);
+  const pages = useMemo(
+    () => (loaded ?? []).flatMap((page) => (page ? [overlaid(name, page, queuedChanges(waiting))] : [])),
+    [name, loaded, waiting],
+  );
 
   return {
     data: loaded && (pages[0] ?? null),
     pages,
     error: query.error,
     key,
+    target: 'target' in args ? args.target : undefined,
+    get isFresh() {
+      return query.isFetchedAfterMount;
+    },
     // Only a screen that reads this is drawn again for a reload that brings nothing new.
     get fetching() {
       return query.isFetching;

@@ -1,12 +1,13 @@
 import { createClient, type PostgrestSingleResponse, type SupabaseClient } from '@supabase/supabase-js';
 import type { Command } from '@domain/commands';
 import type { Id } from '@domain/model';
-import { GONE, type Refusal, type Reply } from '@domain/refusal';
+import { GONE, type Refusal, type Reply, type Result, VOIDED } from '@domain/refusal';
 import { auth, liveToken } from './auth/session';
 import { markOffline, TIMEOUT_MS, whileOnline } from './connection';
 import { reportFailedCall } from './crash/reports';
 import { Failure } from './failure';
 import type { NewComment } from './outbox/entry';
+import type { Ports } from './ports';
 import { settings } from './settings';
 
 const UNREACHABLE = [0, 502, 503, 504];
@@ -15,16 +16,18 @@ const DUPLICATE = '23505';
 const COMMENT_REFUSALS: Partial<Record<string, Refusal>> = {
   '23503': { kind: 'gone', message: GONE },
   '23514': { kind: 'invalid', message: 'A comment needs 1 to 2,000 characters.' },
+  RM002: VOIDED,
   '42501': { kind: 'forbidden', message: 'This program is archived, or you are no longer a member of it.' },
 };
 
-/** One account's calls to the server. Each throws a Failure when it gets no answer. */
+/** One account's calls to the server. Each throws a Failure when it gets no reply. */
 export interface Api {
   query<Data>(
     label: string,
     build: (client: SupabaseClient) => PromiseLike<PostgrestSingleResponse<Data>>,
   ): Promise<Data>;
-  send(work: Command | NewComment): Promise<Reply>;
+  send: Ports['send'];
+  settle: Ports['settle'];
 }
 
 async function fail(label: string, status: number, unreachable: boolean): Promise<never> {
@@ -47,7 +50,7 @@ export function createApi(userId: Id): Api {
     db: { retry: false, timeout: TIMEOUT_MS },
   });
 
-  async function call<Answer>(request: () => PromiseLike<Answer>): Promise<Answer> {
+  async function call<Response>(request: () => PromiseLike<Response>): Promise<Response> {
     token = await liveToken(userId);
     return whileOnline(async () => request());
   }
@@ -68,11 +71,16 @@ export function createApi(userId: Id): Api {
     return reply?.ok || reply?.refusal ? reply : fail(body.type, response?.status ?? 0, !response);
   }
 
+  const query: Api['query'] = async (label, build) => {
+    const { data, error, status } = await call(() => build(client));
+    return error ? fail(label, status, UNREACHABLE.includes(status)) : data;
+  };
+
   return {
-    async query(label, build) {
-      const { data, error, status } = await call(() => build(client));
-      return error ? fail(label, status, UNREACHABLE.includes(status)) : data;
-    },
+    query,
     send: (work) => (work.type === 'comment.add' ? addComment(work) : command(work)),
+    settle: async (id) =>
+      (await query<{ result: Result | null }>('settle_command', (db) => db.rpc('settle_command', { command: id })))
+        .result,
   };
 }

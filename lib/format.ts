@@ -1,12 +1,13 @@
 // Dates, numbers and names in the words that people read.
 import { format } from 'date-fns/format';
+import { isMatch } from 'date-fns/isMatch';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
 import { daysBetween } from '@domain/days';
-import { hasLeft } from '@domain/gate';
 import type { Breakdown, Day, FieldValue, Id, People, Timestamp } from '@domain/model';
 import { answeredIn } from '@domain/readiness';
+import { hasLeft, needsSuccessor } from '@domain/seats';
 import { type FieldName, FIELDS } from '@/constants/fields';
 import { isState, STATES } from '@/constants/states';
 
@@ -68,10 +69,16 @@ export function slipInWords(baseline: Day, target: Day): string {
 export const nameOf = (people: People, id: Id): string => people[id]?.name ?? 'A member';
 
 /** Who holds a seat or owns an item. */
-export function holderOf(people: People, id: Id | null, me?: Id): string {
+export function holderOf(
+  people: People,
+  id: Id | null,
+  me?: Id,
+  seat: Parameters<typeof needsSuccessor>[0] = { value: null },
+): string {
   if (id === null) return STATES.Unassigned.label;
   if (id === me) return 'You';
-  return hasLeft(people[id]) ? `${STATES.Unassigned.label} (was ${nameOf(people, id)})` : nameOf(people, id);
+  if (needsSuccessor(seat, people[id])) return `${STATES.Unassigned.label} (was ${nameOf(people, id)})`;
+  return hasLeft(people[id]) ? `${nameOf(people, id)} (has left)` : nameOf(people, id);
 }
 
 /** What the ids in some values stand for. */
@@ -86,8 +93,9 @@ export function formatField(field: FieldName, value: FieldValue | undefined, nam
     return value.map((item) => (kind === 'people' ? (names[item]?.name ?? 'A member') : item)).join(', ');
   }
   const text = String(value);
-  if (kind === 'day') return formatDay(text);
-  if (kind === 'hours') return formatHours(Number(value));
+  // A draft may hold a date or a number that is only half typed.
+  if (kind === 'day' && isMatch(text, 'yyyy-MM-dd') && text.length === 10) return formatDay(text);
+  if (kind === 'hours' && Number.isFinite(Number(value))) return formatHours(Number(value));
   if (kind === 'person') return names[text]?.name ?? 'A member';
   if (kind === 'milestone') return names[text]?.name ?? 'Another milestone';
   return kind === 'state' && isState(text) ? STATES[text].label : text;

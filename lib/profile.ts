@@ -1,5 +1,5 @@
 // The viewer's own rows. They have no consequences, so they are written directly under row-level security.
-import type { Profile } from './reader';
+import type { Profile } from './reads/envelope';
 import type { Workspace } from './workspace';
 
 /** Creates the profile on the first sign-in. */

@@ -1,14 +1,21 @@
 // What a deliverable's dates and hours mean, as chips.
 import { daysBetween } from '@domain/days';
+import { isFinished } from '@domain/deliverable';
 import type { Day, Deliverable } from '@domain/model';
 import type { Look, State } from '@/constants/states';
 import { counted, slipInWords } from './format';
 
-const FINISHED: State[] = ['Complete', 'Approved', 'Done'];
+type Work = { status: State; pct_complete?: number | null };
 
-export function lateness(due: Day, status: State, today: Day): Look | null {
+/** Approved work that is not finished says so. */
+export const shownStatus = (item: Work): State =>
+  item.status === 'Approved' && typeof item.pct_complete === 'number' && !isFinished(item)
+    ? 'ApprovedEarly'
+    : item.status;
+
+export function lateness(due: Day, item: Work, today: Day): Look | null {
   const days = daysBetween(due, today);
-  return days > 0 && !FINISHED.includes(status) ? { label: `${counted(days, 'day')} overdue`, tone: 'bad' } : null;
+  return days > 0 && !isFinished(item) ? { label: `${counted(days, 'day')} overdue`, tone: 'bad' } : null;
 }
 
 export const slip = ({ baseline_date, target_date }: Pick<Deliverable, 'baseline_date' | 'target_date'>): Look => ({

@@ -1,17 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import type { Id } from '@domain/model';
 import { type Api, createApi } from './api';
 import { session } from './auth/session';
-import { onReconnect } from './connection';
+import { connection, onReconnect } from './connection';
+import { type Courier, createCourier } from './courier';
 import { reportFailedCall } from './crash/reports';
-import { openOutbox, type Outbox, type OutboxPorts } from './outbox/outbox';
+import { openOutbox, type Outbox } from './outbox/outbox';
+import type { Ports } from './ports';
 import { startPrefetching } from './prefetch';
 import { createReader, type Reader } from './reader';
 import { openCache } from './storage/cache';
 import { folderPrefix, openFolder } from './storage/disk';
 import { type Drafts, openDrafts } from './storage/drafts';
 import { onOtherTabWrite, withTabLock } from './storage/tabs';
+import { toast } from './toast';
 import { createWriter, type Writer } from './writer';
 
 /** Everything that belongs to one signed-in account on this device. */
@@ -21,11 +25,12 @@ export type Workspace = {
   reader: Reader;
   writer: Writer;
   outbox: Outbox;
+  courier: Courier;
   drafts: Drafts;
   close(): void;
 };
 
-const clock: OutboxPorts['clock'] = {
+const clock: Ports['clock'] = {
   now: () => Date.now(),
   after(ms, run) {
     const timer = setTimeout(run, ms);
@@ -44,20 +49,30 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
     openDrafts(openFolder(AsyncStorage, userId, 'drafts', isOpen)),
   ]);
   // If this fails, the next read asks again.
-  const rescore = (target: Id): void => void writer.run({ type: 'milestone.rescore', target }).catch(() => {});
+  const rescore = (target: Id): void =>
+    void api.send({ id: randomUUID(), type: 'milestone.rescore', target }).then(
+      (reply) => void (reply.ok && reader.refresh()),
+      () => {},
+    );
   const reader = createReader(api, cache, drafts.keepOnly, rescore);
-  const outbox = await openOutbox({
-    folder: openFolder(AsyncStorage, userId, 'outbox', isOpen),
+  const ports: Ports = {
     send: api.send,
-    absorb: (entry, version) => reader.absorb({ ...entry, version }),
-    exclusively: (work) => withTabLock(outboxPrefix, work),
+    settle: api.settle,
+    absorb: reader.absorb,
+    report: (title, saved) => toast(`${saved ? 'Saved' : 'Not saved'}: ${title}`, saved ? 'good' : 'bad'),
+    isOnline: () => connection.getState().online,
+    newId: randomUUID,
     clock,
-  });
-  const writer = createWriter(api, outbox, reader);
+  };
+  const outboxFolder = openFolder(AsyncStorage, userId, 'outbox', isOpen);
+  const outbox = await openOutbox(outboxFolder, ports, (work) => withTabLock(outboxPrefix, work));
+  const courier = createCourier(drafts, ports, reader.refresh);
+  const writer = createWriter(outbox, courier, ports, reader.refresh);
   const prefetching = startPrefetching(reader, cache);
 
   function resume(): void {
     outbox.flush();
+    void courier.settleAll();
     void reader.queries.invalidateQueries(undefined, { cancelRefetch: false });
     prefetching.soon();
   }
@@ -72,10 +87,12 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
     (): void => foreground.remove(),
     prefetching.stop,
     outbox.close,
+    courier.close,
   ];
 
   if (outbox.state.getState().unreadable.length > 0) reportFailedCall('outbox.open', 0);
   outbox.flush();
+  void courier.settleAll();
 
   function close(): void {
     closed = true;
@@ -83,5 +100,5 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
     reader.queries.clear();
   }
 
-  return { userId, api, reader, writer, outbox, drafts, close };
+  return { userId, api, reader, writer, outbox, courier, drafts, close };
 }

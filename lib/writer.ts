@@ -1,33 +1,33 @@
-import { randomUUID } from 'expo-crypto';
-import { type Intent, problemWith } from '@domain/commands';
+import type { Intent } from '@domain/commands';
 import type { Id } from '@domain/model';
 import type { Refusal, Reply } from '@domain/refusal';
-import type { Api } from './api';
-import { connection } from './connection';
+import type { Courier, Origin } from './courier';
 import { Failure, failedWith } from './failure';
 import type { Entry, Work } from './outbox/entry';
 import type { Outbox } from './outbox/outbox';
-import type { Reader } from './reader';
+import { entryIn, ownVersion } from './outbox/queue';
+import type { Ports } from './ports';
 
 // On a bad signal a form stops waiting for its reply, and the edit carries on as Queued.
 const FORM_WAIT_MS = 5_000;
 
 export type NewWork = Pick<Entry, 'about' | 'base'> & { work: Intent<Work> };
 
-/** The three ways in which the app writes. Each throws a Failure when nothing could be saved. */
+/** The three ways in which the app writes. Each throws a Failure when it cannot say that the work is kept. */
 export interface Writer {
   /** Ratings and comments: done once they are on disk. */
   queue(entry: NewWork): Promise<void>;
-  /** Edit forms: waits for the reply while the server can be reached, so that a refusal meets the kept input. */
-  save(entry: NewWork): Promise<'saved' | 'queued' | Refusal>;
-  /** Online-only commands. `onDone` runs before the screen reloads, so that a deleted item's screen can close first. */
-  run(intent: Intent, onDone?: () => void): Promise<Reply>;
+  /**
+   * Edit forms: waits for the reply while the server can be reached, so that a refusal meets the kept input. `parked`
+   * means that the edit has joined an earlier one, which was refused.
+   */
+  save(entry: NewWork): Promise<'saved' | 'queued' | 'parked' | Refusal>;
+  /** Online-only commands. They go after the queued work on the same item. */
+  run(intent: Intent, origin: Origin): Promise<Reply>;
 }
 
-export function createWriter(api: Api, outbox: Outbox, reader: Reader): Writer {
-  // A command whose reply was lost keeps its id when it is tried again, and so acts once.
-  const unanswered = new Map<string, Id>();
-
+/** `refresh` reloads what is on screen. */
+export function createWriter(outbox: Outbox, courier: Courier, ports: Ports, refresh: () => Promise<void>): Writer {
   const enqueue = (id: Id, entry: NewWork): Promise<void> => outbox.add({ ...entry, work: { ...entry.work, id } });
 
   async function afterQueuedWork(target: Id): Promise<void> {
@@ -41,39 +41,39 @@ export function createWriter(api: Api, outbox: Outbox, reader: Reader): Writer {
     if (blocked()) throw outbox.state.getState().stuck?.error ?? new Failure('offline');
   }
 
+  /** An approver has seen their own edits, also those that were still queued. */
+  function onOwnEdits(intent: Intent): Intent {
+    if (intent.type !== 'approval.decide') return intent;
+    const aim = { type: `${intent.item_type}.update`, target: intent.target };
+    return { ...intent, version: ownVersion(outbox.state.getState().receipts, aim, intent.version) };
+  }
+
   return {
-    queue: (entry) => enqueue(randomUUID(), entry),
+    queue: (entry) => enqueue(ports.newId(), entry),
 
     async save(entry) {
-      const id = randomUUID();
-      await enqueue(id, entry);
-      if (!connection.getState().online) return 'queued';
-      await Promise.race([outbox.idle(), new Promise((resolve) => setTimeout(resolve, FORM_WAIT_MS))]);
+      const key = ports.newId();
+      await enqueue(key, entry);
+      if (ports.isOnline())
+        await Promise.race([outbox.idle(), new Promise<void>((resolve) => ports.clock.after(FORM_WAIT_MS, resolve))]);
 
-      const { receipts, parked, stuck } = outbox.state.getState();
-      if (receipts.has(id)) return 'saved';
-      const refusal = parked.find(({ work }) => work.id === id)?.refusal;
-      if (!refusal && !(stuck?.id === id && failedWith(stuck.error, 'server'))) return 'queued';
+      const queue = outbox.state.getState();
+      const stored = entryIn(queue, key);
+      if (!stored) return queue.receipts.has(key) ? 'saved' : 'parked';
+      if (!stored.refusal && !(queue.stuck?.key === key && failedWith(queue.stuck.error, 'server'))) return 'queued';
       // The form still holds the input, and its draft is on disk.
-      await outbox.discard(id);
-      if (!refusal) throw new Failure('server');
-      return refusal;
+      const outcome = await outbox.discard(key);
+      if (outcome === 'saved') return outcome;
+      if (!stored.refusal) throw new Failure(outcome === 'unknown' ? outcome : 'server');
+      return stored.refusal;
     },
 
-    async run(intent, onDone) {
-      const refusal = problemWith(intent);
-      if (refusal) return { ok: false, refusal };
+    async run(intent, origin) {
       if ('target' in intent) await afterQueuedWork(intent.target);
-
-      const key = JSON.stringify(intent);
-      const id = unanswered.get(key) ?? randomUUID();
-      unanswered.set(key, id);
-      const reply = await api.send({ ...intent, id });
-      // After any other answered command, the same words are a new wish and not a retry.
-      if (intent.type === 'milestone.rescore') unanswered.delete(key);
-      else unanswered.clear();
-      if (reply.ok) onDone?.();
-      await reader.refresh();
+      const reply = await courier.run(onOwnEdits(intent), origin);
+      // Reloading a deleted item would take its form off the screen. After a conflict, the news must be on it.
+      if (reply.ok) void refresh();
+      else if (reply.refusal.kind !== 'gone') await refresh();
       return reply;
     },
   };

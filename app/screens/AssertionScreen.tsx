@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import type { Id } from '@domain/model';
+import { mayRate } from '@domain/seats';
 import { FamilyList, FrontCard } from '@/components/assertion/Assessments';
 import { Evidence } from '@/components/assertion/Evidence';
 import { SaveBar } from '@/components/assertion/SaveBar';
@@ -10,12 +11,15 @@ import { IconButton } from '@/components/common/IconButton';
 import { AssertionEditor, NewAssertion } from '@/components/editors/AssertionEditor';
 import { Body } from '@/components/shared/Body';
 import { Comments } from '@/components/shared/Comments';
+import { History } from '@/components/shared/history/History';
 import { ProgramStrip } from '@/components/shared/ProgramStrip';
 import { Screen } from '@/components/shared/Screen';
+import { SetAsideList } from '@/components/shared/SetAsideList';
+import { StrandedDrafts } from '@/components/shared/sync/DraftList';
 import { Unloaded } from '@/components/shared/Unloaded';
-import { useAnswers } from '@/hooks/useAnswers';
+import { ratingDraftKey, useMyRatings } from '@/hooks/useMyRatings';
 import { type Read, useRead } from '@/hooks/useRead';
-import { type AssertionRead, firstInFront, gateSeats, unanswered } from '@/lib/reads/assertion';
+import { type AssertionRead, awaited, firstInFront, gateSeats, mySeat } from '@/lib/reads/assertion';
 import { aboutItem, isLead } from '@/lib/reads/parts';
 import { type AssertionRow, isFrozen, rescored } from '@/lib/reads/seats';
 import type { ScreenProps } from './props';
@@ -24,7 +28,6 @@ type Props = ScreenProps<'Assertion'> & { read: Read<AssertionRead>; data: Asser
 
 function Family({ route, navigation, read, data, top }: Props): ReactNode {
   const { program, milestone, assertions } = data;
-  const answers = useAnswers(data);
   const body = useRef<ScrollView>(null);
   const [usualFront] = useState(() => firstInFront(data, route.params.id));
   const [editing, setEditing] = useState<Id | 'new' | null>(null);
@@ -32,12 +35,17 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
   const front =
     assertions.find(({ id }) => id === (route.params.focus ?? usualFront)) ??
     (assertions.length === 1 ? top : undefined);
+  const ratings = useMyRatings(data, front);
   const edited = assertions.find(({ id }) => id === editing);
   const frozen = isFrozen(data);
-  const waiting = frozen ? 0 : unanswered(data).length;
+  const waiting = frozen ? 0 : awaited(data).length;
   const editor = (id: Id | 'new'): (() => void) | undefined =>
     isLead(program) && !frozen ? (): void => setEditing(id) : undefined;
   const editTop = editor(top.id);
+
+  const hasForm = (id: Id, key: string): boolean =>
+    assertions.some((assertion) => assertion.id === id) &&
+    (key.startsWith('comment:') || (!frozen && (key !== ratingDraftKey(id) || mayRate(program.me, mySeat(data, id)))));
 
   function bringToFront(focus: Id): void {
     navigation.setParams({ focus });
@@ -57,15 +65,17 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
         <Columns
           main={
             <>
-              <Statement top={top} passed={milestone.state === 'Passed'} />
-              {front && <FrontCard data={data} assertion={front} answers={answers} onEdit={editor(front.id)} />}
+              <Statement top={top} milestone={milestone} />
+              <StrandedDrafts itemId={top.id} isReachable={hasForm} />
+              {front && <FrontCard data={data} assertion={front} ratings={ratings} onEdit={editor(front.id)} />}
               <FamilyList
                 data={data}
-                answers={answers}
+                ratings={ratings}
                 front={front}
                 onPick={({ id }) => bringToFront(id)}
                 onAdd={editor('new')}
               />
+              <SetAsideList answers={data.set_aside} />
             </>
           }
           side={
@@ -77,11 +87,12 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
                 about={aboutItem(data, top.id, top.statement)}
                 comments={data.comments}
               />
+              <History kind="assertion" id={top.id} title={top.statement} first={data.history} />
             </>
           }
         />
       </Body>
-      {!frozen && <SaveBar data={data} answers={answers} front={front} onFront={bringToFront} />}
+      {!frozen && <SaveBar data={data} ratings={ratings} front={front} onFront={bringToFront} />}
       {editing === 'new' && <NewAssertion data={data} parentId={top.id} onClose={() => setEditing(null)} />}
       {edited && <AssertionEditor data={data} assertion={edited} onClose={() => setEditing(null)} />}
     </Screen>

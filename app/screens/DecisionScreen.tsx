@@ -47,7 +47,7 @@ export function DecisionScreen({ route }: ScreenProps<'Decision'>): ReactNode {
       <Body read={read} wide>
         <Columns main={main} side={<Trail subject={subject} />} />
       </Body>
-      {subject.mine && !program.archived && <VerdictBar subject={subject} />}
+      {subject.mine && !program.archived && <VerdictBar subject={subject} isFresh={read.isFresh} />}
       {editing && <DecisionEditor data={data} onClose={() => setEditing(false)} />}
     </Screen>
   );

@@ -18,6 +18,7 @@ import { VerdictBar } from '@/components/review/VerdictBar';
 import { Body } from '@/components/shared/Body';
 import { ProgramStrip } from '@/components/shared/ProgramStrip';
 import { Screen } from '@/components/shared/Screen';
+import { StrandedDrafts } from '@/components/shared/sync/DraftList';
 import { Unloaded } from '@/components/shared/Unloaded';
 import { useRead } from '@/hooks/useRead';
 import { formatDay, holderOf, joined } from '@/lib/format';
@@ -43,6 +44,10 @@ export function DeliverableScreen({ route }: ScreenProps<'Deliverable'>): ReactN
       onPress={() => setSheet('commitment')}
     />
   );
+  const hasForm = (id: Id, key: string): boolean =>
+    id === deliverable.id
+      ? !key.startsWith('commitment:') || update !== false
+      : data.activities.some((one) => one.id === id);
 
   return (
     <Screen
@@ -65,6 +70,7 @@ export function DeliverableScreen({ route }: ScreenProps<'Deliverable'>): ReactN
         <Columns
           main={
             <>
+              <StrandedDrafts itemId={deliverable.id} isReachable={hasForm} />
               <Rejections subject={subject} />
               <ChangedSinceVerdict subject={subject} />
               <Brief deliverable={deliverable} />
@@ -80,7 +86,7 @@ export function DeliverableScreen({ route }: ScreenProps<'Deliverable'>): ReactN
           }
         />
       </Body>
-      {approves ? <VerdictBar subject={subject} /> : update && <Footer>{update}</Footer>}
+      {approves ? <VerdictBar subject={subject} isFresh={read.isFresh} /> : update && <Footer>{update}</Footer>}
       {sheet === 'brief' && <DeliverableEditor data={data} onClose={close} />}
       {sheet === 'commitment' && <CommitmentEditor data={data} onClose={close} />}
       {sheet === 'new-activity' && <NewActivity program={program} deliverable={deliverable} onClose={close} />}

@@ -12,7 +12,7 @@ import { Unloaded } from '@/components/shared/Unloaded';
 import { STATES } from '@/constants/states';
 import { useRead } from '@/hooks/useRead';
 import { joined } from '@/lib/format';
-import { canManage } from '@/lib/reads/parts';
+import { canManage, isLead } from '@/lib/reads/parts';
 import type { ScreenProps } from './props';
 
 export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
@@ -22,30 +22,30 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   if (!read.data) return <Unloaded read={read} title="Members" />;
 
   const { program, members } = read.data;
-  const manages = canManage(program);
+  const leads = isLead(program);
   const opened = members.find(({ id }) => id === sheet);
   const close = (): void => setSheet(null);
   return (
     <Screen read={read} eyebrow={program.name} title="Members" parent={{ name: 'Overview', params: route.params }}>
-      <ListBody read={read} rows={members} below={program.archived ? undefined : <LeaveButton program={program} />}>
-        {({ id, email, display_name, role, status }) => (
+      <ListBody read={read} rows={members} below={<LeaveButton program={program} />}>
+        {({ id, email, name, role, status }) => (
           <ItemCard
             compact
-            leading={<Avatar name={display_name ?? email} />}
-            title={display_name ?? email}
-            detail={joined(id === program.me.id && 'You', display_name && email)}
+            leading={<Avatar name={name} />}
+            title={name}
+            detail={joined(id === program.me.id && 'You', name !== email && email)}
             chips={[status !== 'active' && STATES[status], STATES[role]]}
-            onPress={manages ? (): void => setSheet(id) : undefined}
+            onPress={leads ? (): void => setSheet(id) : undefined}
           />
         )}
       </ListBody>
-      {manages && (
+      {canManage(program) && (
         <Footer>
           <Button icon="user-plus" label="Invite member" onPress={() => setSheet('invite')} />
         </Footer>
       )}
       {sheet === 'invite' && <InviteSheet data={read.data} onInvited={setSheet} onClose={close} />}
-      {opened && manages && <MemberSheet program={program} member={opened} onClose={close} />}
+      {opened && leads && <MemberSheet program={program} member={opened} onClose={close} />}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ import { useRead } from '@/hooks/useRead';
 import { rowsOf } from '@/hooks/useRows';
 import { formatTime, joined } from '@/lib/format';
 import { markRead } from '@/lib/profile';
-import type { Notice } from '@/lib/reads/catalog';
+import type { Notification } from '@/lib/reads/notifications';
 import type { ScreenProps } from './props';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
@@ -26,7 +26,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const { busy, start } = useAction();
   if (!read.data) return <Unloaded read={read} title="Notifications" />;
 
-  function open({ id, item_type, item_id, read_at }: Notice): void {
+  function open({ id, item_type, item_id, read_at }: Notification): void {
     navigation.navigate(DETAIL_ROUTES[item_type], { id: item_id });
     // Offline it just stays unread.
     if (!read_at) markRead(workspace, id).catch(() => {});

@@ -28,9 +28,9 @@ export function ProgramsScreen(): ReactNode {
   return (
     <Screen read={read} title="Programs" actions={<Bell />}>
       <Body read={read}>
-        {invitations.map((invitation) => (
-          <InvitationCard key={invitation.id} invitation={invitation} />
-        ))}
+        <Capped items={invitations} first={2} noun="invitations">
+          {(invitation, place) => <InvitationCard key={invitation.id} invitation={invitation} place={place} />}
+        </Capped>
         <Capped items={programs} first={12} noun="programs">
           {(program) => <ProgramCard key={program.id} program={program} />}
         </Capped>

@@ -15,7 +15,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { setPassword } from '@/lib/auth/signIn';
 import { saveProfile } from '@/lib/profile';
 import { pushStatus } from '@/lib/push/gateway';
-import type { Profile } from '@/lib/reader';
+import type { Profile } from '@/lib/reads/envelope';
 import { toast } from '@/lib/toast';
 import { AccountForm } from './AccountForm';
 

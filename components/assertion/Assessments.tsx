@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { changedSinceRated } from '@domain/evidence';
+import { changedSinceRated } from '@domain/basis';
 import type { Assertion } from '@domain/model';
+import { mayRate } from '@domain/seats';
 import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
 import { StateChip } from '@/components/common/Chip';
@@ -10,18 +11,17 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
-import { Answer } from '@/components/shared/Answer';
+import { RatingLine } from '@/components/shared/RatingLine';
 import { holderOf } from '@/lib/format';
-import { evidenceOf, mySeat } from '@/lib/reads/assertion';
-import { isLead } from '@/lib/reads/parts';
+import { mySeat } from '@/lib/reads/assertion';
 import type { AssertionRow } from '@/lib/reads/seats';
-import { type AnswerProps, MyAnswer } from './MyAnswer';
+import { BasisChanges } from './BasisChanges';
+import { MyRating, type RatingProps } from './MyRating';
 
-type Props = AnswerProps & { assertion: AssertionRow };
+type Props = RatingProps & { assertion: AssertionRow };
 
-function OtherAnswers({ data, assertion }: Props): ReactNode {
+function OtherRatings({ data, assertion }: Props): ReactNode {
   const seats = data.seats.filter((seat) => seat.assertion_id === assertion.id);
-  const evidence = evidenceOf(data, assertion);
   const others = seats
     .filter((seat) => seat.membership_id !== data.program.me.id)
     .sort((a, b) => Number(b.value === 'NotReady') - Number(a.value === 'NotReady'));
@@ -35,12 +35,15 @@ function OtherAnswers({ data, assertion }: Props): ReactNode {
       )}
       <Capped items={others} first={4} noun="ratings">
         {(seat) => (
-          <Answer
+          <RatingLine
             key={seat.membership_id}
-            holder={holderOf(data.people, seat.membership_id)}
+            holder={holderOf(data.people, seat.membership_id, undefined, seat)}
             seat={seat}
-            changed={changedSinceRated(seat, assertion, evidence) !== null}
-          />
+            changed={changedSinceRated(seat, assertion)}
+            unconfirmed={seat.asked_again !== null}
+          >
+            {seat.value && <BasisChanges data={data} seat={seat} />}
+          </RatingLine>
         )}
       </Capped>
     </>
@@ -50,8 +53,8 @@ function OtherAnswers({ data, assertion }: Props): ReactNode {
 /** The one assertion that the viewer is dealing with now. */
 export function FrontCard({ onEdit, ...props }: Props & { onEdit?(): void }): ReactNode {
   const { data, assertion } = props;
-  const mayRate = isLead(data.program) || mySeat(data, assertion.id) !== undefined;
-  const title = mayRate ? 'Your assessment' : 'Ratings';
+  const rates = mayRate(data.program.me, mySeat(data, assertion.id));
+  const title = rates ? 'Your assessment' : 'Ratings';
   return (
     <View role="group" aria-label={title} className="gap-3 rounded-2xl border border-accent bg-card p-4">
       <Text kind="caption" color="accent">
@@ -68,20 +71,20 @@ export function FrontCard({ onEdit, ...props }: Props & { onEdit?(): void }): Re
           {onEdit && <IconButton label="Edit sub-assertion" icon="pencil" onPress={onEdit} />}
         </View>
       )}
-      {mayRate && <MyAnswer {...props} inFront />}
-      <OtherAnswers {...props} />
+      {rates && <MyRating {...props} inFront />}
+      <OtherRatings {...props} />
     </View>
   );
 }
 
-type ListProps = Omit<AnswerProps, 'assertion'> & {
+type ListProps = Omit<RatingProps, 'assertion'> & {
   front: Assertion | undefined;
   onPick(assertion: Assertion): void;
   onAdd?(): void;
 };
 
 /** The rest of the family, each with its ratings and, where the viewer has a seat, the same controls. */
-export function FamilyList({ data, answers, front, onPick, onAdd }: ListProps): ReactNode {
+export function FamilyList({ data, ratings, front, onPick, onAdd }: ListProps): ReactNode {
   const isRated = ({ id }: Assertion): boolean =>
     id !== data.top_id || data.seats.some((seat) => seat.assertion_id === id);
   const rest = data.assertions.filter((assertion) => assertion.id !== front?.id && isRated(assertion));
@@ -92,9 +95,13 @@ export function FamilyList({ data, answers, front, onPick, onAdd }: ListProps): 
       title={`${front?.parent_assertion_id ? 'Also in this assertion' : 'Sub-assertions'} (${rest.length})`}
       icon="list-ul"
     >
-      <Capped items={rest} first={12} noun="sub-assertions">
+      <Capped
+        items={rest}
+        first={Math.max(12, rest.findLastIndex(({ id }) => ratings.inputs[id]) + 1)}
+        noun="sub-assertions"
+      >
         {(assertion) => {
-          const props = { data, assertion, answers };
+          const props = { data, assertion, ratings };
           const seat = mySeat(data, assertion.id);
           return (
             <View
@@ -108,8 +115,8 @@ export function FamilyList({ data, answers, front, onPick, onAdd }: ListProps): 
                 detail={seat && !seat.value ? assertion.guidance : undefined}
                 onPress={() => onPick(assertion)}
               />
-              {seat && <MyAnswer {...props} inFront={false} />}
-              <OtherAnswers {...props} />
+              {seat && <MyRating {...props} inFront={false} />}
+              <OtherRatings {...props} />
             </View>
           );
         }}

@@ -8,6 +8,7 @@ import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import { formatDay, joined, slipInWords } from '@/lib/format';
 import type { AssertionRead } from '@/lib/reads/assertion';
+import { shownStatus } from '@/lib/schedule';
 
 /** The deliverables and decisions that an assertion and its sub-assertions rest on. */
 export function Evidence({ data: { program, deliverables, decisions } }: { data: AssertionRead }): ReactNode {
@@ -16,6 +17,7 @@ export function Evidence({ data: { program, deliverables, decisions } }: { data:
   const rows = [
     ...deliverables.map((item) => ({
       ...item,
+      status: shownStatus(item),
       screen: 'Deliverable' as const,
       detail: joined(`Due ${formatDay(item.target_date, today)}`, slipInWords(item.baseline_date, item.target_date)),
     })),

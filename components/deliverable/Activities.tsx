@@ -32,7 +32,7 @@ function ActivityRow({
   const { writer } = useWorkspace();
   const { start } = useAction();
   const today = useToday(program);
-  const late = lateness(end_date, status, today);
+  const late = lateness(end_date, activity, today);
 
   const setStatus = (next: ActivityStatus): Promise<void> =>
     writer.queue({

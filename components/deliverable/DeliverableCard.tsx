@@ -4,8 +4,8 @@ import { ItemCard } from '@/components/shared/ItemCard';
 import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { formatDay, joined } from '@/lib/format';
-import type { DeliverableSummary } from '@/lib/reads/deliverables';
-import { lateness } from '@/lib/schedule';
+import type { DeliverableSummary } from '@/lib/reads/summaries';
+import { lateness, shownStatus } from '@/lib/schedule';
 
 export function DeliverableCard({
   row,
@@ -21,7 +21,7 @@ export function DeliverableCard({
     <ItemCard
       title={row.title}
       detail={joined(owner, `due ${formatDay(row.target_date, today)}`, `${row.pct_complete}% complete`)}
-      chips={[STATES[row.status], lateness(row.target_date, row.status, today), row.queued && STATES.Queued]}
+      chips={[STATES[shownStatus(row)], lateness(row.target_date, row, today), row.queued && STATES.Queued]}
       onPress={() => go.navigate('Deliverable', { id: row.id })}
     />
   );

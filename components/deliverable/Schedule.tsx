@@ -38,7 +38,7 @@ export function Schedule({ data, children }: { data: DeliverableRead; children?:
   const { target_date } = deliverable;
   const today = useToday(program);
   const chips = [
-    lateness(target_date, deliverable.status, today),
+    lateness(target_date, deliverable, today),
     slip(deliverable),
     milestone && margin(target_date, milestone.gate_date),
   ];

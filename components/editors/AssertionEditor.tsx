@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
+import type { Consequences } from '@domain/consent';
 import { assertionFields } from '@domain/fields';
 import { assertionValues } from '@domain/gate';
 import type { Assertion, Id } from '@domain/model';
-import { Callout } from '@/components/common/Callout';
 import { TextField } from '@/components/common/TextField';
 import { CommandSheet } from '@/components/shared/form/CommandSheet';
 import { EditSheet } from '@/components/shared/form/EditSheet';
 import { leave, useGo } from '@/hooks/useGo';
-import { counted, listed, nameOf } from '@/lib/format';
-import type { AssertionRead } from '@/lib/reads/assertion';
+import { type AssertionRead, overlayAssertion } from '@/lib/reads/assertion';
+import { consequencesBetween } from '@/lib/reads/consequences';
+import { type Change, previewOf } from '@/lib/reads/overlay';
 import { aboutItem } from '@/lib/reads/parts';
 import type { Seating } from '@/lib/reads/seats';
 import { PeopleField } from './ChoiceFields';
@@ -73,20 +74,8 @@ export function AssertionEditor({ data, assertion, onClose }: Props): ReactNode 
   const noun = isTop ? 'assertion' : 'sub-assertion';
   const seats = data.seats.filter((seat) => seat.assertion_id === assertion.id);
 
-  function droppedObjections(assignees: Id[] | undefined): ReactNode {
-    const dropped = seats.filter(
-      (seat) => seat.value === 'NotReady' && assignees?.includes(seat.membership_id) === false,
-    );
-    if (dropped.length === 0) return null;
-    const names = listed(dropped.map((seat) => nameOf(data.people, seat.membership_id)));
-    return (
-      <Callout
-        tone="warn"
-        lead={`Saving drops ${counted(dropped.length, 'objection')}.`}
-        text={`Not ready from ${names} will stop counting.`}
-      />
-    );
-  }
+  const deleting = { type: 'assertion.delete', target: assertion.id } as const;
+  const consequences = (change: Change): Consequences => consequencesBetween(data, overlayAssertion(data, change));
 
   return (
     <EditSheet
@@ -97,7 +86,7 @@ export function AssertionEditor({ data, assertion, onClose }: Props): ReactNode 
       draftKey={`assertion:${assertion.id}`}
       about={aboutItem(data, data.top_id, assertion.statement)}
       work={(edit) => ({ type: 'assertion.update', ...edit })}
-      warning={(changes) => droppedObjections(changes.assignee_ids)}
+      consequences={consequences}
       onClose={onClose}
     >
       <Inputs
@@ -107,8 +96,9 @@ export function AssertionEditor({ data, assertion, onClose }: Props): ReactNode 
       />
       <DeleteButton
         noun={noun}
-        warning={`Its ${isTop ? 'sub-assertions, comments and ratings' : 'ratings'} go with it, objections included.`}
-        intent={{ type: 'assertion.delete', target: assertion.id }}
+        warning={`${isTop ? 'Its sub-assertions and comments go with it. ' : ''}Its ratings stay readable in the gate’s history.`}
+        intent={deleting}
+        consequences={() => consequences(previewOf(deleting))}
         onDone={() => (isTop ? leave(go, { name: 'Milestone', params: { id: data.milestone.id } }) : onClose())}
       />
     </EditSheet>

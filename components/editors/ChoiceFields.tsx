@@ -1,7 +1,7 @@
 // Fields that pick from a program's members and milestones. They share one request.
 import { type ReactNode, useState } from 'react';
-import { hasLeft } from '@domain/gate';
 import type { Id, People } from '@domain/model';
+import { hasLeft } from '@domain/seats';
 import { Labelled } from '@/components/common/Labelled';
 import { Opener } from '@/components/common/Opener';
 import type { Option } from '@/components/common/Select';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { choiceProblem, decisionValues, editDecision } from '@domain/decision';
-import { decisionFields, type DecisionValues, MAX_OPTIONS } from '@domain/fields';
+import { choiceProblem, decisionValues } from '@domain/decision';
+import { decisionFields, MAX_OPTIONS } from '@domain/fields';
 import { Labelled } from '@/components/common/Labelled';
 import { TextBox } from '@/components/common/TextBox';
 import { TextField } from '@/components/common/TextField';
@@ -10,11 +10,11 @@ import { EditSheet } from '@/components/shared/form/EditSheet';
 import { SelectField } from '@/components/shared/form/SelectField';
 import { useField } from '@/hooks/useField';
 import { leave, useGo } from '@/hooks/useGo';
-import type { DecisionRead } from '@/lib/reads/decision';
+import { consequencesBetween } from '@/lib/reads/consequences';
+import { type DecisionRead, overlayDecision } from '@/lib/reads/decision';
 import { aboutItem, type ProgramFrame } from '@/lib/reads/parts';
 import { MilestoneField, PeopleField, type Surroundings } from './ChoiceFields';
 import { DeleteButton } from './DeleteButton';
-import { verdictEffects } from './verdictEffects';
 
 /** There is always one empty box for the next option. Emptying a box drops its option. */
 function OptionFields(): ReactNode {
@@ -102,11 +102,9 @@ export function DecisionEditor({ data, onClose }: { data: DecisionRead; onClose(
       values={decisionValues(decision, approvals)}
       draftKey={`decision:${decision.id}`}
       about={aboutItem(data, decision.id, decision.question)}
-      work={(edit, accept_approval) => ({ type: 'decision.update', ...edit, accept_approval })}
+      work={(edit) => ({ type: 'decision.update', ...edit })}
       check={(changes) => choiceProblem({ ...decision, ...changes })}
-      {...verdictEffects(data, decision.status, (changes: Partial<DecisionValues>) =>
-        editDecision(decision, approvals, changes),
-      )}
+      consequences={(change) => consequencesBetween(data, overlayDecision(data, change))}
       onClose={onClose}
     >
       <Inputs around={data} />
@@ -114,6 +112,7 @@ export function DecisionEditor({ data, onClose }: { data: DecisionRead; onClose(
         noun="decision"
         warning="Its approvals and comments go with it, and assertions lose their link to it."
         intent={{ type: 'decision.delete', target: decision.id }}
+        consequences={() => consequencesBetween(data, null)}
         onDone={() => leave(go, { name: 'Decisions', params: { id: data.program.id } })}
       />
     </EditSheet>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConfirmedCommand, type ConfirmedCommandProps } from '@/components/shared/ConfirmedCommand';
 
-export function DeleteButton(props: Pick<ConfirmedCommandProps, 'noun' | 'warning' | 'intent' | 'onDone'>): ReactNode {
+export function DeleteButton(props: Omit<ConfirmedCommandProps, 'verb' | 'icon' | 'done'>): ReactNode {
   return (
     <ConfirmedCommand
       {...props}

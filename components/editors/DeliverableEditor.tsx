@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { z } from 'zod/v3';
-import { deliverableValues, editDeliverable, targetDateProblem } from '@domain/deliverable';
+import { deliverableValues, targetDateProblem } from '@domain/deliverable';
 import { briefFields, commitmentFields, type DeliverableValues, newDeliverableFields } from '@domain/fields';
 import { WORKING_STATUSES } from '@domain/model';
 import { Pair } from '@/components/common/Pair';
@@ -13,11 +13,11 @@ import { stateOptions } from '@/constants/states';
 import { useField } from '@/hooks/useField';
 import { leave, useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
-import type { DeliverableRead } from '@/lib/reads/deliverable';
+import { consequencesBetween } from '@/lib/reads/consequences';
+import { type DeliverableRead, overlayDeliverable } from '@/lib/reads/deliverable';
 import { aboutItem, type ProgramFrame } from '@/lib/reads/parts';
 import { MilestoneField, PeopleField, PersonField, type Surroundings } from './ChoiceFields';
 import { DeleteButton } from './DeleteButton';
-import { verdictEffects } from './verdictEffects';
 
 function BriefInputs({ around, children }: { around: Surroundings; children: ReactNode }): ReactNode {
   return (
@@ -86,11 +86,9 @@ function PartSheet({ data, part, ...rest }: Props & { part: keyof typeof PARTS; 
       values={deliverableValues(deliverable, approvals)}
       draftKey={`${part}:${deliverable.id}`}
       about={aboutItem(data, deliverable.id, deliverable.title)}
-      work={(edit, accept_approval) => ({ type: 'deliverable.update', ...edit, accept_approval })}
+      work={(edit) => ({ type: 'deliverable.update', ...edit })}
       check={(changes: Partial<DeliverableValues>) => targetDateProblem(changes.target_date, today)}
-      {...verdictEffects(data, deliverable.status, (changes: Partial<DeliverableValues>) =>
-        editDeliverable(deliverable, approvals, changes),
-      )}
+      consequences={(change) => consequencesBetween(data, overlayDeliverable(data, change))}
       {...rest}
     />
   );
@@ -107,25 +105,33 @@ export function DeliverableEditor({ data, onClose }: Props): ReactNode {
         noun="deliverable"
         warning="Its activities, approvals and comments go with it, and assertions lose their link to it."
         intent={{ type: 'deliverable.delete', target: data.deliverable.id }}
+        consequences={() => consequencesBetween(data, null)}
         onDone={() => leave(go, { name: 'Deliverables', params: { id: data.program.id } })}
       />
     </PartSheet>
   );
 }
 
-function PctField(): ReactNode {
+function ProgressFields(): ReactNode {
   const isComplete = useField('working_status').value === 'Complete';
-  return <TextField name="pct_complete" {...(isComplete && { value: '100', readOnly: true })} />;
+  const percent = useField('pct_complete');
+  return (
+    <Pair>
+      <SelectField
+        name="working_status"
+        options={stateOptions(WORKING_STATUSES)}
+        onPick={(status) => status === 'Complete' && percent.set(100)}
+      />
+      <TextField name="pct_complete" {...(isComplete && { value: '100', readOnly: true })} />
+    </Pair>
+  );
 }
 
 export function CommitmentEditor(props: Props): ReactNode {
   return (
     <PartSheet part="commitment" {...props}>
       <DateField name="target_date" />
-      <Pair>
-        <SelectField name="working_status" options={stateOptions(WORKING_STATUSES)} />
-        <PctField />
-      </Pair>
+      <ProgressFields />
       <Pair>
         <TextField name="planned_effort_h" />
         <TextField name="actual_effort_h" />

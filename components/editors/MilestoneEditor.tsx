@@ -1,21 +1,32 @@
 import type { ReactNode } from 'react';
+import { isAgainst } from '@domain/consent';
 import { milestoneFields, valuesOf } from '@domain/fields';
+import { Callout } from '@/components/common/Callout';
 import { TextField } from '@/components/common/TextField';
 import { CommandSheet } from '@/components/shared/form/CommandSheet';
 import { DateField } from '@/components/shared/form/DateField';
 import { EditSheet } from '@/components/shared/form/EditSheet';
 import { leave, useGo } from '@/hooks/useGo';
+import { consequencesBetween } from '@/lib/reads/consequences';
 import type { MilestoneRead } from '@/lib/reads/milestone';
 import { aboutItem, type ProgramFrame } from '@/lib/reads/parts';
 import { DeleteButton } from './DeleteButton';
 
-const inputs = (
-  <>
-    <TextField name="name" />
-    <DateField name="gate_date" />
-    <TextField name="sort_order" hint="Among gates on the same day, the lower number comes first." />
-  </>
-);
+function Inputs({ passed = false }: { passed?: boolean }): ReactNode {
+  return (
+    <>
+      {passed ? (
+        <Callout tone="accent" lead="This gate is Passed." text="Its name and date are frozen until it is reopened." />
+      ) : (
+        <>
+          <TextField name="name" />
+          <DateField name="gate_date" />
+        </>
+      )}
+      <TextField name="sort_order" hint="Among gates on the same day, the lower number comes first." />
+    </>
+  );
+}
 
 export function NewMilestone({ program, onClose }: { program: ProgramFrame; onClose(): void }): ReactNode {
   return (
@@ -30,7 +41,7 @@ export function NewMilestone({ program, onClose }: { program: ProgramFrame; onCl
       done="Milestone added"
       onClose={onClose}
     >
-      {inputs}
+      <Inputs />
     </CommandSheet>
   );
 }
@@ -49,12 +60,14 @@ export function MilestoneEditor({ data, onClose }: { data: MilestoneRead; onClos
       work={(edit) => ({ type: 'milestone.update', ...edit })}
       onClose={onClose}
     >
-      {inputs}
+      <Inputs passed={milestone.state === 'Passed'} />
       {milestone.state !== 'Passed' && (
         <DeleteButton
           noun="milestone"
-          warning="Its assertions, ratings and gate records go with it. Its deliverables and decisions stay, without a milestone."
+          warning="If it was ever rated or has a record, it stays readable under Deleted gates. Its deliverables and decisions stay, without a milestone."
           intent={{ type: 'milestone.delete', target: milestone.id }}
+          consequences={() => consequencesBetween(data, null)}
+          needsReason={data.records.length + data.set_aside.length > 0 || data.seats.some(isAgainst)}
           onDone={() => leave(go, { name: 'Overview', params: { id: program.id } })}
         />
       )}

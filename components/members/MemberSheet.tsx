@@ -12,7 +12,7 @@ import { stateOptions } from '@/constants/states';
 import { useCommand } from '@/hooks/useCommand';
 import { useGo } from '@/hooks/useGo';
 import { useOnline } from '@/hooks/useOnline';
-import type { Member } from '@/lib/reads/catalog';
+import type { Member } from '@/lib/reads/members';
 import type { ProgramFrame } from '@/lib/reads/parts';
 import { InvitationMessage } from './InvitationMessage';
 
@@ -58,9 +58,8 @@ export function MemberSheet({
   member: Member;
   onClose(): void;
 }): ReactNode {
-  const { id: target, email, role, status } = member;
-  const name = member.display_name ?? email;
-  const { busy, run } = useCommand();
+  const { id: target, name, email, role, status } = member;
+  const { busy, run } = useCommand(`Change to ${name}`);
   const disabled = !useOnline() || busy;
   return (
     <Sheet title={status === 'active' ? 'Member' : 'Invitation'} onClose={onClose}>
@@ -70,7 +69,7 @@ export function MemberSheet({
         detail={name === email ? undefined : email}
         trailing={<StateChip state={status} />}
       />
-      {status === 'invited' && <InvitationMessage program={program} email={email} />}
+      {status === 'invited' && !program.archived && <InvitationMessage program={program} email={email} />}
       {status === 'invited' || status === 'active' ? (
         <>
           <Labelled label="Role">
@@ -94,7 +93,7 @@ export function MemberSheet({
       ) : (
         <Button
           label="Invite again"
-          disabled={disabled}
+          disabled={disabled || program.archived}
           onPress={() => run({ type: 'member.invite', target: program.id, fields: { email, role } }, 'Invited again')}
         />
       )}

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { reasonFields } from '@domain/fields';
+import { reasonToPass } from '@domain/record';
 import { Button } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
 import { Row } from '@/components/common/Row';
@@ -8,6 +9,7 @@ import { TextField } from '@/components/common/TextField';
 import { CommandSheet } from '@/components/shared/form/CommandSheet';
 import { NeedsConnection } from '@/components/shared/NeedsConnection';
 import { ScoreAndState } from '@/components/shared/ReadinessBar';
+import { SetAsideList } from '@/components/shared/SetAsideList';
 import { useOnline } from '@/hooks/useOnline';
 import { answersInWords } from '@/lib/format';
 import type { Gate } from '@/lib/reads/milestone';
@@ -42,11 +44,12 @@ function PassSheet({ gate, onClose }: Props): ReactNode {
       />
       <Remarks gate={gate} rating="NotReady" />
       <Remarks gate={gate} rating="Concerns" />
+      <SetAsideList answers={gate.set_aside} />
       <Unanswered gate={gate} />
       <Flagged gate={gate} />
       <TextField
         name="reason"
-        label={milestone.state === 'Ready' ? 'Reason (optional)' : 'Reason (required)'}
+        label={reasonToPass(milestone.state, gate.set_aside) ? 'Reason (required)' : 'Reason (optional)'}
         multiline
         hint="Passing freezes the ratings, and records them with your name and this reason."
       />

@@ -4,6 +4,7 @@ import type { Assertion } from '@domain/model';
 import { pathToReady, READY_FROM_PCT } from '@domain/readiness';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { SetAsideList } from '@/components/shared/SetAsideList';
 import { useGo } from '@/hooks/useGo';
 import { counted, listed, nameOf } from '@/lib/format';
 import type { Gate } from '@/lib/reads/milestone';
@@ -39,6 +40,7 @@ export function InTheWay({ gate }: { gate: Gate }): ReactNode {
   return (
     <Section title="What stands in the way" icon="map-signs">
       <Remarks gate={gate} rating="NotReady" onOpen={open} />
+      <SetAsideList answers={gate.set_aside} />
       <Unanswered gate={gate} onOpen={open} />
       <Flagged gate={gate} onOpen={open} />
       <Text className="rounded-xl bg-raised p-3">

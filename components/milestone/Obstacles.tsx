@@ -1,8 +1,9 @@
 // The parts of "What stands in the way". The confirmation for passing shows them too, without links.
 import { type ReactNode, useState } from 'react';
-import { hasLeft, seatless } from '@domain/gate';
+import { seatless } from '@domain/gate';
 import { groupBy } from '@domain/lists';
 import type { Assertion, Id } from '@domain/model';
+import { hasLeft, needsSuccessor } from '@domain/seats';
 import { Avatar } from '@/components/common/Avatar';
 import { Callout } from '@/components/common/Callout';
 import { Capped } from '@/components/common/Capped';
@@ -27,7 +28,7 @@ export function Remarks({ gate, rating, onOpen }: Props & { rating: 'NotReady' |
         <Callout key={assertion.id + seat.membership_id} tone={tone}>
           <Row
             leading={<Avatar name={nameOf(gate.people, seat.membership_id)} tone={tone} />}
-            title={`${holderOf(gate.people, seat.membership_id, gate.program.me.id)}: ${label}`}
+            title={`${holderOf(gate.people, seat.membership_id, gate.program.me.id, seat)}: ${label}`}
             detail={assertion.statement}
             trailing={seat.queued && <StateChip state="Queued" />}
             onPress={onOpen && (() => onOpen(assertion))}
@@ -84,8 +85,8 @@ export function Flagged({ gate: { families, placed, people, program }, onOpen }:
   const flags = [
     ...families.flatMap(seatless).map((assertion) => flag('Unassigned', assertion, STATES.Unassigned.label)),
     ...placed.flatMap(({ seat, assertion, changed }) => {
-      const holder = holderOf(people, seat.membership_id, program.me.id);
-      if (hasLeft(people[seat.membership_id])) return flag('Unassigned', assertion, holder);
+      const holder = holderOf(people, seat.membership_id, program.me.id, seat);
+      if (needsSuccessor(seat, people[seat.membership_id])) return flag('Unassigned', assertion, holder);
       return changed ? flag('ChangedSinceRated', assertion, `${holder}: changed since rated`) : [];
     }),
   ];

@@ -13,7 +13,7 @@ import type { OverviewRead } from '@/lib/reads/overview';
 import { isLead } from '@/lib/reads/parts';
 
 export function ArchivedNotice({ data: { program } }: { data: OverviewRead }): ReactNode {
-  const { busy, run } = useCommand();
+  const { busy, run } = useCommand('Restore program');
   const online = useOnline();
   const restore = (): Promise<void> =>
     run({ type: 'program.archive', target: program.id, archived: false }, 'Program restored');

@@ -15,6 +15,7 @@ import { useToday } from '@/hooks/useToday';
 import { formatDay, joined } from '@/lib/format';
 import type { OverviewRead } from '@/lib/reads/overview';
 import { canManage } from '@/lib/reads/parts';
+import { DeletedGates } from './DeletedGates';
 
 const SHOWN = 7;
 const PASSED_SHOWN = 4;
@@ -78,6 +79,7 @@ export function Timeline({ data, onAdd }: { data: OverviewRead; onAdd(): void })
         {(gate) => <Gate key={gate.id} gate={gate} today={today} isLast={gate === milestones.at(-1)} />}
       </Capped>
       {canManage(program) && <Button kind="secondary" icon="plus" label="Add milestone" onPress={onAdd} />}
+      {data.deleted_gates.length > 0 && <DeletedGates gates={data.deleted_gates} />}
     </Section>
   );
 }

@@ -6,13 +6,16 @@ import { Wrap } from '@/components/common/Wrap';
 import { NeedsConnection } from '@/components/shared/NeedsConnection';
 import { useCommand } from '@/hooks/useCommand';
 import { useOnline } from '@/hooks/useOnline';
+import { useSettling } from '@/hooks/useSettling';
 import type { Invitation } from '@/lib/reads/programs';
 
-export function InvitationCard({ invitation }: { invitation: Invitation }): ReactNode {
+export function InvitationCard({ invitation, place }: { invitation: Invitation; place: number }): ReactNode {
   const { id: target, program_name, invited_by, role } = invitation;
-  const accepting = useCommand();
-  const declining = useCommand();
-  const disabled = !useOnline() || accepting.busy || declining.busy;
+  const accepting = useCommand(`Accept the invitation to ${program_name}`);
+  const declining = useCommand(`Decline the invitation to ${program_name}`);
+  // A card that moves up must not take the second half of a double tap.
+  const settling = useSettling(place);
+  const disabled = !useOnline() || settling || accepting.busy || declining.busy;
   const response = { type: 'member.respond', target } as const;
   return (
     <Callout tone="accent" heading={{ title: 'Invitation', icon: 'envelope' }}>

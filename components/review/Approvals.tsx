@@ -23,17 +23,21 @@ export function Guidance({ subject: { item } }: { subject: Subject }): ReactNode
 }
 
 export function Approvals({ subject }: { subject: Subject }): ReactNode {
-  const { item, approvals, people, program } = subject;
+  const { item, approvals, people, program, set_aside } = subject;
   const approved = approvals.filter((seat) => seat.verdict === 'Approved').length;
   return (
     <Section title={approvals.length > 0 ? `Approvals (${approved} of ${approvals.length})` : 'Approvals'} icon="gavel">
-      {approvals.length > 0 ? <Guidance subject={subject} /> : <Text>No approval required</Text>}
+      {approvals.length > 0 ? (
+        <Guidance subject={subject} />
+      ) : (
+        <Text>{set_aside.length > 0 ? 'No approver is left.' : 'No approval required'}</Text>
+      )}
       <Capped items={approvals} first={8} noun="approvers">
         {(seat) => (
           <View key={seat.approver_id} className="gap-1">
             <Row
               leading={<Avatar name={nameOf(people, seat.approver_id)} />}
-              title={holderOf(people, seat.approver_id, program.me.id)}
+              title={holderOf(people, seat.approver_id, program.me.id, seat)}
               detail={joined(
                 'owner_id' in item && item.owner_id === seat.approver_id && 'Also the owner',
                 whyInWords(seat),

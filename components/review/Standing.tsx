@@ -4,51 +4,64 @@ import { Callout } from '@/components/common/Callout';
 import { Chip, StateChip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { FieldChanges } from '@/components/shared/FieldChanges';
+import { SetAsideList } from '@/components/shared/SetAsideList';
 import { formatTime, nameOf } from '@/lib/format';
+import { shownStatus } from '@/lib/schedule';
 import { changedSince, type Subject } from './subject';
 
 export function SubjectChips({ subject: { item, mine } }: { subject: Subject }): ReactNode {
   return (
     <>
-      <StateChip state={item.status} />
+      <StateChip state={shownStatus(item)} />
       {mine?.verdict === 'Pending' && item.status !== 'Open' && <Chip label="Your approval" tone="warn" />}
       {item.queued && <StateChip state="Queued" />}
     </>
   );
 }
 
-export function Rejections({ subject: { approvals, people } }: { subject: Subject }): ReactNode {
-  return approvals
-    .filter((seat) => seat.verdict === 'Rejected')
-    .map(({ id, approver_id, comment, decided_at }) => (
-      <Callout
-        key={id}
-        tone="bad"
-        heading={{ title: `Rejected by ${nameOf(people, approver_id)}`, icon: 'times-circle' }}
-      >
-        <Text color="ink" selectable>
-          {comment}
-        </Text>
-        {decided_at && <Text kind="small">{formatTime(decided_at)}</Text>}
-      </Callout>
-    ));
+/** The rejections that stand, and those that were set aside. */
+export function Rejections({ subject: { approvals, people, set_aside } }: { subject: Subject }): ReactNode {
+  const standing = approvals.filter((seat) => seat.verdict === 'Rejected');
+  return (
+    <>
+      {standing.map(({ id, approver_id, comment, decided_at }) => (
+        <Callout
+          key={id}
+          tone="bad"
+          heading={{ title: `Rejected by ${nameOf(people, approver_id)}`, icon: 'times-circle' }}
+        >
+          <Text color="ink" selectable>
+            {comment}
+          </Text>
+          {decided_at && <Text kind="small">{formatTime(decided_at)}</Text>}
+        </Callout>
+      ))}
+      <SetAsideList answers={set_aside} />
+    </>
+  );
 }
 
 export function ChangedSinceVerdict({ subject }: { subject: Subject }): ReactNode {
   const { mine, values, history, people, milestone } = subject;
-  if (!mine?.seen) return null;
-  const fields = changedSince(mine.seen.values, values);
+  const last = mine?.last_verdict;
+  if (!last) return null;
+  const fields = changedSince(last.values, values);
   if (fields.length === 0) return null;
 
   const latest = history.rows.find(({ changes }) =>
     changes.some((change) => change.item_type === subject.type && fields.some((field) => field === change.field)),
   );
-  const verdict = `You ${mine.seen.verdict.toLowerCase()} ${formatTime(mine.seen.at)}.`;
+  const verdict = `You ${last.verdict.toLowerCase()} ${formatTime(last.at)}.`;
   return (
     <Callout tone="warn" heading={{ title: 'Changed since your verdict', icon: 'history' }}>
+      {last.verdict === 'Rejected' && last.comment && (
+        <Text selectable>
+          <Text kind="strong">You rejected it:</Text> {last.comment}
+        </Text>
+      )}
       <FieldChanges
         fields={fields}
-        before={mine.seen.values}
+        before={last.values}
         after={values}
         names={milestone ? { ...people, [milestone.id]: milestone } : people}
       />

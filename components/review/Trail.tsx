@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Comments } from '@/components/shared/Comments';
+import { History } from '@/components/shared/history/History';
 import { aboutItem } from '@/lib/reads/parts';
 import { EvidenceFor } from './EvidenceFor';
-import { History } from './History';
 import type { Subject } from './subject';
 
 /** The cards that end both kinds of detail. */
@@ -12,7 +12,7 @@ export function Trail({ subject }: { subject: Subject }): ReactNode {
     <>
       <EvidenceFor subject={subject} />
       <Comments program={program} type={type} about={aboutItem(subject, item.id, title)} comments={comments} />
-      <History subject={subject} />
+      <History kind={type} id={item.id} title={title} first={subject.history} />
     </>
   );
 }

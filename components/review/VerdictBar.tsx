@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import type { FieldValues } from '@domain/model';
 import { Button } from '@/components/common/Button';
 import { Footer } from '@/components/common/Footer';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
 import { NeedsConnection } from '@/components/shared/NeedsConnection';
 import { DETAIL_ROUTES } from '@/constants/routes';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useGo } from '@/hooks/useGo';
 import { useOnline } from '@/hooks/useOnline';
 import { useRead } from '@/hooks/useRead';
@@ -12,16 +14,22 @@ import { detailTypeOf } from '@/lib/reads/work';
 import { changedSince, type Subject } from './subject';
 import { VerdictSheet } from './VerdictSheet';
 
+const READING_MS = 5_000;
+
 /** An approver's buttons, and after a verdict the way to their next one. */
-export function VerdictBar({ subject }: { subject: Subject }): ReactNode {
+export function VerdictBar({ subject, isFresh }: { subject: Subject; isFresh: boolean }): ReactNode {
   const { item, mine, values } = subject;
   const go = useGo();
-  const [firstShown, setFirstShown] = useState(values);
+  const [firstShown, setFirstShown] = useState<FieldValues | null>(null);
+  // A stored copy that the server's reply replaces at once was never read.
+  const hadTimeToRead = useDebounced(true, READING_MS, false);
+  if (!firstShown && (isFresh || hadTimeToRead)) setFirstShown(values);
   const [asking, setAsking] = useState<'Approved' | 'Rejected' | null>(null);
   const [decided, setDecided] = useState(false);
   const disabled = !useOnline() || item.status === 'Open';
 
-  const standing = mine?.seen && changedSince(mine.seen.values, values).length === 0 ? mine.verdict : 'Pending';
+  const standing =
+    mine?.last_verdict && changedSince(mine.last_verdict.values, values).length === 0 ? mine.verdict : 'Pending';
   const pending = useRead('my_list', { list: 'approvals' }, { enabled: decided && standing !== 'Pending' }).data;
   const next = pending?.rows.find((row) => row.id !== item.id);
   const outlook = next ? `Next: ${next.title}` : pending ? 'No other approval is waiting for you.' : '';
@@ -76,7 +84,7 @@ export function VerdictBar({ subject }: { subject: Subject }): ReactNode {
         <VerdictSheet
           subject={subject}
           verdict={asking}
-          firstShown={firstShown}
+          firstShown={firstShown ?? values}
           onDone={done}
           onClose={() => setAsking(null)}
         />

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { remarkFields } from '@domain/fields';
+import { remarkFields, remarkProblem } from '@domain/fields';
 import type { FieldValues } from '@domain/model';
 import { Callout } from '@/components/common/Callout';
 import { Text } from '@/components/common/Text';
@@ -40,9 +40,12 @@ export function VerdictSheet({ verdict, firstShown, onDone, onClose, ...props }:
         item_type: type,
         target: item.id,
         version: item.version,
+        replaces: props.subject.mine?.version,
         verdict,
         comment,
       })}
+      by={program.me.id}
+      check={({ comment }) => remarkProblem(verdict, comment)}
       submit={approving ? { label: 'Approve' } : { label: 'Reject', kind: 'danger' }}
       done={`You ${verdict.toLowerCase()} this ${type}`}
       onDone={onDone}

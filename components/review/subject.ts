@@ -23,14 +23,21 @@ export function subjectOf(data: DeliverableRead | DecisionRead): Subject {
   const mine = approvals.find((seat) => seat.approver_id === program.me.id);
   if ('decision' in data) {
     const item = data.decision;
-    return { ...data, mine, item, type: 'decision', title: item.question, values: decisionValues(item, approvals) };
+    return {
+      ...data,
+      mine,
+      item,
+      type: 'decision',
+      title: item.question,
+      values: { ...decisionValues(item, approvals), ...(item.dated_by_approval && { decision_date: null }) },
+    };
   }
   const item = data.deliverable;
   return { ...data, mine, item, type: 'deliverable', title: item.title, values: storedValues(item, approvals) };
 }
 
-/** The fields that differ from what someone saw. A decision date that approval filled in is no news. */
+/** The fields that differ from what someone saw. A decision date that approval fills or clears is no news. */
 export const changedSince = (seen: FieldValues, now: FieldValues): FieldName[] =>
   inFieldOrder(Object.keys(changedValues(now, seen))).filter(
-    (field) => field !== 'decision_date' || seen[field] !== null,
+    (field) => field !== 'decision_date' || now[field] !== null,
   );

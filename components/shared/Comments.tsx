@@ -29,6 +29,7 @@ function Composer({ program, type, about }: Props): ReactNode {
   const { form, base, restart } = useDraftForm({
     fields: commentFields,
     draftKey: draftKeyOf(about),
+    title: `Comment on “${about.title}”`,
     programId: program.id,
     values: { comment: '' },
   });
@@ -47,8 +48,8 @@ function Composer({ program, type, about }: Props): ReactNode {
   );
 }
 
-function Thread({ program: { me }, about, comments }: Props): ReactNode {
-  const list = useRows('comments', { target: about.item_id }, comments);
+function Thread({ program: { me }, type, about, comments }: Props): ReactNode {
+  const list = useRows('comments', { target: about.item_id, kind: type }, comments);
   return (
     <>
       {list.rows.map(({ id, membership_id, body, created_at, queued }) => {

@@ -5,7 +5,13 @@ import type { Rows } from '@/hooks/useRows';
 import { messageFor } from '@/lib/failure';
 import { ListBody } from './Body';
 
-export function MoreButton({ list, label }: { list: Rows<unknown>; label: string }): ReactNode {
+export function MoreButton({
+  list,
+  label,
+}: {
+  list: Omit<Rows<unknown>, 'rows' | 'people'>;
+  label: string;
+}): ReactNode {
   if (!list.hasMore) return null;
   return (
     <>

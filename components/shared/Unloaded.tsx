@@ -8,6 +8,7 @@ import type { Read } from '@/hooks/useRead';
 import { failedWith, messageFor } from '@/lib/failure';
 import { Body } from './Body';
 import { Screen } from './Screen';
+import { StrandedDrafts } from './sync/DraftList';
 
 export function NotAvailable(): ReactNode {
   const go = useGo();
@@ -45,6 +46,7 @@ export function Unloaded({ read, title, isTab }: { read: Read<unknown>; title: s
     <Screen read={read} title={title} parent={isTab ? undefined : { name: 'Programs' }}>
       <Body read={read}>
         <NoData read={read} />
+        {read.data === null && read.target && <StrandedDrafts itemId={read.target} />}
       </Body>
     </Screen>
   );

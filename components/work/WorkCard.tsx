@@ -7,7 +7,7 @@ import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import { formatDay, joined } from '@/lib/format';
 import { detailTypeOf, type WorkRow } from '@/lib/reads/work';
-import { lateness } from '@/lib/schedule';
+import { lateness, shownStatus } from '@/lib/schedule';
 
 const DATE_WORDS = { deliverable: 'Due', activity: 'Activity due', assertion: 'Gate', decision: 'Decision,' };
 
@@ -21,7 +21,7 @@ type Props = {
 export function WorkCard({ row, program, context }: Props): ReactNode {
   const go = useGo();
   const today = useToday(program);
-  const { kind, id, item_id, date, status } = row;
+  const { kind, id, item_id, date } = row;
   const type = detailTypeOf(row);
   return (
     <ItemCard
@@ -29,8 +29,8 @@ export function WorkCard({ row, program, context }: Props): ReactNode {
       title={row.title}
       detail={joined(context, date ? `${DATE_WORDS[kind]} ${formatDay(date, today)}` : 'No date yet')}
       chips={[
-        status && STATES[status],
-        type === 'deliverable' && !!date && status && lateness(date, status, today),
+        row.status && STATES[shownStatus(row)],
+        type === 'deliverable' && !!date && row.status && lateness(date, row, today),
         row.queued && STATES.Queued,
       ]}
       onPress={() =>

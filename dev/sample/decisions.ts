@@ -1,6 +1,6 @@
 // Made-up decisions, one in each state.
 import type { DecisionValues } from '@domain/fields';
-import { LEAD, memberId, milestoneId, PROGRAM, type Script, stableId } from './script';
+import { idOf, LEAD, memberId, programId, type Script } from './script';
 
 export const TRAINING_FORMAT = 'Classroom or remote training?';
 
@@ -42,15 +42,15 @@ const DECISIONS: Story[] = [
 export async function loadDecisions({ run }: Script): Promise<void> {
   const shared = {
     decision_date: null,
-    milestone_id: milestoneId('Migration'),
+    milestone_id: idOf('Migration'),
     approver_ids: [memberId('Sponsor')],
     approval_guidance: 'Approve if the chosen option fits the budget and the gate date.',
   };
   for (const { verdict, comment = '', ...story } of DECISIONS) {
     const { id: target, version } = await run(
       LEAD,
-      { type: 'decision.create', target: PROGRAM, fields: { ...shared, ...story } },
-      stableId(story.question),
+      { type: 'decision.create', target: programId(), fields: { ...shared, ...story } },
+      story.question,
     );
     if (verdict)
       await run('Sponsor', { type: 'approval.decide', item_type: 'decision', target, version, verdict, comment });

@@ -4,7 +4,7 @@ import { groupBy } from '@domain/lists';
 import type { ActivityStatus, Id } from '@domain/model';
 import type { Result } from '@domain/refusal';
 import { inDays } from '../fields';
-import { gsaRows, LEAD, memberId, milestoneId, PROGRAM, type Script, stableId, type Who } from './script';
+import { gsaRows, idOf, LEAD, memberId, programId, type Script, type Who } from './script';
 
 /** Each phase's gate, in days from today. */
 export const GATE_DAYS: Record<string, number> = {
@@ -42,7 +42,7 @@ export const MOCK_CONVERSIONS = 'Conduct Mock Conversions';
 export const TRAINING = 'Execute Training for Go-Live';
 export const CUTOVER = 'Develop and Execute Cutover Plan for Go-Live';
 
-export const deliverableId = (task: string, phase = 'Migration'): Id => stableId(`${phase} ${task}`);
+export const deliverableId = (task: string, phase = 'Migration'): Id => idOf(`${phase} ${task}`);
 
 const MIGRATION: Record<string, Partial<Story>> = {
   [MOCK_CONVERSIONS]: {
@@ -134,7 +134,7 @@ export async function loadDeliverables(script: Script): Promise<void> {
       const fields = {
         title,
         description: story.description,
-        milestone_id: milestoneId(phase),
+        milestone_id: idOf(phase),
         owner_id: memberId(ownerOf(title)),
         target_date: inDays(story.due),
         planned_effort_h: story.hours,
@@ -143,8 +143,8 @@ export async function loadDeliverables(script: Script): Promise<void> {
       };
       const created = await script.run(
         LEAD,
-        { type: 'deliverable.create', target: PROGRAM, fields },
-        deliverableId(title, phase),
+        { type: 'deliverable.create', target: programId(), fields },
+        `${phase} ${title}`,
       );
       await play(script, ownerOf(title), created, story.steps);
     }

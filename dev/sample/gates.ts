@@ -4,7 +4,7 @@ import { groupBy } from '@domain/lists';
 import type { Id, Rating } from '@domain/model';
 import { TRAINING_FORMAT } from './decisions';
 import { CUTOVER, deliverableId, GATE_DAYS, MOCK_CONVERSIONS, TRAINING } from './deliverables';
-import { gsaRows, LEAD, memberId, milestoneId, type Script, stableId, type Who } from './script';
+import { gsaRows, idOf, LEAD, memberId, type Script, type Who } from './script';
 
 type Answer = [who: Who, value?: Rating, comment?: string];
 
@@ -58,21 +58,16 @@ const assertion = (statement: string, guidance: string, more: Partial<AssertionV
   ...more,
 });
 
-async function rate({ run }: Script, target: Id, [who, value, comment = '']: Answer): Promise<void> {
-  if (value)
-    await run(who, {
-      type: 'assertion.rate',
-      target,
-      version: 0,
-      value,
-      comment,
-      seen: { statement: 1, evidence: {} },
-    });
+async function rate({ run, actors }: Script, target: Id, [who, value, comment = '']: Answer): Promise<void> {
+  if (!value) return;
+  const { assertions } = await actors[who].read('assertion', { target });
+  const seen = assertions.find(({ id }) => id === target)?.basis_revision ?? 1;
+  await run(who, { type: 'assertion.rate', target, version: 0, value, comment, seen });
 }
 
 export async function passEarlierGates(script: Script): Promise<void> {
   for (const [phase] of Object.entries(GATE_DAYS).filter(([, days]) => days < 0)) {
-    const target = milestoneId(phase);
+    const target = idOf(phase);
     const last: Answer =
       phase === 'Engagement'
         ? ['Data lead', 'Concerns', 'Data cleansing runs on into Migration.']
@@ -99,12 +94,12 @@ export async function loadGoLive(script: Script): Promise<void> {
     const { evidence = [], decisions = [], answers = [] } = GO_LIVE[index] ?? {};
     const links = {
       linked_deliverable_ids: evidence.map((task) => deliverableId(task)),
-      linked_decision_ids: decisions.map(stableId),
+      linked_decision_ids: decisions.map(idOf),
     };
     const fields = assertion(category, 'Rate each criterion as it stands today, for your own area.', links);
     const { id: target } = await script.run(LEAD, {
       type: 'assertion.create',
-      target: milestoneId('Migration'),
+      target: idOf('Migration'),
       fields,
     });
 

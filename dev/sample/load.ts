@@ -5,9 +5,9 @@ import logins from '../logins.json';
 import { loadDecisions } from './decisions';
 import { deliverableId, GATE_DAYS, loadDeliverables, TRAINING } from './deliverables';
 import { loadGoLive, passEarlierGates } from './gates';
-import { LEAD, memberId, milestoneId, PROGRAM, ROLES, scriptFor, stableId, type Who } from './script';
+import { LEAD, memberId, programId, ROLES, scriptFor, stableId, type Who } from './script';
 
-const LAST_STEP = stableId('last step');
+const LAST_STEP = 'last step';
 
 const PROGRAM_FIELDS = {
   name: 'Sample Rollout',
@@ -28,25 +28,25 @@ async function enrolAll(): Promise<Record<Who, Actor>> {
 /** Builds the sample program in the local Supabase through the real commands, once. */
 export async function loadSample(): Promise<void> {
   const receipts = succeeded(
-    await localClient(local().secretKey).from('command_receipts').select('id').eq('id', LAST_STEP),
+    await localClient(local().secretKey).from('command_receipts').select('id').eq('id', stableId(LAST_STEP)),
   );
   if (receipts.data?.length) return;
   console.log('Loading the sample program…');
 
   const script = scriptFor(await enrolAll());
   const { run, actors } = script;
-  await run(LEAD, { type: 'program.create', fields: PROGRAM_FIELDS }, PROGRAM);
+  await run(LEAD, { type: 'program.create', fields: PROGRAM_FIELDS }, 'program');
   for (const who of ROLES.slice(1)) {
     await run(
       LEAD,
-      { type: 'member.invite', target: PROGRAM, fields: { email: actors[who].email, role: 'stakeholder' } },
-      memberId(who),
+      { type: 'member.invite', target: programId(), fields: { email: actors[who].email, role: 'stakeholder' } },
+      who,
     );
     await run(who, { type: 'member.respond', target: memberId(who), accept: true });
   }
   for (const [sort_order, [phase, days]] of Object.entries(GATE_DAYS).entries()) {
     const fields = { name: phase === 'Migration' ? 'Go-live' : phase, gate_date: inDays(days), sort_order };
-    await run(LEAD, { type: 'milestone.create', target: PROGRAM, fields }, milestoneId(phase));
+    await run(LEAD, { type: 'milestone.create', target: programId(), fields }, phase);
   }
 
   await loadDeliverables(script);

@@ -11,23 +11,31 @@ export const LEAD = ROLES[0];
 
 export type Who = (typeof ROLES)[number];
 
-/** The same id on every run, so that an interrupted load carries on where it stopped and repeats nothing. */
+/** The same command id on every run, so that an interrupted load carries on where it stopped and repeats nothing. */
 export const stableId = (name: string): Id =>
   createHash('md5')
     .update(`readymile sample ${name}`)
     .digest('hex')
     .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 
-export const PROGRAM = stableId('program');
-export const memberId = (who: Who): Id => (who === LEAD ? PROGRAM : stableId(who));
-export const milestoneId = (phase: string): Id => stableId(phase);
+const made = new Map<string, Id>();
+
+/** The id that the server gave to what the step of this name made. */
+export function idOf(name: string): Id {
+  const id = made.get(name);
+  if (!id) throw new Error(`The sample has no “${name}” yet`);
+  return id;
+}
+
+export const programId = (): Id => idOf('program');
+export const memberId = (who: Who): Id => (who === LEAD ? programId() : idOf(who));
 
 export const gsaRows = <Row>(name: string): Row[] =>
   parse(readFileSync(`dev/data/gsa-m3-${name}.csv`), { columns: true });
 
 export type Script = {
   actors: Record<Who, Actor>;
-  run(who: Who, intent: Intent, id?: Id): Promise<Result>;
+  run(who: Who, intent: Intent, name?: string): Promise<Result>;
   comment(who: Who, parent: 'assertion' | 'deliverable' | 'decision', id: Id, body: string): Promise<void>;
 };
 
@@ -36,9 +44,13 @@ export function scriptFor(actors: Record<Who, Actor>): Script {
   const nextId = (): Id => stableId(`step ${step++}`);
   return {
     actors,
-    run: (who, intent, id = nextId()) => actors[who].run(intent, id),
+    async run(who, intent, name) {
+      const result = await actors[who].insist(intent, intent.reason, name ? stableId(name) : nextId());
+      if (name) made.set(name, result.id);
+      return result;
+    },
     async comment(who, parent, id, body) {
-      const row = { id: nextId(), program_id: PROGRAM, membership_id: memberId(who), [`${parent}_id`]: id, body };
+      const row = { id: nextId(), program_id: programId(), membership_id: memberId(who), [`${parent}_id`]: id, body };
       const answer = await actors[who].client.from('comments').insert(row);
       if (answer.error?.code !== '23505') succeeded(answer);
     },

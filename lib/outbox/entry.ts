@@ -1,9 +1,8 @@
 // What the outbox keeps on disk. Every later release must still open format 1.
 import { z } from 'zod/v3';
 import type { CommandOf, CommandType } from '@domain/commands';
-import type { DetailType, FieldValues, Id } from '@domain/model';
+import { type FieldValues, fieldValuesSchema, type Id, type SeatedType } from '@domain/model';
 import type { Refusal } from '@domain/refusal';
-import { fieldValuesSchema } from '../storage/drafts';
 
 export type Edit = CommandOf<Extract<CommandType, `${string}.update`>>;
 
@@ -11,7 +10,7 @@ export type NewComment = {
   id: Id;
   type: 'comment.add';
   target: Id;
-  parent_type: Exclude<DetailType, 'milestone'>;
+  parent_type: SeatedType;
   program_id: Id;
   membership_id: Id;
   body: string;
@@ -50,30 +49,34 @@ const entrySchema = z.object({
   about: aboutSchema,
   /** For an edit, the values that it started from. */
   base: fieldValuesSchema.optional(),
-  /** Own earlier work on the same item that was still unsent when this was saved. */
+  /** The keys of own earlier work on the same item that was still waiting when this was saved. */
   follows: z.array(z.string()),
+  /** Set until the work first leaves the device under its id. */
+  unsent: z.boolean().optional(),
+  /** Set when it was discarded after that, until the server has said whether it has it. */
+  withdrawn: z.boolean().optional(),
   refusal: z.custom<Refusal>((refusal) => refusalOutline.safeParse(refusal).success).optional(),
 });
 
-/** Replaces an entry once it is sent, so that what follows it can build on the version that it produced. */
-const receiptSchema = z.object({ format: z.literal(1), at: z.number(), produced: z.number() });
+/** Replaces an entry once it is saved, so that later work can build on the version that it produced. */
+const receiptSchema = z.object({
+  format: z.literal(1),
+  at: z.number(),
+  produced: z.number(),
+  on: z.object({ type: z.string(), target: z.string(), version: z.number() }).optional(),
+});
 
 export const storedSchema = z.union([receiptSchema, entrySchema]);
 
-export type Entry = z.output<typeof entrySchema>;
+/** `key` is its name on disk: the id that its work first had. Work that is revised gets a new id. */
+export type Entry = z.output<typeof entrySchema> & { key: Id };
 export type Receipt = z.output<typeof receiptSchema>;
+
+/** Whether the server may have it, or may still get it. */
+export const isInDoubt = ({ unsent, refusal }: Entry): boolean => !unsent && !refusal;
 
 /** What the person entered. */
 export function inputOf(work: Work): FieldValues {
   if (work.type === 'comment.add') return { comment: work.body };
   return work.type === 'assertion.rate' ? { value: work.value, comment: work.comment } : work.changes;
-}
-
-/** An entry that lost a conflict, put on top of the version that won, with the changes that its author still wants. */
-export function overTheirs(entry: Entry, changes?: FieldValues): Entry {
-  const { work, refusal } = entry;
-  if (!refusal?.theirs || work.type === 'comment.add') return entry;
-  const { version, values } = refusal.theirs;
-  if (work.type === 'assertion.rate') return { ...entry, work: { ...work, version } };
-  return { ...entry, base: values, work: { ...work, version, changes: changes ?? {} } };
 }

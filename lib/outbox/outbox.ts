@@ -1,34 +1,25 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Id } from '@domain/model';
-import type { Reply } from '@domain/refusal';
+import type { Refusal, Result } from '@domain/refusal';
+import { Failure } from '../failure';
+import type { Ports } from '../ports';
 import type { Folder } from '../storage/disk';
-import type { Entry, Receipt, Work } from './entry';
-import { predecessors, type Queue, readQueue, rebased, spentReceipts } from './queue';
+import { type Entry, isInDoubt } from './entry';
+import { openLedger, type OutboxState } from './ledger';
+import { entriesOf, entryIn, rebased, sameAim, spentReceipts } from './queue';
+import { needsNoAnswer, overTheirs, superseded } from './revise';
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
 
-export type OutboxPorts = {
-  folder: Folder;
-  /** Rejects when there was no answer, and the work is then sent again. */
-  send(work: Work): Promise<Reply>;
-  /** Puts accepted work into the cache. It may be called more than once for an entry. */
-  absorb(entry: Entry, version: number): Promise<void>;
-  /** Lets one browser tab send at a time. */
-  exclusively(work: () => Promise<void>): Promise<void>;
-  clock: { now(): number; after(ms: number, run: () => void): () => void };
-};
-
-/** `stuck` says why the first waiting entry has not gone yet. */
-export type OutboxState = Queue & { stuck: { id: Id; error: unknown; tries: number } | null };
-
 export interface Outbox {
   state: StoreApi<OutboxState>;
-  /** Resolves once the work is on disk. */
+  /** Resolves once the work is on disk. Its id becomes the entry's key. */
   add(entry: Pick<Entry, 'work' | 'about' | 'base'>): Promise<void>;
   /** Sends an entry again, as it was or with its work revised. */
   retry(entry: Entry): Promise<void>;
-  discard(id: Id): Promise<void>;
+  /** Says what became of the work. While that is unknown, the entry stays and is reported on later. */
+  discard(key: Id): Promise<'discarded' | 'saved' | 'unknown'>;
   /** Tries to send now, without waiting out the back-off. */
   flush(): void;
   /** Resolves when the sending under way has emptied the queue or met a failure. */
@@ -38,48 +29,67 @@ export interface Outbox {
   close(): void;
 }
 
-/** The disk is the truth: each step reads it first and ends in one write, so the app may die between any two. */
-export async function openOutbox({ folder, send, absorb, exclusively, clock }: OutboxPorts): Promise<Outbox> {
-  const stored = readQueue(await folder.entries());
-  const state = createStore<OutboxState>(() => ({ ...stored, stuck: null }));
-  let diskWork = Promise.resolve();
+/** `exclusively` lets one browser tab send at a time. */
+export async function openOutbox(
+  folder: Folder,
+  { send, settle, absorb, report, isOnline, newId, clock }: Ports,
+  exclusively: (work: () => Promise<void>) => Promise<void>,
+): Promise<Outbox> {
+  const { state, change, write, drop } = await openLedger(folder, absorb);
   let sending = Promise.resolve();
   let passQueued = false;
   let cancelRetry = (): void => {};
   let closed = false;
 
-  const write = (id: Id, value: Entry | Receipt): Promise<void> => folder.write(id, JSON.stringify(value));
+  const reload = (): Promise<void> => change(async () => {});
+  const sendAnew = (entry: Entry): Promise<void> =>
+    write({ ...entry, work: { ...entry.work, id: newId() }, refusal: undefined, unsent: true });
 
-  /** Runs one change of the folder at a time, and shows the folder as it is afterwards. */
-  function change(step: () => Promise<void>, absorbed?: Id): Promise<void> {
-    const done = diskWork.then(async () => {
-      await step();
-      const queue = readQueue(await folder.entries());
-      const { waiting, parked, stuck } = state.getState();
-      for (const entry of [...waiting, ...parked]) {
-        const sentElsewhere = entry.work.id !== absorbed && queue.receipts.get(entry.work.id);
-        if (sentElsewhere) await absorb(entry, sentElsewhere.produced);
+  async function accept(entry: Entry, { version: produced }: Result): Promise<void> {
+    const { key, at } = entry;
+    const work = rebased(state.getState(), entry);
+    await absorb({ ...entry, version: produced });
+    await change(async ({ parked }) => {
+      for (const older of parked.filter((other) => other.at < at && sameAim(other.work, work))) {
+        const rest = superseded(older, entry, produced);
+        await (rest ? write(rest) : folder.remove([older.key]));
       }
-      state.setState({ ...queue, stuck: stuck?.id === queue.waiting[0]?.work.id ? stuck : null });
-    });
-    diskWork = done.catch(() => {});
-    return done;
+      const on = 'version' in work ? { type: work.type, target: work.target, version: work.version } : undefined;
+      await write({ key, format: 1, at: clock.now(), produced, on });
+    }, key);
   }
 
-  const reload = (): Promise<void> => change(async () => {});
+  const park = ({ key }: Entry, refusal: Refusal): Promise<void> =>
+    change(async (queue) => {
+      const entry = entryIn(queue, key);
+      if (entry?.withdrawn) await drop(queue, key);
+      else if (entry)
+        await (needsNoAnswer(entry, refusal)
+          ? sendAnew(overTheirs({ ...entry, refusal }))
+          : write({ ...entry, refusal }));
+    });
 
-  async function sendOne(entry: Entry): Promise<void> {
-    const { id } = entry.work;
+  async function withdraw(entry: Entry): Promise<boolean> {
+    const result = await settle(entry.work.id);
+    await (result ? accept(entry, result) : change((queue) => drop(queue, entry.key)));
+    return result !== null;
+  }
+
+  async function sendOne({ key, unsent }: Entry): Promise<void> {
+    if (!isOnline()) throw new Failure('offline');
+    await change(async (queue) => {
+      const stored = entryIn(queue, key);
+      if (stored?.unsent) await write({ ...stored, unsent: false });
+    });
+    const entry = state.getState().waiting.find((waiting) => waiting.key === key);
+    if (!entry) return;
+    if (entry.withdrawn) return report(entry.about.title, await withdraw(entry));
+
     const reply = await send(rebased(state.getState(), entry));
-    if (reply.ok) {
-      await absorb(entry, reply.result.version);
-      await change(() => write(id, { format: 1, at: clock.now(), produced: reply.result.version }), id);
-    } else {
-      await change(async () => {
-        const discarded = !state.getState().waiting.some(({ work }) => work.id === id);
-        if (!discarded) await write(id, { ...entry, refusal: reply.refusal });
-      });
-    }
+    if (reply.ok) return accept(entry, reply.result);
+    // An earlier copy may still be on its way, and meet other data than this one did.
+    const result = unsent ? null : await settle(entry.work.id);
+    return result ? accept(entry, result) : park(entry, reply.refusal);
   }
 
   async function sendAll(): Promise<void> {
@@ -87,14 +97,14 @@ export async function openOutbox({ folder, send, absorb, exclusively, clock }: O
     cancelRetry();
     await reload();
     for (let next; !closed && (next = state.getState().waiting[0]);) await sendOne(next);
-    await change(() => folder.remove(spentReceipts(state.getState(), clock.now())));
+    await change((queue) => folder.remove(spentReceipts(queue, clock.now())));
   }
 
   function backOff(error: unknown): void {
     const { waiting, stuck } = state.getState();
     if (closed || !waiting[0]) return;
     const tries = (stuck?.tries ?? 0) + 1;
-    state.setState({ stuck: { id: waiting[0].work.id, error, tries } });
+    state.setState({ stuck: { key: waiting[0].key, error, tries } });
     cancelRetry = clock.after(Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), LONGEST_RETRY_MS), flush);
   }
 
@@ -107,18 +117,29 @@ export async function openOutbox({ folder, send, absorb, exclusively, clock }: O
   return {
     state,
     add(entry) {
-      const follows = predecessors(state.getState(), entry.work);
-      return change(async () => {
-        const { waiting, parked } = readQueue(await folder.entries());
-        const at = Math.max(clock.now(), ...[...waiting, ...parked].map((earlier) => earlier.at + 1));
-        await write(entry.work.id, { ...entry, format: 1, at, follows });
+      const follows = state.getState().waiting.flatMap(({ work, key }) => (sameAim(work, entry.work) ? key : []));
+      return change((queue) => {
+        const at = Math.max(clock.now(), ...entriesOf(queue).map((earlier) => earlier.at + 1));
+        return write({ ...entry, key: entry.work.id, format: 1, at, follows, unsent: true });
       }).then(flush);
     },
     retry: (entry) =>
-      change(async () => {
-        if (entry.refusal) await write(entry.work.id, { ...entry, refusal: undefined });
+      change(async (queue) => {
+        if (entryIn(queue, entry.key)?.refusal) await sendAnew(entry);
       }).then(flush),
-    discard: (id) => change(() => folder.remove([id])).then(flush),
+    async discard(key) {
+      await change(async (queue) => {
+        const entry = entryIn(queue, key);
+        if (entry && isInDoubt(entry)) await write({ ...entry, withdrawn: true });
+        else if (!queue.receipts.has(key)) await drop(queue, key);
+      });
+      const doubted = entryIn(state.getState(), key);
+      // Without a reply it stays withdrawn, and the next pass asks again.
+      if (doubted) await withdraw(doubted).catch(() => {});
+      flush();
+      if (state.getState().receipts.has(key)) return 'saved';
+      return entryIn(state.getState(), key) ? 'unknown' : 'discarded';
+    },
     flush,
     idle: () => sending,
     reload,

@@ -1,4 +1,5 @@
 import type { Id } from '@domain/model';
+import type { Change } from '../reads/overlay';
 import { parseStored } from '../storage/parseStored';
 import { type Entry, type Receipt, storedSchema, type Work } from './entry';
 
@@ -6,51 +7,70 @@ import { type Entry, type Receipt, storedSchema, type Work } from './entry';
 export type Queue = {
   /** In sending order. */
   waiting: Entry[];
-  /** Refused work, and later work on the same item. */
+  /** Refused work. */
   parked: Entry[];
   receipts: ReadonlyMap<Id, Receipt>;
   /** Left on disk and never sent. */
-  unreadable: { id: string; text: string }[];
+  unreadable: { key: string; text: string }[];
 };
 
-export function readQueue(stored: readonly [id: string, text: string][]): Queue {
+export function readQueue(stored: readonly [key: string, text: string][]): Queue {
   const entries: Entry[] = [];
   const receipts = new Map<Id, Receipt>();
   const unreadable: Queue['unreadable'] = [];
-  for (const [id, text] of stored) {
+  for (const [key, text] of stored) {
     const value = parseStored(storedSchema, text);
-    if (!value) unreadable.push({ id, text });
-    else if ('work' in value) entries.push(value);
-    else receipts.set(id, value);
+    if (!value) unreadable.push({ key, text });
+    else if ('work' in value) entries.push({ ...value, key });
+    else receipts.set(key, value);
   }
 
   entries.sort((a, b) => a.at - b.at);
-  const refused = new Set(entries.filter((entry) => entry.refusal).map((entry) => entry.work.id));
-  const isParked = (entry: Entry): boolean => [entry.work.id, ...entry.follows].some((id) => refused.has(id));
   return {
-    waiting: entries.filter((entry) => !isParked(entry)),
-    parked: entries.filter(isParked),
+    waiting: entries.filter((entry) => !entry.refusal),
+    parked: entries.filter((entry) => entry.refusal),
     receipts,
     unreadable,
   };
 }
 
-/** The waiting work that new work builds on. Comments build on nothing. */
-export const predecessors = ({ waiting }: Queue, { type, target }: Work): Id[] =>
-  waiting.flatMap(({ work }) =>
-    type !== 'comment.add' && work.type === type && work.target === target ? [work.id] : [],
-  );
+export const entriesOf = ({ waiting, parked }: Queue): Entry[] => [...parked, ...waiting];
 
-/** The work as it is sent: on the version that its own predecessors produced, and so never on a colleague's. */
+export const entryIn = (queue: Queue, key: Id): Entry | undefined =>
+  entriesOf(queue).find((entry) => entry.key === key);
+
+/** What screens show as Queued. */
+export const queuedChanges = (waiting: readonly Entry[]): Change[] =>
+  waiting.filter(({ withdrawn }) => !withdrawn).map((entry) => ({ ...entry, version: null }));
+
+type Aim = { type: string; target: Id };
+
+/** Whether one piece of work builds on another. Comments build on nothing. */
+export const sameAim = (a: Aim, b: Aim): boolean =>
+  a.type !== 'comment.add' && a.type === b.type && a.target === b.target;
+
+/** Where this device's own saves have taken an item from a version. It never passes a colleague's. */
+export function ownVersion(receipts: Queue['receipts'], aim: Aim, version: number): number {
+  const step = [...receipts.values()].find(
+    ({ on, produced }) => on && sameAim(on, aim) && on.version === version && produced > version,
+  );
+  return step ? ownVersion(receipts, aim, step.produced) : version;
+}
+
+/** The work as it is sent. */
 export function rebased({ receipts }: Queue, { work, follows }: Entry): Work {
   if (work.type === 'comment.add') return work;
-  return { ...work, version: Math.max(work.version, ...follows.map((id) => receipts.get(id)?.produced ?? 0)) };
+  const followed = Math.max(work.version, ...follows.map((key) => receipts.get(key)?.produced ?? 0));
+  return { ...work, version: ownVersion(receipts, work, followed) };
 }
 
 // Long enough for another tab to see that the entry was sent.
 const RECEIPT_KEPT_MS = 60_000;
 
-export function spentReceipts({ waiting, parked, receipts }: Queue, now: number): Id[] {
-  const needed = new Set([...waiting, ...parked].flatMap((entry) => entry.follows));
-  return [...receipts].filter(([id, { at }]) => !needed.has(id) && now - at > RECEIPT_KEPT_MS).map(([id]) => id);
+export function spentReceipts(queue: Queue, now: number): Id[] {
+  const isNeeded = (key: Id, { on }: Receipt): boolean =>
+    entriesOf(queue).some(({ work, follows }) => follows.includes(key) || (on && sameAim(on, work)));
+  return [...queue.receipts]
+    .filter(([key, receipt]) => now - receipt.at > RECEIPT_KEPT_MS && !isNeeded(key, receipt))
+    .map(([key]) => key);
 }

@@ -1,97 +1,72 @@
 // Every read: `name` is served by the SQL function `read_<name>`.
-import type { ApprovableType, Id, Membership, NotificationKind, People, Timestamp } from '@domain/model';
-import type { PushPayload } from '@domain/push';
+import { z } from 'zod/v3';
+import type { ApprovableType, DetailType, Id, SeatedType } from '@domain/model';
 import type { DeliverableFilters } from '@/constants/routes';
-import { type AssertionRead, overlayAssertion } from './assertion';
-import type { CommentsPage } from './comments';
-import { type DecisionRead, overlayDecision } from './decision';
-import { type DeliverableRead, overlayDeliverable } from './deliverable';
-import { type DeliverablesRead, overlayDeliverables } from './deliverables';
-import type { GateRecordRead, MilestoneRead } from './milestone';
-import { overlayOverview, type OverviewRead } from './overview';
-import type { Overlay, Page, ProgramFrame, Slice } from './parts';
-import { overlayPrograms, type ProgramsRead } from './programs';
-import type { Save } from './review';
-import { overlaySeating } from './seats';
+import { assertionReadSchema, overlayAssertion } from './assertion';
+import { choicesSchema, linkChoicesSchema } from './choices';
+import { commentsSchema } from './comments';
+import { decisionReadSchema, overlayDecision } from './decision';
+import { deliverableReadSchema, overlayDeliverable } from './deliverable';
+import { deliverablesSchema, overlayDeliverables } from './deliverables';
+import { historySchema } from './history';
+import { membersSchema, overlayMembers } from './members';
+import { gateRecordSchema, milestoneReadSchema, overlayMilestone } from './milestone';
+import { notificationsSchema } from './notifications';
+import type { Change, Overlay } from './overlay';
+import { overlayOverview, overviewSchema } from './overview';
+import { overlayPrograms, programsSchema } from './programs';
 import {
   type MyList,
-  type MyWorkRead,
+  myListSchema,
+  myWorkSchema,
   overlayMyList,
   overlayMyWork,
   overlayWorkPage,
   type ProgramList,
-  type WorklistRead,
-  type WorkRow,
+  worklistSchema,
 } from './work';
-
-export type Member = Pick<Membership, 'id' | 'email' | 'display_name' | 'role' | 'status'>;
-
-export type Notice = PushPayload & {
-  id: string;
-  kind: NotificationKind;
-  program_name: string;
-  created_at: Timestamp;
-  read_at: Timestamp | null;
-};
 
 type None = Record<string, never>;
 type Target = { target: Id };
 type Paged = { after?: string };
 
-export type ReadArgs = {
-  programs: None;
-  profile: None;
-  my_work: None;
-  my_list: { list: MyList } & Paged;
-  notifications: Paged;
-  overview: Target;
-  members: Target;
-  choices: Target;
-  link_choices: Target & { kind: ApprovableType; search: string };
-  worklist: Target & { list: ProgramList } & Paged;
-  deliverables: Target & { filters: DeliverableFilters } & Paged;
-  milestone: Target;
-  gate_record: Target;
-  assertion: Target;
-  deliverable: Target;
-  decision: Target;
-  comments: Target & Paged;
-  history: Target & Paged;
+type Schema<Data> = z.ZodType<Data, z.ZodTypeDef, unknown>;
+/** `args` only carries a type. `overlay` shows own work: on screen while it is queued, and in the cache once saved. */
+type Definition<Args, Data> = { args?: Args; schema: Schema<Data>; overlay?: Overlay<Data> };
+
+const taking =
+  <Args>() =>
+  <Data>(schema: Schema<Data>, overlay?: Overlay<NoInfer<Data>>): Definition<Args, Data> => ({ schema, overlay });
+
+const CATALOG = {
+  programs: taking<None>()(programsSchema, overlayPrograms),
+  profile: taking<None>()(z.object({})),
+  my_work: taking<None>()(myWorkSchema, overlayMyWork),
+  my_list: taking<{ list: MyList } & Paged>()(myListSchema, overlayMyList),
+  notifications: taking<Paged>()(notificationsSchema),
+  overview: taking<Target>()(overviewSchema, overlayOverview),
+  members: taking<Target>()(membersSchema, overlayMembers),
+  choices: taking<Target>()(choicesSchema),
+  link_choices: taking<Target & { kind: ApprovableType; search: string }>()(linkChoicesSchema),
+  worklist: taking<Target & { list: ProgramList } & Paged>()(worklistSchema, overlayWorkPage),
+  deliverables: taking<Target & { filters: DeliverableFilters } & Paged>()(deliverablesSchema, overlayDeliverables),
+  milestone: taking<Target>()(milestoneReadSchema, overlayMilestone),
+  gate_record: taking<Target & Paged>()(gateRecordSchema),
+  assertion: taking<Target>()(assertionReadSchema, overlayAssertion),
+  deliverable: taking<Target>()(deliverableReadSchema, overlayDeliverable),
+  decision: taking<Target>()(decisionReadSchema, overlayDecision),
+  comments: taking<Target & { kind: SeatedType } & Paged>()(commentsSchema),
+  history: taking<Target & { kind: DetailType } & Paged>()(historySchema),
 };
 
-export type ReadData = {
-  programs: ProgramsRead;
-  profile: None;
-  my_work: MyWorkRead;
-  my_list: Page<WorkRow>;
-  notifications: Slice<Notice>;
-  overview: OverviewRead;
-  members: { program: ProgramFrame; members: Member[] };
-  choices: { program: ProgramFrame; people: People; milestones: { id: Id; name: string }[] };
-  link_choices: { program: ProgramFrame; rows: { id: Id; title: string }[] };
-  worklist: WorklistRead;
-  deliverables: DeliverablesRead;
-  milestone: MilestoneRead;
-  gate_record: GateRecordRead;
-  assertion: AssertionRead;
-  deliverable: DeliverableRead;
-  decision: DecisionRead;
-  comments: CommentsPage;
-  history: Slice<Save>;
-};
+export type ReadName = keyof typeof CATALOG;
+export type ReadArgs = { [Name in ReadName]: NonNullable<(typeof CATALOG)[Name]['args']> };
+export type ReadData = { [Name in ReadName]: z.output<(typeof CATALOG)[Name]['schema']> };
 
-export type ReadName = keyof ReadData;
+export const READS: { [Name in ReadName]: Definition<ReadArgs[Name], ReadData[Name]> } = CATALOG;
 
-/** How work shows in each read: on screen while it is queued, and in the cache once the server has taken it. */
-export const OVERLAYS: { [Name in ReadName]?: Overlay<ReadData[Name]> } = {
-  programs: overlayPrograms,
-  my_work: overlayMyWork,
-  my_list: overlayMyList,
-  overview: overlayOverview,
-  worklist: overlayWorkPage,
-  deliverables: overlayDeliverables,
-  milestone: overlaySeating,
-  assertion: overlayAssertion,
-  deliverable: overlayDeliverable,
-  decision: overlayDecision,
-};
+export const overlaid = <Name extends ReadName>(
+  name: Name,
+  data: ReadData[Name],
+  changes: readonly Change[],
+): ReadData[Name] => changes.reduce((shown, change) => READS[name].overlay?.(shown, change) ?? shown, data);

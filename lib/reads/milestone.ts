@@ -1,22 +1,26 @@
-import { changedSinceRated, type Evidence, evidenceFor } from '@domain/evidence';
+import { z } from 'zod/v3';
+import { changedSinceRated } from '@domain/basis';
 import { familiesOf, type Family, pooledSeats } from '@domain/gate';
-import type { Id, RecordedAnswers, Timestamp } from '@domain/model';
-import type { Score } from '@domain/readiness';
-import type { ProgramFrame } from './parts';
-import { type AssertionRow, rescored, type Seating, type SeatRow } from './seats';
-
-export type GateRecord = Score & {
-  id: Id;
-  action: 'passed' | 'reopened';
-  membership_id: Id;
-  reason: string;
-  at: Timestamp;
-};
+import { trendSchema } from '@domain/model';
+import { recordDetailsSchema, recordedAssertionSchema, recordSummarySchema } from '@domain/record';
+import type { Overlay } from './overlay';
+import { programFrameSchema } from './parts';
+import { type AssertionRow, overlaySeating, rescored, seatingSchema, type SeatRow } from './seats';
 
 /** `records` is newest first. */
-export type MilestoneRead = Seating & { evidence: Evidence[]; records: GateRecord[] };
+export const milestoneReadSchema = seatingSchema.extend({
+  records: z.array(recordSummarySchema),
+  trend: trendSchema.default([]),
+});
 
-export type GateRecordRead = { program: ProgramFrame; answers: RecordedAnswers[] };
+export const gateRecordSchema = z.object({
+  program: programFrameSchema,
+  details: recordDetailsSchema.nullable().default(null),
+  answers: z.array(recordedAssertionSchema),
+  next: z.string().nullable().default(null),
+});
+
+export type MilestoneRead = z.output<typeof milestoneReadSchema>;
 
 export type GateFamily = Family<AssertionRow, SeatRow>;
 /** A seat, with where it stands in the gate. */
@@ -25,18 +29,14 @@ export type PlacedSeat = { seat: SeatRow; assertion: AssertionRow; top: Assertio
 /** A milestone's read, worked out for showing. `milestone` carries the score with queued ratings in it. */
 export type Gate = MilestoneRead & { families: GateFamily[]; placed: PlacedSeat[] };
 
+export const overlayMilestone: Overlay<MilestoneRead> = overlaySeating;
+
 export function gateOf(data: MilestoneRead): Gate {
   const families = familiesOf(data.assertions, data.seats);
   const placed = families.flatMap(({ top, subs }) =>
-    [top, ...subs].flatMap((assertion) => {
-      const evidence = evidenceFor(assertion, top, data.evidence);
-      return assertion.seats.map((seat) => ({
-        seat,
-        assertion,
-        top,
-        changed: changedSinceRated(seat, assertion, evidence) !== null,
-      }));
-    }),
+    [top, ...subs].flatMap((assertion) =>
+      assertion.seats.map((seat) => ({ seat, assertion, top, changed: changedSinceRated(seat, assertion) })),
+    ),
   );
   return { ...data, families, placed, milestone: rescored(data.milestone, pooledSeats(families)) };
 }

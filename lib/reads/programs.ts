@@ -1,14 +1,23 @@
-import type { Id, Milestone, Program, Role } from '@domain/model';
-import { edited, type Overlay, type Queueable } from './parts';
+import { z } from 'zod/v3';
+import { programSchema, ROLES } from '@domain/model';
+import { edited, type Overlay, overlayMilestoneRow } from './overlay';
+import { milestoneRowSchema, QUEUEABLE } from './parts';
 
-export type ProgramSummary = Queueable<Program> & { role: Role; next_milestone: Milestone | null };
-export type Invitation = { id: Id; program_name: string; invited_by: string; role: Role };
-export type ProgramsRead = { programs: ProgramSummary[]; invitations: Invitation[] };
+const role = z.enum(ROLES);
 
-export const overlayPrograms: Overlay<ProgramsRead> = (data, change) => ({
-  ...data,
-  programs: data.programs.map((program) => ({
+export const programsSchema = z.object({
+  programs: z.array(programSchema.extend({ role, next_milestone: milestoneRowSchema.nullable(), ...QUEUEABLE })),
+  invitations: z.array(z.object({ id: z.string(), program_name: z.string(), invited_by: z.string(), role })),
+});
+
+export type ProgramsRead = z.output<typeof programsSchema>;
+export type ProgramSummary = ProgramsRead['programs'][number];
+export type Invitation = ProgramsRead['invitations'][number];
+
+export const overlayPrograms: Overlay<ProgramsRead> = ({ programs, invitations }, change) => ({
+  programs: programs.map((program) => ({
     ...edited(program, change),
-    next_milestone: program.next_milestone && edited(program.next_milestone, change),
+    next_milestone: program.next_milestone && overlayMilestoneRow(program.next_milestone, change),
   })),
+  invitations: invitations.filter(({ id }) => change.work.type !== 'member.respond' || change.work.target !== id),
 });

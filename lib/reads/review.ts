@@ -1,41 +1,59 @@
 // What the details of a deliverable and of a decision have in common.
-import type { Reseating } from '@domain/approvals';
-import type { Approval, Assertion, Id, ItemType, Milestone, People, Timestamp } from '@domain/model';
-import type { CommentsPage } from './comments';
-import type { ProgramFrame, Slice } from './parts';
+import { z } from 'zod/v3';
+import { verdictGiven } from '@domain/approvals';
+import type { CommandOf } from '@domain/commands';
+import {
+  type Approval,
+  approvalSchema,
+  assertionSchema,
+  type FieldValues,
+  type Id,
+  peopleSchema,
+  setAsideSchema,
+} from '@domain/model';
+import { commentsSchema } from './comments';
+import { historySchema } from './history';
+import { type Change, timeOf } from './overlay';
+import { milestoneRowSchema, programFrameSchema } from './parts';
 
-export type LoggedChange = {
-  item_type: ItemType;
-  field: string;
-  subject: string | null;
-  old_value: string | null;
-  new_value: string | null;
-  /** The names of the milestones that the values stand for. */
-  names: Record<Id, { name: string }> | null;
-};
+export const reviewSchema = z.object({
+  program: programFrameSchema,
+  milestone: milestoneRowSchema.nullable(),
+  approvals: z.array(approvalSchema),
+  people: peopleSchema,
+  set_aside: z.array(setAsideSchema).default([]),
+  evidence_for: z.array(
+    assertionSchema
+      .pick({ id: true, parent_assertion_id: true, statement: true })
+      .extend({ milestone_name: z.string() }),
+  ),
+  comments: commentsSchema,
+  history: historySchema,
+});
 
-export type Save = { id: string; membership_id: Id; at: Timestamp; changes: LoggedChange[] };
+export type Review = z.output<typeof reviewSchema>;
 
-export type Review = {
-  program: ProgramFrame;
-  milestone: Milestone | null;
-  approvals: Approval[];
-  people: People;
-  evidence_for: (Pick<Assertion, 'id' | 'parent_assertion_id' | 'statement'> & { milestone_name: string })[];
-  comments: CommentsPage;
-  /** Newest first. */
-  history: Slice<Save>;
-};
+/** The verdict that a change gives on this very version of an item. */
+export function verdictOn(
+  item: { id: Id; version: number },
+  { work, by }: Change,
+): (CommandOf<'approval.decide'> & { by: Id }) | null {
+  return work.type === 'approval.decide' && by && work.target === item.id && work.version === item.version
+    ? { ...work, by }
+    : null;
+}
 
-const PENDING = { verdict: 'Pending', comment: null, decided_at: null } as const;
-
-export const reseated = (
+export function withVerdict(
   approvals: Approval[],
-  { added, dropped, reset, cause }: Reseating,
-  at: Timestamp,
-): Approval[] => [
-  ...approvals
-    .filter((seat) => !dropped.includes(seat))
-    .map((seat) => (reset.includes(seat) ? { ...seat, ...PENDING, reset_at: at, reset_cause: cause } : seat)),
-  ...added.map((id) => ({ id, approver_id: id, ...PENDING, seen: null, reset_at: null, reset_cause: null })),
-];
+  item: { id: Id; version: number },
+  values: FieldValues,
+  change: Change,
+): Approval[] {
+  const given = verdictOn(item, change);
+  const version = change.version ?? 0;
+  return approvals.map((seat) =>
+    seat.approver_id === given?.by && seat.version < version
+      ? { ...seat, ...verdictGiven(given, values, timeOf(change)), version }
+      : seat,
+  );
+}

@@ -1,68 +1,123 @@
 // Lists of things to do: a program's, and the viewer's own across programs.
-import type { ActivityStatus, Day, DecisionStatus, DeliverableStatus, Id, Program } from '@domain/model';
-import { type Change, edited, type Overlay, type Page, type ProgramFrame, type Queueable } from './parts';
+import { z } from 'zod/v3';
+import { isFinished } from '@domain/deliverable';
+import {
+  ACTIVITY_STATUSES,
+  DECISION_STATUSES,
+  DELIVERABLE_STATUSES,
+  programSchema,
+  WORKING_STATUSES,
+} from '@domain/model';
+import { type Change, edited, edits, type Overlay, withoutDeleted, withRows } from './overlay';
+import { PAGE, type Page, programFrameSchema, QUEUEABLE, votesSchema } from './parts';
+import { verdictOn } from './review';
+import { overlayDecisionSummary, overlayDeliverableSummary } from './summaries';
 
-export type WorkRow = Queueable<{
-  kind: 'deliverable' | 'activity' | 'decision' | 'assertion';
-  id: Id;
+const nothing = z.null().default(null);
+
+const anyRow = z.object({
+  id: z.string(),
   /** The item whose screen the row opens. */
-  item_id: Id;
-  program_id: Id;
-  title: string;
-  person_id: Id | null;
-  date: Day | null;
-  status: DeliverableStatus | ActivityStatus | DecisionStatus | null;
-  version: number;
-}>;
+  item_id: z.string(),
+  program_id: z.string(),
+  title: z.string(),
+  person_id: z.string().nullable(),
+  date: z.string().nullable(),
+  status: nothing,
+  working_status: nothing,
+  pct_complete: nothing,
+  chosen_option: nothing,
+  votes: votesSchema,
+  version: z.number(),
+  ...QUEUEABLE,
+});
+
+const workRowSchema = z.discriminatedUnion('kind', [
+  anyRow.extend({
+    kind: z.literal('deliverable'),
+    status: z.enum(DELIVERABLE_STATUSES),
+    working_status: z.enum(WORKING_STATUSES).default('InProgress'),
+    pct_complete: z.number().default(0),
+  }),
+  anyRow.extend({
+    kind: z.literal('decision'),
+    status: z.enum(DECISION_STATUSES),
+    chosen_option: z.string().nullable().default(''),
+  }),
+  anyRow.extend({ kind: z.literal('activity'), status: z.enum(ACTIVITY_STATUSES) }),
+  anyRow.extend({ kind: z.literal('assertion') }),
+]);
 
 export const MY_LISTS = ['commitments', 'assessments', 'approvals'] as const;
 
+const workPageSchema = z.object({ ...PAGE, rows: z.array(workRowSchema) });
+
+export const worklistSchema = workPageSchema.extend({ program: programFrameSchema });
+
+export const myListSchema = workPageSchema.extend({ list: z.enum(MY_LISTS) });
+
+export const myWorkSchema = z.object({
+  programs: z.record(programSchema.pick({ name: true, time_zone: true }).optional()),
+  commitments: workPageSchema,
+  assessments: workPageSchema,
+  approvals: workPageSchema,
+});
+
+export type WorkRow = z.output<typeof workRowSchema>;
 export type MyList = (typeof MY_LISTS)[number];
 export type ProgramList = 'overdue' | 'approvals' | 'unassigned' | 'decisions';
-export type WorklistRead = Page<WorkRow> & { program: ProgramFrame };
-export type MyWorkRead = Record<MyList, Page<WorkRow>> & {
-  programs: Partial<Record<Id, Pick<Program, 'name' | 'time_zone'>>>;
-};
+export type MyWorkRead = z.output<typeof myWorkSchema>;
 
 export const detailTypeOf = ({ kind }: WorkRow): Exclude<WorkRow['kind'], 'activity'> =>
   kind === 'activity' ? 'deliverable' : kind;
 
-function shownChanges(row: WorkRow, { work }: Change): Partial<WorkRow> {
-  switch (work.type) {
-    case 'deliverable.update': {
-      const { title = row.title, target_date = row.date, working_status = row.status } = work.changes;
-      return { title, date: target_date, status: working_status };
-    }
-    case 'activity.update': {
-      const { name = row.title, end_date = row.date, status = row.status } = work.changes;
-      return { title: name, date: end_date, status };
-    }
-    case 'decision.update':
-      return { title: work.changes.question ?? row.title };
-    case 'assertion.update':
-      return { title: work.changes.statement ?? row.title };
-    default:
-      return {};
-  }
+/** The fields of an item that a row shows under another name. */
+const SHOWN_AS: Partial<Record<string, keyof WorkRow>> = {
+  name: 'title',
+  question: 'title',
+  statement: 'title',
+  target_date: 'date',
+  end_date: 'date',
+  owner_id: 'person_id',
+  responsible_id: 'person_id',
+};
+
+function overlayRow(row: WorkRow, change: Change): WorkRow {
+  const changes = 'changes' in change.work && edits(change, row) ? Object.entries(change.work.changes) : [];
+  const renamed = Object.fromEntries(
+    changes.flatMap(([field, value]) => (field in SHOWN_AS ? [[SHOWN_AS[field], value]] : [])),
+  );
+  if (row.kind === 'deliverable') return { ...overlayDeliverableSummary(row, change), ...renamed };
+  return { ...(row.kind === 'decision' ? overlayDecisionSummary(row, change) : edited(row, change)), ...renamed };
 }
 
-export const overlayWorkPage = <Data extends Page<WorkRow>>(page: Data, change: Change): Data => ({
-  ...page,
-  rows: page.rows.map((row) => edited(row, change, shownChanges(row, change))),
-});
+export const overlayWorkPage = <Data extends Page<WorkRow>>(page: Data, change: Change): Data =>
+  withRows(
+    page,
+    withoutDeleted(page.rows, change).map((row) => overlayRow(row, change)),
+  );
 
-/** An assessment stays listed as Queued until the server has it. */
-export const overlayMyList: Overlay<Page<WorkRow>> = (page, change) => {
-  const { work, version } = change;
-  const rated = work.type === 'assertion.rate' && page.rows.find((row) => row.id === work.target);
-  if (!rated) return overlayWorkPage(page, change);
-  if (version !== null) return { ...page, total: page.total - 1, rows: page.rows.filter((row) => row !== rated) };
-  return { ...page, rows: page.rows.map((row) => (row === rated ? { ...row, queued: true } : row)) };
+/** Whether a change deals with a row of one of the viewer's lists. */
+const SETTLES: Record<MyList, (row: WorkRow, change: Change) => boolean> = {
+  commitments: isFinished,
+  assessments: ({ id }, { work }) => work.type === 'assertion.rate' && work.target === id,
+  approvals: (row, change) => verdictOn(row, change) !== null,
 };
+
+/** A row that is dealt with stays listed as Queued until the server has the work. */
+function overlayMine<Data extends Page<WorkRow>>(list: MyList, data: Data, change: Change): Data {
+  const page = overlayWorkPage(data, change);
+  const settled = (row: WorkRow): WorkRow[] => (change.version === null ? [{ ...row, queued: true }] : []);
+  return withRows(
+    page,
+    page.rows.flatMap((row) => (SETTLES[list](row, change) ? settled(row) : row)),
+  );
+}
+
+export const overlayMyList: Overlay<z.output<typeof myListSchema>> = (page, change) =>
+  overlayMine(page.list, page, change);
 
 export const overlayMyWork: Overlay<MyWorkRead> = (data, change) => ({
   ...data,
-  commitments: overlayMyList(data.commitments, change),
-  assessments: overlayMyList(data.assessments, change),
-  approvals: overlayMyList(data.approvals, change),
+  ...Object.fromEntries(MY_LISTS.map((list) => [list, overlayMine(list, data[list], change)])),
 });

@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
+import type { Rule } from '@domain/input/text';
 import type { Id } from '@domain/model';
+import { fromFormat1 } from './cacheFormat1';
 import type { Folder } from './disk';
 import { parseStored } from './parseStored';
 
@@ -9,17 +11,19 @@ export const CACHE_BUDGET_BYTES = 3_000_000;
 const MAX_ENTRY_BYTES = 1_500_000;
 
 const headerSchema = z.object({
-  format: z.literal(1),
+  format: z.union([z.literal(1), z.literal(2)]),
   at: z.number(),
   bytes: z.number(),
   programs: z.array(z.string()),
 });
 
-/** `json` stays text until a screen asks for it. */
-export type Cached = z.output<typeof headerSchema> & { json: string };
+/** `json` stays text until a screen asks for it. `isOwn` marks what this run of the app wrote. */
+export type Cached = z.output<typeof headerSchema> & { json: string; isOwn?: boolean };
 
 export interface Cache {
   get(key: string): Cached | undefined;
+  /** The entry's value. What an earlier run wrote must fit the schema, and is dropped otherwise. */
+  read<Value>(key: string, schema: Rule<Value>): Value | null | undefined;
   keys(): string[];
   /** Never fails: an entry that the disk refuses lasts until the app closes. */
   put(key: string, entry: Pick<Cached, 'at' | 'programs' | 'json'>): Promise<void>;
@@ -58,12 +62,18 @@ export async function openCache(folder: Folder): Promise<Cache> {
   await drop(unreadable);
   return {
     get: (key) => entries.get(key),
+    read(key, schema) {
+      const entry = entries.get(key);
+      if (!entry) return undefined;
+      if (entry.isOwn || entry.json === 'null') return JSON.parse(entry.json);
+      return parseStored(schema, entry.json, entry.format === 1 ? fromFormat1 : undefined) ?? void drop([key]);
+    },
     keys: () => [...entries.keys()],
     async put(key, { at, programs, json }) {
       const bytes = new TextEncoder().encode(`${key}${programs}${json}`).length;
       if (bytes > MAX_ENTRY_BYTES) return drop([key]);
-      const header = { format: 1, at, bytes, programs } as const;
-      entries.set(key, { ...header, json });
+      const header = { format: 2, at, bytes, programs } as const;
+      entries.set(key, { ...header, json, isOwn: true });
       await drop(overBudget());
       // An older copy must not outlive a newer one that did not fit.
       if (entries.has(key))

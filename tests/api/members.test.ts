@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { enrol } from '@/dev/actor';
 import { localClient } from '@/dev/localSupabase';
-import { newEmail, newPerson, newProgram, rating, sql, verdict } from '../support/world';
+import { newEmail, newPerson, newProgram, rating, rounds, sql, verdict } from '../support/world';
 
 const respond = (member, accept) => member.attempt({ type: 'member.respond', target: member.seat, accept });
 
-test('removing an owner, rater and pending approver flags all three and changes no outcome', async () => {
+test('removing an owner, objector and pending approver flags all three and changes no outcome', async () => {
   const program = await newProgram();
   const { lead, id: target } = program;
   const leaver = await program.join();
@@ -15,7 +15,7 @@ test('removing an owner, rater and pending approver flags all three and changes 
   const activity = await program.activity(awaited, { responsible_id: leaver.seat });
   const assertion = await program.assertion({ assignee_ids: [leaver.seat] });
   await lead.run(verdict(awaited));
-  await leaver.run(rating(assertion, 'Concerns'));
+  await leaver.run(rating(assertion, 'NotReady'));
   const before = await program.standing();
   expect((await lead.read('overview', { target })).unassigned).toBe(0);
 
@@ -34,7 +34,7 @@ test('removing an owner, rater and pending approver flags all three and changes 
 
 test('two leads demoting or removing each other at the same moment leave one lead', async () => {
   const [first, second] = await Promise.all([newPerson(), newPerson()]);
-  for (let round = 0; round < 20; round++) {
+  for (let round = 0; round < rounds(20); round++) {
     const program = await newProgram({}, first);
     const leads = [program.lead, await program.join(second, 'lead')];
     const against = ({ seat: target }) =>

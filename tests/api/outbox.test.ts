@@ -5,7 +5,7 @@ import { local } from '@/dev/localSupabase';
 import { createApi } from '@/lib/api';
 import { settings } from '@/lib/settings';
 import { runSchedule } from '../support/faultSchedule';
-import { edit, newProgram, sql } from '../support/world';
+import { edit, newProgram, rounds, sql } from '../support/world';
 
 const tokens = vi.hoisted(() => new Map());
 vi.mock('@/lib/auth/session', () => ({ liveToken: async (userId) => tokens.get(userId) }));
@@ -25,7 +25,7 @@ test('100 fault schedules lose, double and reorder nothing on the real server', 
     return {
       userId,
       ids: { deliverable, assertion, program: program.id, seat: person.seat },
-      send: createApi(userId).send,
+      ...createApi(userId),
       async colleagueEdits() {
         const { version } = (await program.lead.read('deliverable', { target: deliverable })).deliverable;
         return (
@@ -43,7 +43,7 @@ test('100 fault schedules lose, double and reorder nothing on the real server', 
   }
 
   let sent = 0;
-  for (let seed = 1; seed <= 100; seed++)
+  for (let seed = 1; seed <= rounds(100); seed++)
     sent += (await runSchedule(seed, await Promise.all(people.map(account)))).applied;
-  expect(sent).toBeGreaterThan(400);
+  expect(sent).toBeGreaterThan(rounds(400));
 }, 600_000);

@@ -4,7 +4,7 @@ import { scoreOf } from '@domain/readiness';
 import { gateSeats } from '@/lib/reads/assertion';
 import { gateOf } from '@/lib/reads/milestone';
 import { overlaySeating } from '@/lib/reads/seats';
-import { edit, inDays, newProgram, rating, sql, times } from '../support/world';
+import { edit, inDays, newProgram, rating, rounds, sql, times } from '../support/world';
 
 async function seated() {
   const program = await newProgram();
@@ -39,7 +39,7 @@ test('a repeated command acts once, at the same moment or after a newer one', as
 
 test('a rating racing Passed is in the frozen record or refused', async () => {
   const { program, lead, rater } = await seated();
-  for (let round = 0; round < 30; round++) {
+  for (let round = 0; round < rounds(30); round++) {
     const gate = await program.milestone();
     const assertion = await program.assertion({ assignee_ids: [rater.seat] }, gate);
     const passing = await program.passing(gate);
@@ -90,7 +90,7 @@ test('the Milestone and Assertion reads hold enough to work out the stored score
 test('a seat that is taken away stops counting, and is rated afresh when given again', async () => {
   const { program, lead, rater, assertion } = await seated();
   const { version } = await rater.run(rating(assertion));
-  await lead.run(edit('assertion', assertion, { assignee_ids: [] }));
+  await lead.insist(edit('assertion', assertion, { assignee_ids: [] }));
   await lead.run(edit('assertion', assertion, { assignee_ids: [rater.seat] }, 2));
   expect(await program.standing()).toMatchObject({ readiness_pct: 0, state: 'Open' });
 
@@ -99,7 +99,7 @@ test('a seat that is taken away stops counting, and is rated afresh when given a
     kind: 'conflict',
     theirs: { values: { value: 'NotReady' } },
   });
-  await lead.run({ type: 'assertion.delete', target: assertion });
+  await lead.insist({ type: 'assertion.delete', target: assertion });
   expect(await program.standing()).toMatchObject({ readiness_pct: null, state: 'Open' });
   expect(await sql`select from change_logs where item_id = ${assertion} and field = 'value'`).toHaveLength(2);
 });
@@ -122,10 +122,7 @@ test('Passed freezes the gate but not its comments, and reopening keeps the reco
   await lead.run({ type: 'milestone.reopen', target: program.gate, reason: 'New facts' });
   const { milestone, records } = await lead.read('milestone', { target: program.gate });
   expect(milestone).toMatchObject({ state: 'NotReady', readiness_pct: 50 });
-  expect(records).toMatchObject([
-    { action: 'reopened' },
-    { action: 'passed', readiness_pct: 50, membership_id: lead.seat },
-  ]);
+  expect(records).toMatchObject([{ action: 'reopened' }, { action: 'passed', readiness_pct: 50, by: 'Program lead' }]);
 });
 
 test.each(['a retry', 'a rescore'])('%s repairs a score that a crash left stale', async (cure) => {
@@ -133,7 +130,10 @@ test.each(['a retry', 'a rescore'])('%s repairs a score that a crash left stale'
   const id = randomUUID();
   await rater.run(rating(assertion), id);
   await sql`update milestones set scored_revision = 0, readiness_pct = 0, state = 'Open' where id = ${program.gate}`;
-  expect((await rater.client.rpc('read_programs')).data.stale_milestone_ids).toEqual([program.gate]);
+  const stale = async () => (await rater.client.rpc('read_programs')).data.stale_milestone_ids;
+  expect(await stale(), 'E7: nobody is asked to rescore while the function may still be at it').toEqual([]);
+  await sql`update milestones set seats_changed_at = now() - interval '1 minute' where id = ${program.gate}`;
+  expect(await stale()).toEqual([program.gate]);
   await (cure === 'a retry'
     ? rater.run(rating(assertion), id)
     : rater.run({ type: 'milestone.rescore', target: program.gate }));

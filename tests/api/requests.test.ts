@@ -18,7 +18,7 @@ const commits = async () =>
 test.each([
   ['broken JSON', () => '{"id":', 422, 'not valid JSON'],
   ['an unknown command', () => ({ type: 'program.drop' }), 422, 'not a command'],
-  ['a request over 256 kB', () => edit('deliverable', deliverable, { result: 'x'.repeat(300_000) }), 413, '256 kB'],
+  ['a request over 5 MB', () => edit('deliverable', deliverable, { result: 'x'.repeat(5_000_001) }), 413, '5 MB'],
   ['text over its limit', () => edit('deliverable', deliverable, { result: 'x'.repeat(4001) }), 422, 'at most 4,000'],
   ['a NUL', () => edit('deliverable', deliverable, { result: 'a\0' }), 422, 'cannot be saved'],
   ['a column that is no field', () => edit('deliverable', deliverable, { status: 'Approved' }), 422, 'status'],

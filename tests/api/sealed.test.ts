@@ -9,10 +9,13 @@ test('a decision that shares its id with another program’s deliverable neither
   const before = await theirs.lead.read('deliverable', { target });
   await sql`update decisions set id = ${target} where id = ${await mine.decision()}`;
 
-  const request = { id: randomUUID(), kind: 'decision', target, refs: [] };
-  expect(JSON.stringify((await mine.lead.client.rpc('load_situation', { request })).data)).not.toContain(
-    'Confidential',
-  );
+  const request = {
+    id: randomUUID(),
+    kind: 'decision',
+    target,
+    needs: { decisions: [target], deliverables: [target] },
+  };
+  expect(JSON.stringify((await mine.lead.client.rpc('load_snapshot', { request })).data)).not.toContain('Confidential');
   await mine.lead.run(edit('decision', target, { approver_ids: [mine.lead.seat] }));
   await mine.lead.run(verdict(target, 'Rejected', 2, 'decision'));
 

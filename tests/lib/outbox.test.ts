@@ -6,6 +6,7 @@ import { openFolder } from '@/lib/storage/disk';
 import { openDrafts } from '@/lib/storage/drafts';
 import { memoryDisk } from '../support/disk';
 import { runSchedule } from '../support/faultSchedule';
+import { rounds } from '../support/rounds';
 import format1 from './storedFormat1.json';
 
 /** The server's contract: a repeated id returns the first result, and a stale version is refused. */
@@ -18,6 +19,7 @@ function modelServer(userId) {
     ids: { deliverable: 'deliverable', assertion: 'assertion', program: 'program', seat: userId },
     applied: async () => applied,
     colleagueEdits: async () => applied.push(`colleague ${versions.deliverable++}`),
+    settle: async (id) => receipts.get(id) ?? null,
     async send({ id, target, version, body, comment, changes }) {
       if (!receipts.has(id)) {
         if (!body && version !== versions[target])
@@ -32,11 +34,11 @@ function modelServer(userId) {
 
 test('10,000 fault schedules lose, double and reorder nothing', async () => {
   const totals = {};
-  for (let seed = 1; seed <= 10_000; seed++) {
+  for (let seed = 1; seed <= rounds(10_000); seed++) {
     const tally = await runSchedule(seed, [modelServer('first'), modelServer('second')]);
     for (const [name, count] of Object.entries(tally)) totals[name] = (totals[name] ?? 0) + count;
   }
-  expect(Object.entries(totals).filter(([, count]) => count < 2_000)).toEqual([]);
+  expect(Object.entries(totals).filter(([, count]) => count < rounds(2_000))).toEqual([]);
 });
 
 function storedBy(release) {
@@ -47,13 +49,8 @@ function storedBy(release) {
 }
 
 function outboxOn(folder, send, after = () => () => {}) {
-  return openOutbox({
-    folder: folder('outbox'),
-    send,
-    absorb: async () => {},
-    exclusively: (work) => work(),
-    clock: { now: () => 0, after },
-  });
+  const ports = { send, absorb: async () => {}, isOnline: () => true, clock: { now: () => 0, after } };
+  return openOutbox(folder('outbox'), ports, (work) => work());
 }
 
 test('work and drafts stored in format 1 open whole, and the server still takes the work', async () => {
@@ -72,7 +69,7 @@ test('work and drafts stored in format 1 open whole, and the server still takes 
   expect([sent[0], sent[2]].map(parseCommand)).toEqual([{ command: sent[0] }, { command: sent[2] }]);
   expect(outbox.state.getState()).toMatchObject({
     parked: [{ work: { changes: { name: 'Cutover' } } }],
-    unreadable: [{ id: 'torn' }],
+    unreadable: [{ key: 'torn' }],
   });
   expect(disk.stored.has('readymile:user:outbox:torn')).toBe(true);
   expect((await openDrafts(folder('drafts'))).get('commitment:item')).toMatchObject({

@@ -22,9 +22,11 @@ test.each([
   [overrun(146.5, 120), '+22%'],
   [overrun(3, 0), 'Unplanned'],
   [overrun(0, 0), undefined],
-  [lateness('2027-01-06', 'Rejected', '2027-01-07'), '1 day overdue'],
-  [lateness('2027-01-07', 'InProgress', '2027-01-07'), undefined],
-  [lateness('2027-01-01', 'Complete', '2027-01-07'), undefined],
+  [lateness('2027-01-06', { status: 'Rejected' }, '2027-01-07'), '1 day overdue'],
+  [lateness('2027-01-07', { status: 'InProgress' }, '2027-01-07'), undefined],
+  [lateness('2027-01-01', { status: 'Complete' }, '2027-01-07'), undefined],
+  [lateness('2027-01-01', { status: 'Approved', pct_complete: 100 }, '2027-01-07'), undefined],
+  [lateness('2027-01-01', { status: 'Approved', pct_complete: 20 }, '2027-01-07'), '6 days overdue'],
 ])('%j reads %s', (look, label) => {
   expect(look?.label).toBe(label);
 });

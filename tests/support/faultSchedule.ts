@@ -68,18 +68,19 @@ function launch(phone, account) {
     return reply;
   }
 
-  function absorb({ work }, version) {
+  function absorb({ work, version }) {
     account.absorbed.add(textOf(work));
     if (work.type !== 'comment.add')
       account.versions.set(work.target, Math.max(version, account.versions.get(work.target)));
   }
 
   const disk = memoryDisk({ stored: phone.stored, around, fits: () => !fault('fullDisks', 0.08) });
-  const opening = openOutbox({
-    folder: openFolder(disk, account.userId, 'outbox', () => !life.signedOut),
+  const ports = {
     send: (work) => around(() => send(work)),
-    absorb: (entry, version) => around(() => absorb(entry, version)),
-    exclusively: (work) => work(),
+    settle: (id) => around(() => account.settle(id)),
+    absorb: (change) => around(() => absorb(change)),
+    isOnline: () => true,
+    newId: randomUUID,
     clock: {
       now: () => phone.now,
       after(_ms, run) {
@@ -87,7 +88,12 @@ function launch(phone, account) {
         return () => life.timers.delete(run);
       },
     },
-  });
+  };
+  const opening = openOutbox(
+    openFolder(disk, account.userId, 'outbox', () => !life.signedOut),
+    ports,
+    (work) => work(),
+  );
   return life.unlessKilled(opening).then((outbox) => {
     if (!outbox) return launch(phone, account);
     outbox.flush();
@@ -103,8 +109,15 @@ async function verify(phone, account) {
 
   const all = await account.applied();
   const applied = all.filter((text) => !text.startsWith('colleague'));
-  const kept = parked.map(({ work }) => textOf(work));
   const saved = account.saved.map(({ text }) => text);
+  // Refused edits of one item are folded into one, where the later text of a field stands for the earlier.
+  const lastKept = Math.max(...parked.map(({ work }) => saved.indexOf(textOf(work))));
+  const kept = account.saved
+    .filter(
+      ({ text, type }, index) =>
+        index <= lastKept && !applied.includes(text) && parked.some(({ work }) => work.type === type),
+    )
+    .map(({ text }) => text);
   assert.deepEqual(
     applied,
     saved.filter((text) => applied.includes(text)),

@@ -1,24 +1,42 @@
 // Each test makes its own accounts and program, and leaves other data alone.
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import postgres from 'postgres';
 import { enrol, succeeded } from '@/dev/actor';
 import { FIELDS, inDays } from '@/dev/fields';
 import { local } from '@/dev/localSupabase';
+import { READS } from '@/lib/reads/catalog';
+import { envelopeSchema } from '@/lib/reads/envelope';
 
 export { FIELDS, inDays };
-export { rating, verdict } from '@/dev/intents';
+export { followUp, rating, verdict } from '@/dev/intents';
 export { times } from '@/dev/random';
+export { rounds } from './rounds';
 
 export const newEmail = () => `${randomUUID().slice(-12)}@test.example`;
 
 /** Direct access, for bulk rows and for looking behind the API. */
 export const sql = postgres(local().databaseUrl, { max: 2, idle_timeout: 1, onnotice() {} });
 
-export const newPerson = (name = 'Tester') => enrol(newEmail(), name);
+const plain = (value) => JSON.parse(JSON.stringify(value));
+
+/** Every reply that a test reads must be exactly what its schema describes: no field more, and no default needed. */
+export const strict = (actor) => ({
+  ...actor,
+  async read(name, args) {
+    const { data, ...envelope } = succeeded(await actor.client.rpc(`read_${name}`, args)).data;
+    assert.deepEqual(plain(envelopeSchema.parse(envelope)), plain(envelope));
+    if (data) assert.deepEqual(plain(READS[name].schema.parse(data)), plain(data));
+    return data;
+  },
+});
+
+export const newPerson = async (name = 'Tester', password = undefined) =>
+  strict(await enrol(newEmail(), name, password));
 
 export async function newLogin(name) {
   const password = randomUUID();
-  return { ...(await enrol(newEmail(), name, password)), password };
+  return { ...(await newPerson(name, password)), password };
 }
 
 export const edit = (entity, target, changes, version = 1) => ({ type: `${entity}.update`, target, version, changes });

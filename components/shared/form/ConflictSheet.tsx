@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { compareEdits } from '@domain/changes';
+import { compareEdits, resolveEdits } from '@domain/changes';
 import { without } from '@domain/lists';
 import type { FieldValues, Id } from '@domain/model';
 import { CHANGED_BY_SOMEONE_ELSE, type Theirs } from '@domain/refusal';
@@ -21,53 +21,71 @@ type Props = {
   mine: FieldValues;
   theirs: Theirs;
   /** Gets those of my changes that are to go on top of theirs. */
-  onReapply(changes: FieldValues): void;
+  onReapply(changes: FieldValues, theirs: Theirs): void;
   onDiscard(): void;
   onClose(): void;
 };
 
 export function ConflictSheet({ programId, base, mine, theirs, onReapply, onDiscard, onClose }: Props): ReactNode {
   const overlap = compareEdits(base, mine, theirs.values);
-  const both = inFieldOrder(overlap.both);
+  const both = overlap.both.map(inFieldOrder);
   const onlyMine = inFieldOrder(overlap.onlyMine);
   const onlyTheirs = inFieldOrder(overlap.onlyTheirs);
-  const names = useNames(programId, [...both, ...onlyMine, ...onlyTheirs]);
+  const names = useNames(programId, [...both.flat(), ...onlyMine, ...onlyTheirs]);
   const [yielded, setYielded] = useState<FieldName[]>([]);
-  const kept = Object.fromEntries([...without(both, yielded), ...onlyMine].map((field) => [field, mine[field]]));
+
+  /** Complete needs no percentage beside it. */
+  const inWords = (fields: FieldName[], values: FieldValues): string =>
+    fields
+      .filter((field) => field !== 'pct_complete' || values.working_status !== 'Complete')
+      .map(
+        (field) =>
+          `${formatField(field, values[field], names)}${fields.length > 1 && field === 'pct_complete' ? '%' : ''}`,
+      )
+      .join(', ');
 
   const footer = (
     <Wrap>
       <Button grow kind="secondary" label="Discard mine" onPress={onDiscard} />
-      <Button grow label="Re-apply" onPress={() => onReapply(kept)} />
+      <Button
+        grow
+        label="Re-apply"
+        onPress={() => onReapply(resolveEdits(base, mine, theirs.values, yielded), theirs)}
+      />
     </Wrap>
   );
 
   return (
     <Sheet title={CHANGED_BY_SOMEONE_ELSE} onClose={onClose} footer={footer}>
       <Text>
-        {theirs.by ?? 'Someone'} saved this {theirs.at ? formatTime(theirs.at) : 'after you began'}. Your input is kept.
+        {theirs.is_mine ? 'You' : (theirs.by ?? 'Someone')} saved this{theirs.is_mine && ' from elsewhere'}{' '}
+        {theirs.at ? formatTime(theirs.at) : 'after you began'}. Your input is kept.
       </Text>
-      {both.map((field) => (
-        <View key={field} role="radiogroup" aria-label={FIELDS[field].label} className="gap-2">
-          <Text kind="caption">You both changed: {FIELDS[field].label}</Text>
-          <Pair stacked={FIELDS[field].kind === 'text'}>
-            <Choice
-              role="radio"
-              title={formatField(field, theirs.values[field], names)}
-              detail="Theirs"
-              checked={yielded.includes(field)}
-              onPress={() => setYielded([...yielded, field])}
-            />
-            <Choice
-              role="radio"
-              title={formatField(field, mine[field], names)}
-              detail="Yours"
-              checked={!yielded.includes(field)}
-              onPress={() => setYielded(without(yielded, [field]))}
-            />
-          </Pair>
-        </View>
-      ))}
+      {both.map((fields) => {
+        const label = fields.map((field) => FIELDS[field].label).join(' and ');
+        const isYielded = fields.some((field) => yielded.includes(field));
+        return (
+          <View key={label} role="radiogroup" aria-label={label} className="gap-2">
+            <Text kind="caption">You both changed: {label}</Text>
+            <Pair stacked={fields.some((field) => FIELDS[field].kind === 'text')}>
+              <Choice
+                role="radio"
+                title={inWords(fields, theirs.values)}
+                detail="Theirs"
+                checked={isYielded}
+                onPress={() => setYielded([...yielded, ...fields])}
+              />
+              <Choice
+                role="radio"
+                title={inWords(fields, { ...base, ...mine })}
+                detail="Yours"
+                checked={!isYielded}
+                onPress={() => setYielded(without(yielded, fields))}
+              />
+            </Pair>
+          </View>
+        );
+      })}
       {onlyMine.length > 0 && <Text kind="caption">Only you changed</Text>}
       <FieldChanges fields={onlyMine} before={base} after={mine} names={names} />
       {onlyTheirs.length > 0 && <Text kind="caption">Only they changed (kept)</Text>}

@@ -1,19 +1,24 @@
 import { type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import type { z } from 'zod/v3';
-import { changedValues, isEmpty } from '@domain/changes';
+import { useStore } from 'zustand';
+import { isEmpty } from '@domain/changes';
 import type { Intent } from '@domain/commands';
+import { type Consent, type Consequences, covers, havingSeen, NO_CONSEQUENCES, setsAside } from '@domain/consent';
 import type { FieldValues, Id } from '@domain/model';
 import type { Refusal, Theirs } from '@domain/refusal';
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { useOnline } from '@/hooks/useOnline';
+import { useIsOpen } from '@/hooks/useIsOpen';
 import { showRefusal } from '@/hooks/useRuledForm';
 import type { About, Edit } from '@/lib/outbox/entry';
+import { type Change, previewOf } from '@/lib/reads/overlay';
+import type { Base } from '@/lib/storage/drafts';
 import { toast } from '@/lib/toast';
+import { ConsentSheet } from '../consent/ConsentSheet';
+import { ConsequenceNote, fitsInNote } from '../consent/ConsequenceNote';
+import { ReasonBox } from '../consent/ReasonBox';
 import { ConflictSheet } from './ConflictSheet';
 import { FormSheet } from './FormSheet';
 
@@ -27,114 +32,134 @@ type Props<Fields extends z.AnyZodObject> = {
   item: { id: Id; version: number };
   /** All of the item's editable values as they are now, also those that this form does not show. */
   values: FieldValues;
-  work(edit: { target: Id; version: number; changes: Changes<Fields> }, confirmed: boolean): Intent<Edit>;
+  work(edit: { target: Id; version: number; changes: Changes<Fields> }): Intent<Edit>;
   check?(changes: Changes<Fields>): Refusal | null;
-  /** What saving the input so far would bring about. */
-  warning?(changes: Changes<Fields>): ReactNode;
-  /** A consequence that must be accepted before the save. */
-  question?(changes: Changes<Fields>): string | null;
+  /** What the edit would take away, as far as the screen knows. */
+  consequences?(change: Change): Consequences;
   onClose(): void;
   children: ReactNode;
 };
 
-/** Half-typed input as the rules read it. What they cannot read yet counts as it is typed. */
-const readSoFar = (fields: z.AnyZodObject, typed: FieldValues): FieldValues =>
-  Object.fromEntries(
-    Object.entries(typed).map(([field, value]) => {
-      const parsed = fields.shape[field].safeParse(value);
-      return [field, parsed.success ? parsed.data : value];
-    }),
-  );
+const OUTCOMES = {
+  saved: ['Saved', 'good'],
+  queued: ['Queued. It is sent once the server can be reached.', 'info'],
+  parked: ['Not saved yet. It is kept with your earlier change, which needs attention.', 'bad'],
+} as const;
 
 /** The form of an existing item. It sends only what changed, queues offline, and handles "Changed by someone else". */
 export function EditSheet<Fields extends z.AnyZodObject>(props: Props<Fields>): ReactNode {
-  const { title, fields, about, item, values, work, check, warning, question, onClose, children } = props;
-  const { writer, reader } = useWorkspace();
-  const online = useOnline();
+  type Attempt = { from: Base; changes: Changes<Fields>; given: Consent };
+  const { title, draftKey, about, item, values, work, check, onClose, children } = props;
+  const { writer, reader, outbox, drafts } = useWorkspace();
   const { busy, start } = useAction();
-  const draft = useDraftForm({ ...props, programId: about.program_id, version: item.version });
-  const { form, base } = draft;
-  const [theirs, setTheirs] = useState<Theirs | null>(null);
-  const [asked, setAsked] = useState<string | null>(null);
-  const input: Changes<Fields> = changedValues<z.output<Fields>>(
-    base.values,
-    readSoFar(fields, useWatch({ control: form.control })),
+  const isOpen = useIsOpen();
+  const origin = { title: `${title}: ${about.title}`, itemId: about.item_id, programId: about.program_id };
+  const draft = useDraftForm({ ...props, ...origin, version: item.version });
+  const [stopped, setStopped] = useState<(Attempt & Pick<Refusal, 'theirs' | 'consequences'>) | null>(null);
+  const [reason, setReason] = useState({ value: '', missing: false });
+  const inDoubt = useStore(outbox.state, ({ waiting }) =>
+    waiting.some((entry) => entry.withdrawn && entry.work.target === item.id),
   );
+
+  const consequencesOf = (changes: Changes<Fields>): Consequences =>
+    props.consequences?.(previewOf(work({ target: item.id, version: item.version, changes }))) ?? NO_CONSEQUENCES;
+  const named = consequencesOf(draft.input);
 
   function finish(): void {
     draft.forget();
     onClose();
   }
 
-  async function send(changes: Changes<Fields>, from: typeof base, confirmed: boolean): Promise<void> {
+  async function send(attempt: Attempt): Promise<void> {
+    const { from, changes, given } = attempt;
+    setStopped(null);
     if (isEmpty(changes)) return finish();
     const problem = check?.(changes);
-    if (problem) return showRefusal(form, problem);
-    const consequence = confirmed ? null : (question?.(changes) ?? null);
-    setAsked(consequence);
-    if (consequence) return;
-
-    // A newer version with the same values is one's own queued edit having landed.
-    const overtaken = item.version > from.version && !isEmpty(changedValues(from.values, values));
-    if (overtaken && !online) return setTheirs({ version: item.version, values, by: null, at: null });
-    const version = overtaken ? from.version : Math.max(from.version, item.version);
-
-    const outcome = await writer.save({
-      about,
-      base: from.values,
-      work: work({ target: item.id, version, changes }, confirmed),
-    });
-    if (typeof outcome === 'string') {
-      toast(
-        outcome === 'saved' ? 'Saved' : 'Queued. It is sent once the server can be reached.',
-        outcome === 'saved' ? 'good' : 'info',
-      );
-      return finish();
+    if (problem) return showRefusal(draft.form, problem);
+    if (from.version < item.version) {
+      return setStopped({ ...attempt, theirs: { version: item.version, values, by: null, at: null } });
     }
-    if (outcome.theirs) setTheirs(outcome.theirs);
-    else showRefusal(form, outcome);
-    // Reloading a deleted item would take the form, and its input, off the screen.
+    const consequences = consequencesOf(changes);
+    if (!covers(given, consequences)) return setStopped({ ...attempt, consequences });
+
+    const typed = drafts.get(draftKey)?.values;
+    const edit = work({ target: item.id, version: from.version, changes });
+    const outcome = await writer.save({ about, base: from.values, work: { ...edit, ...given } });
+    if (typeof outcome === 'string') {
+      const [words, tone] = OUTCOMES[outcome];
+      toast(words, tone);
+      if (isOpen()) finish();
+      else if (drafts.get(draftKey)?.values === typed) draft.forget();
+      return;
+    }
+    if (!isOpen()) toast(`Not saved: ${outcome.message} Your input is kept in the form.`, 'bad');
+    else if (outcome.theirs || outcome.consequences) setStopped({ ...attempt, ...outcome });
+    else showRefusal(draft.form, outcome);
+    // Reloading a deleted item would take the form off the screen.
     if (outcome.kind !== 'gone') void reader.refresh();
   }
 
-  const save = (from: typeof base, confirmed: boolean): Promise<void> =>
-    start(form.handleSubmit((entered) => send(changedValues(from.values, entered), from, confirmed)));
-
-  function reapply({ version, values: theirValues }: Theirs, mine: FieldValues): void {
-    const from = { version, values: theirValues };
-    setTheirs(null);
-    draft.restart(from, mine);
-    void save(from, false);
+  async function save(): Promise<void> {
+    const attempt = {
+      from: draft.base,
+      changes: draft.input,
+      given: { ...havingSeen(named), reason: reason.value.trim() },
+    };
+    if (!fitsInNote(named)) return setStopped({ ...attempt, consequences: named });
+    if (setsAside(named) && !attempt.given.reason) return setReason({ ...reason, missing: true });
+    await send(attempt);
   }
 
+  // With the consent of the first try: a reload behind the conflict's sheet has shown nothing.
+  function reapply({ version, values: theirValues }: Theirs, changes: Changes<Fields>, given: Consent): Promise<void> {
+    const from = { version, values: theirValues };
+    draft.restart(from, changes);
+    return send({ from, changes, given });
+  }
+
+  const note = (
+    <>
+      <ConsequenceNote consequences={named} />
+      {setsAside(named) && <ReasonBox {...reason} onChange={(value) => setReason({ ...reason, value })} />}
+    </>
+  );
+
   return (
-    <FormSheet
-      title={title}
-      draft={draft}
-      onClose={onClose}
-      note={warning?.(input)}
-      buttons={<Button grow label="Save" busy={busy} onPress={() => save(base, false)} />}
-    >
-      {children}
-      {asked && (
-        <ConfirmSheet
+    <>
+      <FormSheet
+        title={title}
+        draft={draft}
+        delivery={busy ? 'sending' : inDoubt ? 'unknown' : 'unsent'}
+        onClose={onClose}
+        note={note}
+        buttons={<Button grow label="Save" busy={busy} onPress={draft.form.handleSubmit(() => start(save))} />}
+      >
+        {children}
+      </FormSheet>
+      {stopped?.consequences && (
+        <ConsentSheet
           title="Save this change?"
-          text={asked}
-          confirm={{ label: 'Save anyway', onPress: () => save(base, true) }}
-          onClose={() => setAsked(null)}
+          text="Your input is kept."
+          doing="Saving"
+          consequences={stopped.consequences}
+          given={stopped.given}
+          confirm={{ label: 'Save anyway' }}
+          backLabel="Back to the form"
+          onConfirm={(given) => start(() => send({ from: stopped.from, changes: stopped.changes, given }))}
+          onClose={() => setStopped(null)}
         />
       )}
-      {theirs && (
+      {stopped?.theirs && (
         <ConflictSheet
           programId={about.program_id}
-          base={base.values}
-          mine={input}
-          theirs={theirs}
-          onReapply={(mine) => reapply(theirs, mine)}
+          base={stopped.from.values}
+          mine={stopped.changes}
+          theirs={stopped.theirs}
+          onReapply={(changes, theirs) => start(() => reapply(theirs, changes, stopped.given))}
           onDiscard={finish}
-          onClose={() => setTheirs(null)}
+          onClose={() => setStopped(null)}
         />
       )}
-    </FormSheet>
+    </>
   );
 }

@@ -10,15 +10,22 @@ type Props = {
   /** The wording for no value, where none is allowed. */
   none?: string;
   hint?: string;
+  onPick?(value: string): void;
 };
 
-export function SelectField({ name, options, none, hint }: Props): ReactNode {
+export function SelectField({ name, options, none, hint, onPick }: Props): ReactNode {
   const { value, set, error } = useField<string | null>(name);
   const { label } = FIELDS[name];
   const all = none ? [{ value: '', label: none }, ...options] : options;
+
+  function pick(picked: string): void {
+    set(picked || null);
+    onPick?.(picked);
+  }
+
   return (
     <Labelled label={label} hint={hint} error={error}>
-      <Select label={label} value={value ?? ''} options={all} onChange={(picked) => set(picked || null)} />
+      <Select label={label} value={value ?? ''} options={all} onChange={pick} />
     </Labelled>
   );
 }

@@ -45,7 +45,7 @@ export function SyncBanner({ read }: { read: Read<unknown> }): ReactNode {
         <View className={`min-h-12 flex-row flex-wrap items-center gap-x-2.5 border-b px-4 ${TINT.warn}`}>
           <Icon name={offline ? 'wifi' : 'exclamation-circle'} color="warn" />
           <Text kind="label" color="warn" className="shrink grow basis-[8rem] py-1">
-            {staleness || `${counted(refused + queued, 'change')} not sent`}
+            {staleness || `${counted(refused + queued, 'change')} waiting`}
           </Text>
           {refused + queued > 0 && (
             <Touchable label={look.label} onPress={() => setOpen(true)} className="justify-center">

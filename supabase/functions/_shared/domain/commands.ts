@@ -1,123 +1,47 @@
-import { z } from 'zod/v3';
-import {
-  activityFields,
-  assertionFields,
-  decisionFields,
-  deliverableFields,
-  id,
-  invitationFields,
-  milestoneFields,
-  newDeliverableFields,
-  programFields,
-  reasonFields,
-  remarkFields,
-} from './fields.ts';
-import { RATINGS, ROLES } from './model.ts';
+// Every command. The app takes only the types from here, and checks input with the schemas in fields.ts.
+import type { z } from 'zod/v3';
+import { ACTIVITY_COMMANDS } from './decide/activities.ts';
+import { ASSERTION_COMMANDS } from './decide/assertions.ts';
+import { DECISION_COMMANDS } from './decide/decisions.ts';
+import type { AnyDefinition } from './decide/define.ts';
+import { DELIVERABLE_COMMANDS } from './decide/deliverables.ts';
+import { FOLLOW_UP_COMMANDS } from './decide/followUps.ts';
+import { MEMBER_COMMANDS } from './decide/members.ts';
+import { MILESTONE_COMMANDS } from './decide/milestones.ts';
+import { PROGRAM_COMMANDS } from './decide/programs.ts';
+import { RATING_COMMANDS } from './decide/ratings.ts';
+import { STEERING_COMMANDS } from './decide/steering.ts';
+import { VERDICT_COMMANDS } from './decide/verdicts.ts';
 import type { Refusal } from './refusal.ts';
 
-const count = z
-  .number()
-  .int()
-  .min(0)
-  .max(2 ** 31 - 1);
+export const COMMANDS = [
+  ...PROGRAM_COMMANDS,
+  ...MEMBER_COMMANDS,
+  ...MILESTONE_COMMANDS,
+  ...STEERING_COMMANDS,
+  ...ASSERTION_COMMANDS,
+  ...RATING_COMMANDS,
+  ...FOLLOW_UP_COMMANDS,
+  ...DELIVERABLE_COMMANDS,
+  ...ACTIVITY_COMMANDS,
+  ...DECISION_COMMANDS,
+  ...VERDICT_COMMANDS,
+] as const;
 
-// `id` names the command, and whatever it creates. `target` is the row it acts on, or creates something under.
-const aimed = z.object({ id, target: id }).strict();
-const versioned = aimed.extend({ version: count });
-const type = z.literal;
-
-/** Says that the lead knows that dropping an approver approves the item. */
-const acceptApproval = z.boolean().optional();
-
-const commandSchema = z.discriminatedUnion(
-  'type',
-  [
-    z.object({ id, type: type('program.create'), fields: programFields }).strict(),
-    versioned.extend({ type: type('program.update'), changes: programFields.partial() }),
-    aimed.extend({ type: type('program.archive'), archived: z.boolean() }),
-
-    aimed.extend({ type: type('member.invite'), fields: invitationFields }),
-    aimed.extend({ type: type('member.respond'), accept: z.boolean() }),
-    aimed.extend({ type: type('member.set_role'), role: z.enum(ROLES) }),
-    aimed.extend({ type: type('member.remove') }),
-
-    aimed.extend({ type: type('milestone.create'), fields: milestoneFields }),
-    versioned.extend({ type: type('milestone.update'), changes: milestoneFields.partial() }),
-    aimed.extend({ type: type('milestone.delete') }),
-    aimed.extend({ type: type('milestone.pass'), seats_revision: count, ...reasonFields.shape }),
-    aimed.extend({ type: type('milestone.reopen'), ...reasonFields.shape }),
-    aimed.extend({ type: type('milestone.rescore') }),
-
-    aimed.extend({ type: type('assertion.create'), fields: assertionFields }),
-    aimed.extend({ type: type('assertion.create_sub'), fields: assertionFields }),
-    versioned.extend({ type: type('assertion.update'), changes: assertionFields.partial() }),
-    aimed.extend({ type: type('assertion.delete') }),
-    versioned.extend({
-      type: type('assertion.rate'),
-      value: z.enum(RATINGS, { message: 'Choose an assessment' }),
-      ...remarkFields.shape,
-      seen: z.object({ statement: count, evidence: z.record(id, count) }).strict(),
-    }),
-
-    aimed.extend({ type: type('deliverable.create'), fields: newDeliverableFields }),
-    versioned.extend({
-      type: type('deliverable.update'),
-      changes: deliverableFields.partial(),
-      accept_approval: acceptApproval,
-    }),
-    aimed.extend({ type: type('deliverable.delete') }),
-
-    aimed.extend({ type: type('activity.create'), fields: activityFields }),
-    versioned.extend({ type: type('activity.update'), changes: activityFields.partial() }),
-    aimed.extend({ type: type('activity.delete') }),
-
-    aimed.extend({ type: type('decision.create'), fields: decisionFields }),
-    versioned.extend({
-      type: type('decision.update'),
-      changes: decisionFields.partial(),
-      accept_approval: acceptApproval,
-    }),
-    aimed.extend({ type: type('decision.delete') }),
-
-    versioned.extend({
-      type: type('approval.decide'),
-      item_type: z.enum(['deliverable', 'decision']),
-      verdict: z.enum(['Approved', 'Rejected']),
-      ...remarkFields.shape,
-    }),
-  ],
-  { errorMap: () => ({ message: 'This is not a command that the server knows.' }) },
-);
-
-export const COMMAND_TYPES = commandSchema.options.map((option) => option.shape.type.value);
-
-export type Command = z.output<typeof commandSchema>;
+export type Command = z.output<(typeof COMMANDS)[number]['schema']>;
 export type CommandType = Command['type'];
 export type CommandOf<Type extends CommandType> = Extract<Command, { type: Type }>;
 /** A command before it is given its id. */
 export type Intent<Of = Command> = Of extends unknown ? Omit<Of, 'id'> : never;
 
-const lacksComment = (command: Command): boolean =>
-  ((command.type === 'assertion.rate' && command.value !== 'Ready') ||
-    (command.type === 'approval.decide' && command.verdict === 'Rejected')) &&
-  command.comment === '';
+export const definitionOf = (type: unknown): AnyDefinition | undefined =>
+  COMMANDS.find((definition) => definition.type === type);
 
 export function parseCommand(input: unknown): { command: Command } | { refusal: Refusal } {
-  const parsed = commandSchema.safeParse(input);
-  if (parsed.success) {
-    return lacksComment(parsed.data)
-      ? { refusal: { kind: 'invalid', message: 'Comment required', field: 'comment' } }
-      : { command: parsed.data };
-  }
-  const [issue] = parsed.error.issues;
-  const field = issue?.path.find((step) => step !== 'fields' && step !== 'changes');
-  return { refusal: { kind: 'invalid', message: issue?.message ?? 'This is not valid.', field: field?.toString() } };
-}
-
-const ANY_ID = '00000000-0000-0000-0000-000000000000';
-
-/** What the server would refuse about a command before looking at any data, or null. */
-export function problemWith(intent: Intent): Refusal | null {
-  const parsed = parseCommand({ ...intent, id: ANY_ID });
-  return 'refusal' in parsed ? parsed.refusal : null;
+  const parsed = definitionOf(Object(input).type)?.schema.safeParse(input);
+  if (parsed?.success) return { command: parsed.data };
+  const issue = parsed?.error.issues[0];
+  const field = issue?.path.find((step) => step !== 'fields' && step !== 'changes')?.toString();
+  const message = issue?.message ?? 'This is not a command that the server knows.';
+  return { refusal: { kind: 'invalid', message, field } };
 }

@@ -1,43 +1,46 @@
-import { approverIds, reseat, type Reseating } from './approvals.ts';
+import { approverIds, outcomeOf, type Vote, votesAfterEdit } from './approvals.ts';
 import { changedValues } from './changes.ts';
+import type { Edited } from './deliverable.ts';
 import { decisionFields, type DecisionValues, valuesOf } from './fields.ts';
-import type { Approval, Day, Decision, DecisionStatus } from './model.ts';
+import type { Day, Decision, DecisionStatus } from './model.ts';
 import type { Refusal } from './refusal.ts';
 
-const SUBSTANCE = ['question', 'options', 'chosen_option', 'rationale'];
+const SUBSTANCE = ['question', 'options', 'chosen_option', 'rationale', 'approval_guidance'];
 
-type Choice = Pick<Decision, 'options' | 'chosen_option'>;
+type Chosen = Pick<Decision, 'chosen_option' | 'status'>;
+type Dated = Pick<Decision, 'decision_date' | 'dated_by_approval'>;
 
-export const choiceProblem = ({ options, chosen_option }: Choice): Refusal | null =>
+export const choiceProblem = ({
+  options,
+  chosen_option,
+}: Pick<Decision, 'options' | 'chosen_option'>): Refusal | null =>
   chosen_option === null || options.includes(chosen_option)
     ? null
     : { kind: 'invalid', field: 'chosen_option', message: 'Choose one of the options' };
 
-export const statusBeforeVerdicts = ({ chosen_option }: Choice): DecisionStatus =>
-  chosen_option === null ? 'Open' : 'Proposed';
+export const decisionStatus = (item: Pick<Chosen, 'chosen_option'>, votes: readonly Vote[]): DecisionStatus =>
+  item.chosen_option === null ? 'Open' : (outcomeOf(votes) ?? 'Proposed');
 
-/** Approval fills a blank decision date. */
-export const decisionDate = (date: Day | null, status: DecisionStatus, today: Day): Day | null =>
-  date ?? (status === 'Approved' ? today : null);
+/** Approval fills a blank decision date, and takes it along when it goes. A date that someone typed stays. */
+export function dateAfter(before: Decision, after: Decision, today: Day): Dated {
+  const typed = after.decision_date !== before.decision_date || !before.dated_by_approval ? after.decision_date : null;
+  if (typed !== null || after.status !== 'Approved') return { decision_date: typed, dated_by_approval: false };
+  const stillHolds = before.status === 'Approved' && before.dated_by_approval;
+  return { decision_date: stillHolds ? before.decision_date : today, dated_by_approval: true };
+}
 
-export const decisionValues = (decision: Decision, approvals: readonly Approval[]): DecisionValues =>
-  valuesOf(decisionFields, { ...decision, approver_ids: approverIds(approvals) });
+export const decisionValues = (decision: Decision, votes: readonly Vote[]): DecisionValues =>
+  valuesOf(decisionFields, { ...decision, approver_ids: approverIds(votes) });
 
-export type DecisionEdit = { values: DecisionValues; status: DecisionStatus; seating: Reseating };
-
-/** A decision after an edit. The server commits this, and the app previews it. */
-export function editDecision(
-  decision: Decision,
-  approvals: readonly Approval[],
-  changes: Partial<DecisionValues>,
-): DecisionEdit {
-  const start = decisionValues(decision, approvals);
-  const changed = changedValues(start, changes);
-  const values = { ...start, ...changed };
-  const seating = reseat(
-    approvals,
-    values.approver_ids,
-    SUBSTANCE.some((field) => field in changed),
-  );
-  return { values, seating, status: seating.outcome ?? statusBeforeVerdicts(values) };
+/** The server commits this, and the app previews it, also on a list's short copy of the item. */
+export function editDecision<Item extends Chosen>(
+  item: Item,
+  votesBefore: readonly Vote[],
+  { approver_ids, ...changes }: Partial<DecisionValues>,
+): Edited<Item> {
+  const changed = changedValues(item, changes);
+  const substanceChanged = SUBSTANCE.some((field) => field in changed);
+  const votes = votesAfterEdit(votesBefore, substanceChanged, approver_ids);
+  const next = { ...item, ...changed };
+  return { item: { ...next, status: decisionStatus(next, votes) }, votes, substanceChanged };
 }

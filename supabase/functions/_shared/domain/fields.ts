@@ -1,9 +1,11 @@
 // What people may enter for each entity. Forms and the server both parse with these.
 import { z } from 'zod/v3';
+import { isAgainst } from './consent.ts';
 import { day, optionalDay, timeZone } from './input/day.ts';
 import { hours, percent, sortOrder } from './input/numbers.ts';
 import { email, longText, name, optionalText, requiredText } from './input/text.ts';
-import { ACTIVITY_STATUSES, ROLES, WORKING_STATUSES } from './model.ts';
+import { ACTIVITY_STATUSES, type GivenVerdict, type Rating, ROLES, WORKING_STATUSES } from './model.ts';
+import type { Refusal } from './refusal.ts';
 
 export const MAX_SEATS = 500;
 export const MAX_OPTIONS = 20;
@@ -11,8 +13,15 @@ const MAX_COMMENT = 2000;
 
 export const id = z.string().uuid('This is not an id').toLowerCase();
 
+/** A version or a revision. */
+export const count = z
+  .number()
+  .int()
+  .min(0)
+  .max(2 ** 31 - 1);
+
 // Sorted, so that the same set never looks like a change.
-const idSet = z
+export const idSet = z
   .array(id)
   .max(MAX_SEATS, `Choose at most ${MAX_SEATS}`)
   .transform((ids) => [...new Set(ids)].sort());
@@ -75,6 +84,10 @@ export const newDeliverableFields = deliverableFields.omit({
   result: true,
 });
 
+export const followUpFields = deliverableFields
+  .pick({ title: true, target_date: true })
+  .extend({ owner_id: z.string({ message: 'Choose an owner' }).pipe(id) });
+
 /** The part of an activity that the people doing it keep current. */
 export const activityProgressFields = z
   .object({ start_date: day, end_date: day, status: z.enum(ACTIVITY_STATUSES) })
@@ -99,12 +112,16 @@ export const decisionFields = z
 
 export const commentFields = z.object({ comment: requiredText(MAX_COMMENT, 'Write a comment first') });
 
-/** Why a gate is passed or reopened. */
+/** Why a gate is passed, reopened or deleted, or an answer is set aside. */
 export const reasonFields = z.object({ reason: longText });
 
 /** What goes with a rating or a verdict. */
 export const remarkFields = z.object({ comment: optionalText(MAX_COMMENT) });
 
+export const remarkProblem = (value: Rating | GivenVerdict, comment: string): Refusal | null =>
+  comment === '' && isAgainst({ value }) ? { kind: 'invalid', message: 'Comment required', field: 'comment' } : null;
+
+export type NewDeliverableValues = z.output<typeof newDeliverableFields>;
 export type AssertionValues = z.output<typeof assertionFields>;
 export type DeliverableValues = z.output<typeof deliverableFields>;
 export type DecisionValues = z.output<typeof decisionFields>;

@@ -1,17 +1,21 @@
 // The shape of a gate: assertions, their sub-assertions and their seats.
 import type { AssertionValues } from './fields.ts';
 import { groupBy } from './lists.ts';
-import type { Assertion, Id, Person, Seat } from './model.ts';
+import type { Assertion, Id, Milestone, Seat } from './model.ts';
 import type { PooledSeats } from './readiness.ts';
 
 type Node = Pick<Assertion, 'id' | 'parent_assertion_id'>;
-type Answer = Pick<Seat, 'assertion_id' | 'value'>;
+type Rated = Pick<Seat, 'assertion_id' | 'value'>;
 
 export type Seated<A, S> = A & { seats: S[] };
 /** A top-level assertion, its sub-assertions, and the seats of them all. */
 export type Family<A, S> = { top: Seated<A, S>; subs: Seated<A, S>[]; pool: S[] };
 
-export function familiesOf<A extends Node, S extends Answer>(
+/** A gate that is Passed or deleted is frozen. */
+export const isOpen = ({ state, deleted_at }: Pick<Milestone, 'state' | 'deleted_at'>): boolean =>
+  state !== 'Passed' && deleted_at === null;
+
+export function familiesOf<A extends Node, S extends Rated>(
   assertions: readonly A[],
   seats: readonly S[],
 ): Family<A, S>[] {
@@ -24,19 +28,15 @@ export function familiesOf<A extends Node, S extends Answer>(
   });
 }
 
-export const pooledSeats = (families: readonly { pool: Answer[] }[]): PooledSeats =>
+export const pooledSeats = (families: readonly { pool: Rated[] }[]): PooledSeats =>
   families.map(({ pool }) => pool.map((seat) => seat.value));
-
-/** A seat stays when its holder goes, and needs a lead to fill or drop it. */
-export const hasLeft = (person: Person | null | undefined): boolean =>
-  person?.status === 'removed' || person?.status === 'declined';
 
 /** The assertions of a family that nobody was asked to rate. A parent is covered by its sub-assertions. */
 export const seatless = <A, S>({ top, subs }: Family<A, S>): Seated<A, S>[] =>
   (subs.length > 0 ? subs : [top]).filter((assertion) => assertion.seats.length === 0);
 
 export const assertionValues = (
-  assertion: Assertion,
+  assertion: Omit<AssertionValues, 'assignee_ids'>,
   seats: readonly Pick<Seat, 'membership_id'>[],
 ): AssertionValues => ({
   statement: assertion.statement,

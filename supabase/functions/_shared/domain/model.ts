@@ -1,3 +1,7 @@
+// The rows as they are stored and read. Each schema yields its type. A field that a release adds needs a default, so
+// that what an earlier one cached still fits.
+import { z } from 'zod/v3';
+
 export type Id = string;
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string;
@@ -6,153 +10,245 @@ export type Timestamp = string;
 
 export const ROLES = ['stakeholder', 'lead'] as const;
 export const RATINGS = ['Ready', 'Concerns', 'NotReady'] as const;
+export const GIVEN_VERDICTS = ['Approved', 'Rejected'] as const;
+export const SCORED_STATES = ['Open', 'Ready', 'NotReady'] as const;
 export const WORKING_STATUSES = ['NotStarted', 'InProgress', 'AtRisk', 'Complete'] as const;
-export const DELIVERABLE_STATUSES = [...WORKING_STATUSES, 'Approved', 'Rejected'] as const;
+export const DELIVERABLE_STATUSES = [...WORKING_STATUSES, ...GIVEN_VERDICTS] as const;
+export const DECISION_STATUSES = ['Open', 'Proposed', ...GIVEN_VERDICTS] as const;
 export const ACTIVITY_STATUSES = ['NotStarted', 'InProgress', 'Done'] as const;
+export const APPROVABLE_TYPES = ['deliverable', 'decision'] as const;
+/** The kinds of item on which people hold seats. */
+export const SEATED_TYPES = ['assertion', ...APPROVABLE_TYPES] as const;
+/** The kinds of item that have a screen of their own. */
+export const DETAIL_TYPES = ['milestone', ...SEATED_TYPES] as const;
+export const ITEM_TYPES = [...DETAIL_TYPES, 'program', 'membership', 'activity'] as const;
 
 export type Role = (typeof ROLES)[number];
 export type Rating = (typeof RATINGS)[number];
+export type GivenVerdict = (typeof GIVEN_VERDICTS)[number];
+export type Verdict = GivenVerdict | 'Pending';
+export type ScoredState = (typeof SCORED_STATES)[number];
+export type MilestoneState = ScoredState | 'Passed';
 export type WorkingStatus = (typeof WORKING_STATUSES)[number];
 export type DeliverableStatus = (typeof DELIVERABLE_STATUSES)[number];
+export type DecisionStatus = (typeof DECISION_STATUSES)[number];
 export type ActivityStatus = (typeof ACTIVITY_STATUSES)[number];
-export type MemberStatus = 'invited' | 'active' | 'declined' | 'removed';
-export type ScoredState = 'Open' | 'Ready' | 'NotReady';
-export type MilestoneState = ScoredState | 'Passed';
-export type DecisionStatus = 'Open' | 'Proposed' | 'Approved' | 'Rejected';
-export type Verdict = 'Pending' | 'Approved' | 'Rejected';
-export type ApprovableType = 'deliverable' | 'decision';
-/** The kinds of item that have a screen of their own. */
-export type DetailType = 'milestone' | 'assertion' | ApprovableType;
-export type ItemType = DetailType | 'program' | 'membership' | 'activity';
-export type NotificationKind = 'assignment' | 'approval' | 'due_soon' | 'not_ready';
+export type ApprovableType = (typeof APPROVABLE_TYPES)[number];
+export type SeatedType = (typeof SEATED_TYPES)[number];
+export type DetailType = (typeof DETAIL_TYPES)[number];
+export type ItemType = (typeof ITEM_TYPES)[number];
 
-export type Breakdown = Record<Rating | 'Unrated', number>;
 export type FieldValue = string | number | boolean | null | readonly string[];
 export type FieldValues = Partial<Record<string, FieldValue>>;
 
-export type Person = { name: string; status: MemberStatus };
+const text = z.string();
+const id = text;
+const day = text;
+const timestamp = text;
+const number = z.number();
+
+export const fieldValuesSchema = z.record(
+  z.union([text, number, z.boolean(), z.null(), z.array(text).readonly()]).optional(),
+);
+
+export const programSchema = z.object({
+  id,
+  name: text,
+  description: text,
+  time_zone: text,
+  archived: z.boolean(),
+  version: number,
+});
+
+export const personSchema = z.object({ name: text, status: z.enum(['invited', 'active', 'declined', 'removed']) });
 /** Memberships by id. */
-export type People = Partial<Record<Id, Person>>;
+export const peopleSchema = z.record(personSchema.optional());
 
-export type Program = {
-  id: Id;
-  name: string;
-  description: string;
-  time_zone: string;
-  archived: boolean;
-  version: number;
-  revision: number;
-};
+export const membershipSchema = personSchema.extend({
+  id,
+  user_id: id.nullable(),
+  /** Null once the account is deleted. */
+  email: text.nullable(),
+  display_name: text.nullable(),
+  role: z.enum(ROLES),
+  invited_by: id.nullable(),
+  invited_at: timestamp,
+  version: number,
+});
 
-export type Membership = {
-  id: Id;
-  user_id: Id | null;
-  email: string;
-  display_name: string | null;
-  role: Role;
-  status: MemberStatus;
-  invited_at: Timestamp;
-  version: number;
-};
+export const breakdownSchema = z.object({ Ready: number, Concerns: number, NotReady: number, Unrated: number });
 
-export type Milestone = {
-  id: Id;
-  name: string;
-  gate_date: Day;
-  sort_order: number;
-  state: MilestoneState;
-  readiness_pct: number | null;
-  breakdown: Breakdown;
-  version: number;
-  seats_revision: number;
-  scored_revision: number;
-};
+export const milestoneSchema = z.object({
+  id,
+  name: text,
+  gate_date: day,
+  sort_order: number.default(0),
+  state: z.enum([...SCORED_STATES, 'Passed']),
+  readiness_pct: number.nullable(),
+  breakdown: breakdownSchema,
+  /** When a lead last asked everyone to confirm their answers. */
+  confirm_asked_at: timestamp.nullable().default(null),
+  deleted_at: timestamp.nullable().default(null),
+  version: number,
+  /** Counts the changes to its assertions and seats. */
+  seats_revision: number.default(0),
+});
 
-export type Assertion = {
-  id: Id;
-  parent_assertion_id: Id | null;
-  statement: string;
-  guidance: string;
-  linked_deliverable_ids: Id[];
-  linked_decision_ids: Id[];
-  statement_version: number;
-  version: number;
-};
+/** A gate's score at the end of each day on which it changed, oldest first. */
+export const trendSchema = z.array(z.object({ day, readiness_pct: number.nullable() }));
 
-/** What a rater had in front of them: the statement's version, and each linked deliverable's count of setbacks. */
-export type Seen = { statement: number; evidence: Record<Id, number> };
+export const assertionSchema = z.object({
+  id,
+  parent_assertion_id: id.nullable(),
+  statement: text,
+  guidance: text,
+  linked_deliverable_ids: z.array(id),
+  linked_decision_ids: z.array(id),
+  /** Counts the changes to what its ratings rest on. */
+  basis_revision: number,
+  version: number,
+});
 
-/** A member's place on an assertion, with their answer once they give it. */
-export type Seat = {
-  assertion_id: Id;
-  membership_id: Id;
-  value: Rating | null;
-  comment: string | null;
-  seen: Seen | null;
-  updated_at: Timestamp | null;
-  version: number;
-};
+/** One change to an assertion's wording or evidence. `title` names the evidence. */
+export const basisChangeSchema = z.object({
+  assertion_id: id,
+  revision: number,
+  cause: z.enum([
+    'statement',
+    'guidance',
+    'section',
+    'target_date',
+    'status',
+    'chosen_option',
+    'unlinked',
+    'deleted',
+    // Release 0.1.0 counted a deliverable's setbacks without saying what they were.
+    'setback',
+  ]),
+  title: text.nullable(),
+  old_value: text.nullable(),
+  new_value: text.nullable(),
+});
 
-export type Deliverable = {
-  id: Id;
-  milestone_id: Id | null;
-  title: string;
-  description: string;
-  owner_id: Id | null;
-  approval_guidance: string;
-  baseline_date: Day;
-  target_date: Day;
-  planned_effort_h: number;
-  actual_effort_h: number;
-  result: string;
-  working_status: WorkingStatus;
-  status: DeliverableStatus;
-  pct_complete: number;
-  setbacks: number;
-  setback_at: Timestamp | null;
-  version: number;
-  revision: number;
-};
+/** A member's place on an assertion, with their rating once they give it. */
+export const seatSchema = z.object({
+  assertion_id: id,
+  membership_id: id,
+  value: z.enum(RATINGS).nullable(),
+  comment: text.nullable(),
+  /** The assertion's basis revision that the rater was shown. */
+  basis_revision: number,
+  /** Why the rater is asked for this rating again. It counts meanwhile. */
+  asked_again: z.enum(['confirm', 'follow_up']).nullable().default(null),
+  updated_at: timestamp.nullable(),
+  version: number,
+});
 
-export type Activity = {
-  id: Id;
-  deliverable_id: Id;
-  name: string;
-  responsible_id: Id | null;
-  start_date: Day;
-  end_date: Day;
-  status: ActivityStatus;
-  version: number;
-};
+export const deliverableSchema = z.object({
+  id,
+  milestone_id: id.nullable(),
+  title: text,
+  description: text,
+  owner_id: id.nullable(),
+  approval_guidance: text,
+  baseline_date: day,
+  target_date: day,
+  planned_effort_h: number,
+  actual_effort_h: number,
+  result: text,
+  working_status: z.enum(WORKING_STATUSES),
+  status: z.enum(DELIVERABLE_STATUSES),
+  pct_complete: number,
+  version: number,
+});
 
-export type Decision = {
-  id: Id;
-  milestone_id: Id | null;
-  question: string;
-  options: string[];
-  chosen_option: string | null;
-  rationale: string;
-  decision_date: Day | null;
-  approval_guidance: string;
-  status: DecisionStatus;
-  version: number;
-  revision: number;
-};
+export const activitySchema = z.object({
+  id,
+  deliverable_id: id,
+  name: text,
+  responsible_id: id.nullable(),
+  start_date: day,
+  end_date: day,
+  status: z.enum(ACTIVITY_STATUSES),
+  version: number,
+});
+
+export const decisionSchema = z.object({
+  id,
+  milestone_id: id.nullable(),
+  question: text,
+  options: z.array(text),
+  chosen_option: text.nullable(),
+  rationale: text,
+  decision_date: day.nullable(),
+  /** Whether approval filled the date, which then goes with the approval. */
+  dated_by_approval: z.boolean().default(false),
+  approval_guidance: text,
+  status: z.enum(DECISION_STATUSES),
+  version: number,
+});
 
 /** A member's place among an item's approvers. */
-export type Approval = {
-  id: Id;
-  approver_id: Id;
-  verdict: Verdict;
-  comment: string | null;
-  decided_at: Timestamp | null;
-  /** Their latest verdict and the item as it stood then. It outlives a reset. */
-  seen: { verdict: Exclude<Verdict, 'Pending'>; at: Timestamp; values: FieldValues } | null;
-  reset_at: Timestamp | null;
-  reset_cause: 'edit' | 'rejecter_dropped' | null;
-};
+export const approvalSchema = z.object({
+  id,
+  approver_id: id,
+  verdict: z.enum(['Pending', ...GIVEN_VERDICTS]),
+  comment: text.nullable(),
+  decided_at: timestamp.nullable(),
+  /** With the item as it stood then. It outlives a reset. */
+  last_verdict: z
+    .object({
+      verdict: z.enum(GIVEN_VERDICTS),
+      comment: text.nullable().default(null),
+      at: timestamp,
+      values: fieldValuesSchema,
+    })
+    .nullable(),
+  reset_at: timestamp.nullable(),
+  reset_cause: z.enum(['edit', 'rejecter_dropped']).nullable(),
+  /** Counts the approver's own verdicts. */
+  version: number.default(0),
+});
 
-/** One assertion in the record that passing a gate leaves. */
-export type RecordedAnswers = Pick<Assertion, 'id' | 'parent_assertion_id' | 'statement'> & {
-  seats: (Pick<Seat, 'membership_id' | 'value' | 'comment' | 'updated_at'> & { person: Person | null })[];
-};
+/** Ties a deliverable to the objection or concern that it answers. `membership_id` raised the point. */
+export const followUpSchema = z.object({
+  deliverable_id: id,
+  assertion_id: id,
+  membership_id: id,
+  /** Set while the gate is Passed on this condition: the deliverable as it was then. */
+  condition: z.object({ title: text, owner_id: id.nullable(), target_date: day }).nullable(),
+});
+
+/** An objection, concern or rejection that someone else removed. `title` is the wording that it was given on. */
+export const setAsideSchema = z.object({
+  id,
+  item_type: z.enum(SEATED_TYPES),
+  item_id: id,
+  title: text,
+  author: text,
+  value: z.enum(['NotReady', 'Concerns', 'Rejected']),
+  comment: text.nullable(),
+  given_at: timestamp,
+  by: text,
+  /** Empty where release 0.1.0 asked for none. */
+  reason: text,
+  at: timestamp,
+});
+
+export type Program = z.output<typeof programSchema>;
+export type Person = z.output<typeof personSchema>;
+export type People = z.output<typeof peopleSchema>;
+export type MemberStatus = Person['status'];
+export type Membership = z.output<typeof membershipSchema>;
+export type Breakdown = z.output<typeof breakdownSchema>;
+export type Milestone = z.output<typeof milestoneSchema>;
+export type Trend = z.output<typeof trendSchema>;
+export type Assertion = z.output<typeof assertionSchema>;
+export type BasisChange = z.output<typeof basisChangeSchema>;
+export type Seat = z.output<typeof seatSchema>;
+export type Deliverable = z.output<typeof deliverableSchema>;
+export type Activity = z.output<typeof activitySchema>;
+export type Decision = z.output<typeof decisionSchema>;
+export type Approval = z.output<typeof approvalSchema>;
+export type FollowUp = z.output<typeof followUpSchema>;
+export type SetAside = z.output<typeof setAsideSchema>;

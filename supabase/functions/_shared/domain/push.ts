@@ -1,16 +1,29 @@
 import { z } from 'zod/v3';
-import type { Id, NotificationKind } from './model.ts';
+import { DETAIL_TYPES, type Id } from './model.ts';
 
-export const NOTIFICATION_TITLES: Record<NotificationKind, string> = {
+export const NOTIFICATION_TITLES = {
   assignment: 'Assigned to you',
   approval: 'Your approval is needed',
   due_soon: 'Due soon',
   not_ready: 'Gate not ready',
+  objection: 'New objection',
+  rejected: 'Rejected',
+  approved: 'Approved',
+  complete: 'Complete, and waiting for your verdict',
+  reminder: 'Your answers are needed',
+  confirm: 'Please confirm your answers',
+  rate_again: 'Follow-up finished, please rate again',
+  set_aside: 'Your answer was set aside',
+  gate_moved: 'Gate moved',
+  gate_passed: 'Gate passed',
+  gate_reopened: 'Gate reopened',
 };
+
+export type NotificationKind = keyof typeof NOTIFICATION_TITLES;
 
 /** The item that a notification opens. */
 export const pushTarget = z.object({
-  item_type: z.enum(['milestone', 'assertion', 'deliverable', 'decision']),
+  item_type: z.enum(DETAIL_TYPES),
   item_id: z.string().uuid(),
 });
 

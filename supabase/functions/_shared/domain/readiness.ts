@@ -40,14 +40,18 @@ export function breakdownOf(ratings: readonly (Rating | null)[]): Breakdown {
 
 export const answeredIn = (breakdown: Breakdown): number => breakdown.Ready + breakdown.Concerns + breakdown.NotReady;
 
+export function scoredState({ readiness_pct, breakdown }: Omit<Score, 'state'>): ScoredState {
+  if (answeredIn(breakdown) === 0) return 'Open';
+  return (readiness_pct ?? 0) >= READY_FROM_PCT && breakdown.NotReady === 0 ? 'Ready' : 'NotReady';
+}
+
 /** What is stored with a milestone. */
 export function scoreOf(seats: PooledSeats): Score {
   const breakdown = breakdownOf(seats.flat());
   if (seats.length === 0) return { readiness_pct: null, state: 'Open', breakdown };
   const { earned, toPct } = weigh(seats);
   const pct = toPct(earned);
-  const ready = pct >= READY_FROM_PCT && breakdown.NotReady === 0;
-  return { readiness_pct: pct, state: answeredIn(breakdown) === 0 ? 'Open' : ready ? 'Ready' : 'NotReady', breakdown };
+  return { readiness_pct: pct, state: scoredState({ readiness_pct: pct, breakdown }), breakdown };
 }
 
 /** Every objection, then the largest gains. Null when seatless assertions keep Ready out of reach. */

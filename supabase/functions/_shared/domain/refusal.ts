@@ -1,7 +1,14 @@
+import type { Consequences } from './consent.ts';
 import type { FieldValues, Id, Timestamp } from './model.ts';
 
-/** The item as someone else left it. */
-export type Theirs = { version: number; values: FieldValues; by: string | null; at: Timestamp | null };
+/** The item as its latest save left it. `is_mine` says that the same account made that save. */
+export type Theirs = {
+  version: number;
+  values: FieldValues;
+  by: string | null;
+  at: Timestamp | null;
+  is_mine?: boolean;
+};
 
 export type Refusal = {
   kind: 'invalid' | 'forbidden' | 'gone' | 'frozen' | 'conflict';
@@ -9,9 +16,11 @@ export type Refusal = {
   /** The input at fault. */
   field?: string;
   theirs?: Theirs;
+  /** What the command would bring about, where its author has not agreed to all of it. */
+  consequences?: Consequences;
 };
 
-/** The row that a command made or changed, and its version afterwards. */
+/** The item that a command made or changed, and its version afterwards. For an answer, the version is its seat's. */
 export type Result = { id: Id; version: number };
 export type Reply = { ok: true; result: Result } | { ok: false; refusal: Refusal };
 
@@ -25,10 +34,12 @@ export class Refused extends Error {
   }
 }
 
-export function refuse(kind: Refusal['kind'], message: string, details: Pick<Refusal, 'field' | 'theirs'> = {}): never {
+export function refuse(kind: Refusal['kind'], message: string, details: Omit<Refusal, 'kind' | 'message'> = {}): never {
   throw new Refused({ kind, message, ...details });
 }
 
 // One message for both causes, so that an outsider cannot learn which ids exist.
 export const GONE = 'This no longer exists, or you no longer have access to it.';
 export const CHANGED_BY_SOMEONE_ELSE = 'Changed by someone else';
+/** The reply to a command whose id was voided before it arrived. */
+export const VOIDED: Refusal = { kind: 'conflict', message: 'This was withdrawn before it reached the server.' };

@@ -3,7 +3,8 @@ import { parseCommand } from '../domain/commands.ts';
 import type { Refusal } from '../domain/refusal.ts';
 import { runCommand, type Services } from './runCommand.ts';
 
-const MAX_BYTES = 256 * 1024;
+// Room for an import, or for naming every answer of the largest gate.
+const MAX_BYTES = 5_000_000;
 const STATUS: Record<Refusal['kind'], number> = { invalid: 422, forbidden: 403, gone: 410, frozen: 423, conflict: 409 };
 
 const respond = (status: number, body: object): Response => Response.json(body, { status, headers: corsHeaders });
@@ -43,7 +44,7 @@ async function handle(services: Services, request: Request): Promise<Response> {
   const body = await readBody(request);
   const token = /^Bearer ([\w-]+\.[\w-]+\.[\w-]+)$/i.exec(request.headers.get('Authorization') ?? '')?.[1];
   if (!token) return failing(401, 'Sign in first.');
-  if (body === null) return refusing({ kind: 'invalid', message: 'The request is larger than 256 kB.' }, 413);
+  if (body === null) return refusing({ kind: 'invalid', message: 'The request is larger than 5 MB.' }, 413);
 
   const parsed = readCommand(body);
   if ('refusal' in parsed) return refusing(parsed.refusal);

@@ -1,5 +1,5 @@
-import type { Id, NotificationKind } from '../domain/model.ts';
-import type { PushGateway, PushPayload } from '../domain/push.ts';
+import type { Id } from '../domain/model.ts';
+import type { NotificationKind, PushGateway, PushPayload } from '../domain/push.ts';
 
 export type Push = PushPayload & { user_id: Id; kind: NotificationKind };
 export type PushSender = Pick<PushGateway, 'send'>;

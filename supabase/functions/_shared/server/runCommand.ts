@@ -1,8 +1,8 @@
 import type { Command } from '../domain/commands.ts';
-import { decide } from '../domain/decide/decide.ts';
-import { situationRequest } from '../domain/decide/situation.ts';
+import { decide, snapshotRequest } from '../domain/decide/decide.ts';
+import { groupBy } from '../domain/lists.ts';
 import { scoreOf } from '../domain/readiness.ts';
-import type { Reply } from '../domain/refusal.ts';
+import { type Reply, VOIDED } from '../domain/refusal.ts';
 import { deliver, type PushSender } from './deliver.ts';
 import type { Store } from './store.ts';
 
@@ -11,6 +11,8 @@ export type Services = { store: Store; push: PushSender };
 const MAX_ATTEMPTS = 25;
 const JITTER_MS = 20;
 
+const newId = (): string => crypto.randomUUID();
+
 /** Loads, decides and commits, and starts again when the rows moved in between. */
 export async function runCommand(
   services: Services,
@@ -18,37 +20,34 @@ export async function runCommand(
   command: Command,
 ): Promise<Reply | 'signed-out' | 'busy'> {
   const { store, push } = services;
-  let duplicates = 0;
 
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-    const situation = await store.load(token, situationRequest(command));
-    if (!situation) return 'signed-out';
+    if (attempt > 1) await new Promise((resolve) => setTimeout(resolve, Math.random() * JITTER_MS * attempt));
+    const snapshot = await store.load(token, snapshotRequest(command));
+    if (!snapshot) return 'signed-out';
 
-    if (situation.receipt) {
+    if (snapshot.receipt) {
+      const { result, stale_gate: target } = snapshot.receipt;
       // The first run may have died between its commit and its score.
-      const target = situation.receipt.rescored_milestone_id;
-      if (target) await runCommand(services, token, { id: crypto.randomUUID(), type: 'milestone.rescore', target });
-      return { ok: true, result: situation.receipt.result };
+      if (target) await runCommand(services, token, { id: newId(), type: 'milestone.rescore', target });
+      return result ? { ok: true, result } : { ok: false, refusal: VOIDED };
     }
 
-    const decision = decide(command, situation);
+    const decision = decide(command, snapshot, newId);
     if ('refusal' in decision) return { ok: false, refusal: decision.refusal };
 
-    const commit = await store.commit(decision.plan);
-    if ('result' in commit) {
-      deliver(push, commit.pushes);
-      if (commit.gate) {
-        const { seats, ...revision } = commit.gate;
-        deliver(push, (await store.storeScore({ ...revision, ...scoreOf(seats) })).pushes);
-      }
-      return { ok: true, result: commit.result };
-    }
+    const { plan } = decision;
+    const commit = await store.commit(plan);
+    if ('stale' in commit) continue;
 
-    // One duplicate can be a race, which the next load sees. A second means that the id is another row's.
-    if (commit.duplicate && ++duplicates > 1) {
-      return { ok: false, refusal: { kind: 'invalid', message: 'This id is already in use.', field: 'id' } };
-    }
-    await new Promise((resolve) => setTimeout(resolve, Math.random() * JITTER_MS * attempt));
+    const scores = commit.gates.map(({ seats, ...revision }) => ({ ...revision, ...scoreOf(seats) }));
+    const scored = scores.length > 0 ? await store.storeScores(plan.program.id, scores) : { pushes: [] };
+    const byPerson = groupBy([...commit.pushes, ...scored.pushes], ({ user_id }) => user_id);
+    deliver(
+      push,
+      [...byPerson.values()].flatMap((pushes) => pushes.slice(0, 1)),
+    );
+    return { ok: true, result: plan.result };
   }
   return 'busy';
 }

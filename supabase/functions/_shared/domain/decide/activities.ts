@@ -1,60 +1,72 @@
 import { changedValues } from '../changes.ts';
-import type { CommandOf } from '../commands.ts';
 import { activityDatesProblem, mayUpdateActivity } from '../deliverable.ts';
-import { activityFields, activityProgressFields, valuesOf } from '../fields.ts';
+import { activityFields, activityProgressFields, count, id, valuesOf } from '../fields.ts';
 import type { Activity, Id } from '../model.ts';
 import { refuse } from '../refusal.ts';
-import { check, present, requireKnown, requireLead, requireVersion } from './checks.ts';
-import { creation, deletion, type Effects, guard, type Logged, type Notice, notify, revision } from './plan.ts';
-import type { Scene } from './situation.ts';
+import { check, referencesIn, requireKnown, requireLead, requireVersion } from './checks.ts';
+import { command } from './define.ts';
+import type { Planner } from './planner.ts';
+import { revise } from './revise.ts';
+import { about, logCreation, logDeletion, notify } from './trail.ts';
 
-type Named = Pick<Activity, 'id' | 'deliverable_id' | 'name'>;
+const announce = (plan: Planner, person: Id | null | undefined, { deliverable_id, name }: Activity): void =>
+  notify(plan, 'assignment', [person], { ...about.deliverable(plan.deliverables.get(deliverable_id)), title: name });
 
-const logged = ({ id, deliverable_id, name }: Named): Logged => ({
-  type: 'activity',
-  id,
-  history_id: deliverable_id,
-  subject: name,
-});
+const create = command(
+  'activity.create',
+  { target: id, fields: activityFields },
+  {
+    by: 'lead',
+    needs: ({ fields }) => ({ target: 'deliverable', ...referencesIn(fields) }),
+    rule({ target, fields }, plan) {
+      requireKnown(plan, {}, fields);
+      check(activityDatesProblem(fields));
+      const activity = plan.activities.insert({ ...fields, deliverable_id: target, version: 1 });
+      logCreation(plan, about.activity(activity), fields);
+      announce(plan, fields.responsible_id, activity);
+      return activity;
+    },
+  },
+);
 
-const assigned = (person: Id | null | undefined, activity: Named): Notice[] =>
-  notify('assignment', [person], { type: 'deliverable', id: activity.deliverable_id }, activity.name);
+const update = command(
+  'activity.update',
+  { target: id, version: count, changes: activityFields.partial() },
+  {
+    by: 'member',
+    needs: ({ changes }) => ({ target: 'activity', ...referencesIn(changes) }),
+    rule({ target, version, changes: given }, plan) {
+      const activity = plan.activities.get(target);
+      if (!mayUpdateActivity(plan.me, plan.deliverables.get(activity.deliverable_id), activity)) {
+        refuse('forbidden', 'Only the responsible person, the deliverable’s owner or a lead can update this.');
+      }
+      if (!Object.keys(given).every((field) => field in activityProgressFields.shape)) requireLead(plan);
+      const before = valuesOf(activityFields, activity);
+      requireVersion(plan, version, activity.version, before);
 
-export function createActivity({ id, fields }: CommandOf<'activity.create'>, scene: Scene): Effects {
-  requireLead(scene);
-  requireKnown(scene, {}, fields);
-  check(activityDatesProblem(fields));
-  const deliverable_id = present(scene.deliverable).id;
-  const activity = { id, deliverable_id, name: fields.name };
-  return {
-    ...creation(logged(activity), fields, { program_id: scene.program.id, deliverable_id }),
-    notices: assigned(fields.responsible_id, activity),
-  };
-}
+      const changes = changedValues(before, given);
+      const after = { ...activity, ...changes };
+      requireKnown(plan, before, changes);
+      check(activityDatesProblem(after));
+      announce(plan, changes.responsible_id, after);
+      return revise(plan, plan.activities, about.activity(after), changes);
+    },
+  },
+);
 
-export function updateActivity(command: CommandOf<'activity.update'>, scene: Scene): Effects {
-  const activity = present(scene.activity);
-  const deliverable = present(scene.deliverable);
-  if (!mayUpdateActivity(scene.me, deliverable, activity)) {
-    refuse('forbidden', 'Only the responsible person, the deliverable’s owner or a lead can update this.');
-  }
-  if (!Object.keys(command.changes).every((field) => field in activityProgressFields.shape)) requireLead(scene);
-  const before = valuesOf(activityFields, activity);
-  requireVersion(scene, command.version, activity.version, before);
+const remove = command(
+  'activity.delete',
+  { target: id },
+  {
+    by: 'lead',
+    needs: () => ({ target: 'activity' }),
+    rule({ target }, plan) {
+      const activity = plan.activities.get(target);
+      plan.activities.remove([activity]);
+      logDeletion(plan, about.activity(activity));
+      return activity;
+    },
+  },
+);
 
-  const changes = changedValues(before, command.changes);
-  const after = { ...activity, ...changes };
-  requireKnown(scene, before, changes);
-  check(activityDatesProblem(after));
-  return {
-    ...revision(logged(after), activity.version, before, changes),
-    guards: [guard('deliverables', deliverable, 'owner_id'), guard('activities', activity, 'version')],
-    notices: assigned(changes.responsible_id, after),
-  };
-}
-
-export function deleteActivity(_command: CommandOf<'activity.delete'>, scene: Scene): Effects {
-  requireLead(scene);
-  const activity = present(scene.activity);
-  return deletion(logged(activity), activity.version, activity.name);
-}
+export const ACTIVITY_COMMANDS = [create, update, remove] as const;

@@ -1,34 +1,43 @@
-// The effects on approvers that deliverables and decisions share.
-import type { Reseating } from '../approvals.ts';
+// What deliverables and decisions share: their approvers, and being evidence.
+import { approvalsAfterEdit, approverIds } from '../approvals.ts';
+import { evidenceGone } from '../basis.ts';
+import type { Edited } from '../deliverable.ts';
 import type { ApprovableType, Id } from '../model.ts';
-import { refuse } from '../refusal.ts';
-import { type Effects, insert, logChanges, remove, update } from './plan.ts';
-import type { Scene } from './situation.ts';
+import { shiftDependants } from './basisChanges.ts';
+import type { Planner, Subject } from './planner.ts';
+import type { Rows } from './tables.ts';
+import { logChanges, logDeletion } from './trail.ts';
 
-export function reseating(
-  item: { type: ApprovableType; id: Id },
-  { added, dropped, reset, cause }: Reseating,
-  scene: Scene,
-): Partial<Effects> {
-  const place = { program_id: scene.program.id, [`${item.type}_id`]: item.id };
-  const newSeats = added.map((approver_id) => ({ ...place, approver_id }));
-  const pending = { verdict: 'Pending', comment: null, decided_at: null, reset_at: scene.now, reset_cause: cause };
-  return {
-    writes: [...remove('approvals', dropped), ...insert('approvals', newSeats), ...update('approvals', reset, pending)],
-    log: [
-      ...added.flatMap((approver) => logChanges(item, {}, { approver })),
-      ...dropped.flatMap((seat) => logChanges(item, { approver: seat.approver_id }, { approver: null })),
-      ...reset.flatMap(({ approver_id, verdict }) =>
-        logChanges({ ...item, subject: approver_id }, { verdict }, { verdict: 'Pending' }),
-      ),
-    ],
-  };
+type Approvable = Subject & { item_type: ApprovableType };
+
+export const approvalsOf = (plan: Planner, type: ApprovableType, id: Id): Rows['approvals'][] =>
+  plan.approvals.where(`${type}_id`, id);
+
+/** Adds, drops and resets approvals, so that they match the votes after an edit. */
+export function saveApprovers(plan: Planner, subject: Approvable, edit: Omit<Edited<unknown>, 'item'>): void {
+  const { item_type, item_id } = subject;
+  const before = approvalsOf(plan, item_type, item_id);
+  const kept = approverIds(edit.votes);
+  for (const seat of before.filter(({ approver_id }) => !kept.includes(approver_id))) {
+    plan.approvals.remove([seat]);
+    logChanges(plan, subject, { approver: seat.approver_id }, { approver: null });
+  }
+  for (const next of approvalsAfterEdit(before, edit, plan.now)) {
+    const seat = before.find(({ approver_id }) => approver_id === next.approver_id);
+    if (!seat) {
+      plan.approvals.insert({ ...next, deliverable_id: null, decision_id: null, [`${item_type}_id`]: item_id });
+      logChanges(plan, subject, {}, { approver: next.approver_id });
+    } else if (seat !== next) {
+      plan.approvals.update(seat.id, next);
+      logChanges(plan, { ...subject, seat_id: seat.approver_id }, { verdict: seat.verdict }, { verdict: next.verdict });
+    }
+  }
 }
 
-export function requireAcceptedApproval(before: string, after: string, accepted: boolean | undefined): void {
-  if (after === 'Approved' && before !== 'Approved' && !accepted) {
-    refuse('invalid', 'Everyone left has approved, so this would approve the item. Save again to confirm.', {
-      field: 'approver_ids',
-    });
-  }
+export function deleteApprovable(plan: Planner, subject: Approvable): void {
+  const { item_type, item_id, title } = subject;
+  shiftDependants(plan, item_type, item_id, [evidenceGone('deleted', title)]);
+  plan.approvals.remove(approvalsOf(plan, item_type, item_id));
+  plan[`${item_type}s`].remove([{ id: item_id }]);
+  logDeletion(plan, subject);
 }

@@ -1,106 +1,147 @@
+import { assertionShifts } from '../basis.ts';
 import { changedValues, isEmpty } from '../changes.ts';
-import type { CommandOf } from '../commands.ts';
-import { type AssertionValues, MAX_SEATS } from '../fields.ts';
+import { assertionFields, type AssertionValues, count, id, MAX_SEATS } from '../fields.ts';
 import { assertionValues } from '../gate.ts';
 import { without } from '../lists.ts';
 import type { Id } from '../model.ts';
 import { refuse } from '../refusal.ts';
-import { present, requireKnown, requireLead, requireVersion, unpassedMilestone } from './checks.ts';
-import {
-  combine,
-  creation,
-  deletion,
-  type Effects,
-  guard,
-  insert,
-  logChanges,
-  noChange,
-  notify,
-  remove,
-  revision,
-} from './plan.ts';
-import type { Scene } from './situation.ts';
+import { unratedSeat } from '../seats.ts';
+import { shiftBasis, subIdsOf } from './basisChanges.ts';
+import { openMilestone, referencesIn, requireKnown, requireVersion } from './checks.ts';
+import { command } from './define.ts';
+import type { Planner } from './planner.ts';
+import type { Rows } from './tables.ts';
+import { about, logChanges, logCreation, logDeletion, notify } from './trail.ts';
 
-type Lists = Omit<AssertionValues, 'statement' | 'guidance'>;
+type Assertion = Rows['assertions'];
+type Lists = Pick<AssertionValues, 'assignee_ids' | 'linked_deliverable_ids' | 'linked_decision_ids'>;
 
 const NO_LISTS: Lists = { assignee_ids: [], linked_deliverable_ids: [], linked_decision_ids: [] };
 
-/** A lead's change to a gate that is still open. */
-function gateChange(scene: Scene): Pick<Effects, 'guards'> & { rescore: Id } {
-  requireLead(scene);
-  const milestone = unpassedMilestone(scene);
-  return { guards: [guard('milestones', milestone, 'version')], rescore: milestone.id };
+export function currentValues(plan: Planner, assertion: Assertion): AssertionValues {
+  const links = plan.assertion_links.where('assertion_id', assertion.id);
+  const linked_deliverable_ids = links.flatMap((link) => link.deliverable_id ?? []).sort();
+  const linked_decision_ids = links.flatMap((link) => link.decision_id ?? []).sort();
+  const seats = plan.assessments.where('assertion_id', assertion.id);
+  return assertionValues({ ...assertion, linked_deliverable_ids, linked_decision_ids }, seats);
 }
 
-function seatsAndLinks(id: Id, scene: Scene, before: Lists, values: AssertionValues): Partial<Effects> {
-  const { statement, guidance: _guidance, ...after } = values;
-  requireKnown(scene, before, after);
-  const linkedIn = (lists: Lists): (Id | null)[] => [...lists.linked_deliverable_ids, ...lists.linked_decision_ids];
-  if (linkedIn(after).length > MAX_SEATS) {
+function saveLists(plan: Planner, assertion: Assertion, before: Lists, values: Lists): void {
+  const { id: assertion_id, milestone_id } = assertion;
+  const { assignee_ids, linked_deliverable_ids, linked_decision_ids } = values;
+  const after = { assignee_ids, linked_deliverable_ids, linked_decision_ids };
+  requireKnown(plan, before, after);
+  if (assignee_ids.length > MAX_SEATS)
+    refuse('invalid', `An assertion has at most ${MAX_SEATS} assignees`, { field: 'assignee_ids' });
+  if (linked_deliverable_ids.length + linked_decision_ids.length > MAX_SEATS) {
     refuse('invalid', `Link at most ${MAX_SEATS} items`, { field: 'linked_deliverable_ids' });
   }
 
-  const item = { type: 'assertion', id } as const;
-  const owner = { program_id: scene.program.id, assertion_id: id };
-  const milestone_id = present(scene.milestone).id;
-  const added = (list: keyof Lists): Id[] => without(after[list], before[list]);
-  const unseated = without(before.assignee_ids, after.assignee_ids);
-  const unlinked = without(linkedIn(before), linkedIn(after));
-  const droppedSeats = scene.seats.filter((seat) => unseated.includes(seat.membership_id));
-  const droppedLinks = scene.links.filter((link) => unlinked.includes(link.deliverable_id ?? link.decision_id));
-  const newSeats = added('assignee_ids').map((membership_id) => ({ ...owner, milestone_id, membership_id }));
-  const newLinks = [
-    ...added('linked_deliverable_ids').map((deliverable_id) => ({ ...owner, deliverable_id, decision_id: null })),
-    ...added('linked_decision_ids').map((decision_id) => ({ ...owner, deliverable_id: null, decision_id })),
-  ];
-  return {
-    writes: [
-      ...remove('assessments', droppedSeats),
-      ...remove('assertion_links', droppedLinks),
-      ...insert('assessments', newSeats),
-      ...insert('assertion_links', newLinks),
-    ],
-    log: logChanges(item, before, after),
-    notices: notify('assignment', added('assignee_ids'), item, statement),
-  };
+  const { assessments: seats, assertion_links: links } = plan;
+  const seated = without(assignee_ids, before.assignee_ids);
+  seats.remove(seats.where('assertion_id', assertion_id).filter((seat) => !assignee_ids.includes(seat.membership_id)));
+  for (const member of seated) seats.insert({ ...unratedSeat(assertion_id, member), milestone_id, user_id: null });
+
+  for (const type of ['deliverable', 'decision'] as const) {
+    const [was, is] = [before[`linked_${type}_ids`], after[`linked_${type}_ids`]];
+    const unlinked: (Id | null)[] = without(was, is);
+    links.remove(links.where('assertion_id', assertion_id).filter((link) => unlinked.includes(link[`${type}_id`])));
+    for (const item of without(is, was)) {
+      links.insert({ assertion_id, deliverable_id: null, decision_id: null, [`${type}_id`]: item });
+    }
+  }
+  logChanges(plan, about.assertion(assertion), before, after);
+  notify(plan, 'assignment', seated, about.assertion(assertion));
 }
 
-export function createAssertion(
-  { id, fields }: CommandOf<'assertion.create' | 'assertion.create_sub'>,
-  scene: Scene,
-): Effects {
-  const gate = gateChange(scene);
-  const parent = scene.assertion;
+export function createAssertion(plan: Planner, gate: Id, parent: Assertion | null, fields: AssertionValues): Assertion {
+  openMilestone(plan, gate);
   if (parent?.parent_assertion_id) refuse('invalid', 'A sub-assertion cannot have sub-assertions of its own.');
-  const { statement, guidance } = fields;
-  const place = { program_id: scene.program.id, milestone_id: gate.rescore, parent_assertion_id: parent?.id ?? null };
-  return combine(
-    creation({ type: 'assertion', id }, { statement, guidance }, place),
-    gate,
-    seatsAndLinks(id, scene, NO_LISTS, fields),
+  const wording = { statement: fields.statement, guidance: fields.guidance };
+  const place = { milestone_id: gate, parent_assertion_id: parent?.id ?? null };
+  const assertion = plan.assertions.insert({ ...wording, ...place, basis_revision: 1, version: 1 });
+  logCreation(plan, about.assertion(assertion), wording);
+  saveLists(plan, assertion, NO_LISTS, fields);
+  return assertion;
+}
+
+/** Needs the assertion's family loaded, unless only its assignees change. */
+export function updateAssertion(plan: Planner, target: Id, given: Partial<AssertionValues>): Assertion {
+  const assertion = plan.assertions.get(target);
+  openMilestone(plan, assertion.milestone_id);
+  const before = currentValues(plan, assertion);
+  const changes = changedValues(before, given);
+  if (isEmpty(changes)) return assertion;
+
+  const after = { ...before, ...changes };
+  const { own, subs } = assertionShifts(before, after, (type, item) =>
+    type === 'deliverable' ? plan.deliverables.get(item).title : plan.decisions.get(item).question,
   );
+  shiftBasis(plan, [target], own);
+  shiftBasis(plan, subIdsOf(plan, target), subs);
+
+  const wording = { statement: after.statement, guidance: after.guidance };
+  const updated = plan.assertions.update(target, { ...wording, version: assertion.version + 1 });
+  logChanges(plan, about.assertion(updated), before, wording);
+  saveLists(plan, updated, before, after);
+  return updated;
 }
 
-export function updateAssertion(command: CommandOf<'assertion.update'>, scene: Scene): Effects {
-  const gate = gateChange(scene);
-  const assertion = present(scene.assertion);
-  const { id, version } = assertion;
-  const before = assertionValues(assertion, scene.seats);
-  requireVersion(scene, command.version, version, before);
-  const changes = changedValues(before, command.changes);
-  if (isEmpty(changes)) return noChange(assertion);
+const create = command(
+  'assertion.create',
+  { target: id, fields: assertionFields },
+  {
+    by: 'lead',
+    needs: ({ fields }) => ({ target: 'milestone', ...referencesIn(fields) }),
+    rule: ({ target, fields }, plan) => createAssertion(plan, target, null, fields),
+  },
+);
 
-  const { statement, guidance } = changes;
-  const statement_version = assertion.statement_version + (statement === undefined ? 0 : 1);
-  return combine(
-    revision({ type: 'assertion', id }, version, before, { statement, guidance }, { statement_version }),
-    gate,
-    { guards: [guard('assertions', assertion, 'version')] },
-    seatsAndLinks(id, scene, before, { ...before, ...changes }),
-  );
-}
+const createSub = command(
+  'assertion.create_sub',
+  { target: id, fields: assertionFields },
+  {
+    by: 'lead',
+    needs: ({ fields }) => ({ target: 'assertion', ...referencesIn(fields) }),
+    rule({ target, fields }, plan) {
+      const parent = plan.assertions.get(target);
+      return createAssertion(plan, parent.milestone_id, parent, fields);
+    },
+  },
+);
 
-export function deleteAssertion(_command: CommandOf<'assertion.delete'>, scene: Scene): Effects {
-  const { id, version, statement } = present(scene.assertion);
-  return combine(deletion({ type: 'assertion', id }, version, statement), gateChange(scene));
-}
+const update = command(
+  'assertion.update',
+  { target: id, version: count, changes: assertionFields.partial() },
+  {
+    by: 'lead',
+    needs: ({ changes }) => ({ target: 'assertion', family: true, ...referencesIn(changes) }),
+    rule({ target, version, changes }, plan) {
+      const assertion = plan.assertions.get(target);
+      openMilestone(plan, assertion.milestone_id);
+      requireVersion(plan, version, assertion.version, currentValues(plan, assertion));
+      return updateAssertion(plan, target, changes);
+    },
+  },
+);
+
+const remove = command(
+  'assertion.delete',
+  { target: id },
+  {
+    by: 'lead',
+    needs: () => ({ target: 'assertion', family: true }),
+    rule({ target }, plan) {
+      const top = plan.assertions.get(target);
+      openMilestone(plan, top.milestone_id);
+      for (const assertion of [top, ...plan.assertions.where('parent_assertion_id', target)]) {
+        plan.assessments.remove(plan.assessments.where('assertion_id', assertion.id));
+        plan.assertions.remove([assertion]);
+        logDeletion(plan, about.assertion(assertion));
+      }
+      return top;
+    },
+  },
+);
+
+export const ASSERTION_COMMANDS = [create, createSub, update, remove] as const;

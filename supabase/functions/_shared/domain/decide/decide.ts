@@ -1,86 +1,32 @@
-import type { Command, CommandOf, CommandType } from '../commands.ts';
+import { type Command, definitionOf } from '../commands.ts';
+import type { Id } from '../model.ts';
 import { type Refusal, refuse, Refused } from '../refusal.ts';
-import { createActivity, deleteActivity, updateActivity } from './activities.ts';
-import { createAssertion, deleteAssertion, updateAssertion } from './assertions.ts';
-import { present } from './checks.ts';
-import { createDecision, deleteDecision, updateDecision } from './decisions.ts';
-import { createDeliverable, deleteDeliverable, updateDeliverable } from './deliverables.ts';
-import { inviteMember, removeMember, respondToInvitation, setRole } from './members.ts';
-import { createMilestone, deleteMilestone, rescoreMilestone, updateMilestone } from './milestones.ts';
-import { passMilestone, reopenMilestone } from './passing.ts';
-import type { Effects, Plan } from './plan.ts';
-import { archiveProgram, createProgram, updateProgram } from './programs.ts';
-import { rateAssertion } from './ratings.ts';
-import type { Scene, Situation } from './situation.ts';
-import { giveVerdict } from './verdicts.ts';
+import { present, requireLead } from './checks.ts';
+import { requireConsent } from './consequences.ts';
+import { type Plan, planOf } from './plan.ts';
+import { plannerOn } from './planner.ts';
+import type { Snapshot, SnapshotRequest } from './snapshot.ts';
+import { TABLE_OF } from './tables.ts';
 
-type MemberCommandType = Exclude<CommandType, 'program.create' | 'member.respond'>;
-
-const RULES: { [Type in MemberCommandType]: (command: CommandOf<Type>, scene: Scene) => Effects } = {
-  'program.update': updateProgram,
-  'program.archive': archiveProgram,
-  'member.invite': inviteMember,
-  'member.set_role': setRole,
-  'member.remove': removeMember,
-  'milestone.create': createMilestone,
-  'milestone.update': updateMilestone,
-  'milestone.delete': deleteMilestone,
-  'milestone.pass': passMilestone,
-  'milestone.reopen': reopenMilestone,
-  'milestone.rescore': rescoreMilestone,
-  'assertion.create': createAssertion,
-  'assertion.create_sub': createAssertion,
-  'assertion.update': updateAssertion,
-  'assertion.delete': deleteAssertion,
-  'assertion.rate': rateAssertion,
-  'deliverable.create': createDeliverable,
-  'deliverable.update': updateDeliverable,
-  'deliverable.delete': deleteDeliverable,
-  'activity.create': createActivity,
-  'activity.update': updateActivity,
-  'activity.delete': deleteActivity,
-  'decision.create': createDecision,
-  'decision.update': updateDecision,
-  'decision.delete': deleteDecision,
-  'approval.decide': giveVerdict,
-};
-
-function applyRule<Type extends MemberCommandType>(type: Type, command: CommandOf<Type>, scene: Scene): Effects {
-  if (scene.program.archived && type !== 'program.archive' && type !== 'milestone.rescore') {
-    refuse('frozen', 'This program is archived, so it is read-only until a lead restores it.');
-  }
-  return RULES[type](command, scene);
+export function snapshotRequest(command: Command): SnapshotRequest {
+  const { target: kind, ...needs } = present(definitionOf(command.type)).needs(command);
+  if (!kind || !('target' in command)) return { id: command.id, kind, target: null, needs };
+  const { id, target } = command;
+  return { id, kind, target, needs: { ...needs, [TABLE_OF[kind]]: [target, ...(needs[TABLE_OF[kind]] ?? [])] } };
 }
 
-function planFor(command: Command, situation: Situation): Plan {
-  const plan = ({ id, revision }: Plan['program'], actorId: string, effects: Effects): Plan => ({
-    command_id: command.id,
-    program: { id, revision },
-    actor: { id: actorId, user_id: situation.user.id },
-    is_edit: command.type !== 'assertion.rate' && command.type !== 'approval.decide',
-    exclusive: false,
-    guards: [],
-    writes: [],
-    log: [],
-    notices: [],
-    rescore: null,
-    ...effects,
-  });
-
-  if (command.type === 'program.create') {
-    return plan({ id: command.id, revision: null }, command.id, createProgram(command, situation.user));
-  }
-  if (command.type === 'member.respond') {
-    const invitation = present(situation.invitation);
-    return plan(invitation.program, invitation.id, respondToInvitation(command, situation));
-  }
-  const scene = present(situation.scene);
-  return plan(scene.program, scene.me.id, applyRule(command.type, command, scene));
-}
-
-export function decide(command: Command, situation: Situation): { plan: Plan } | { refusal: Refusal } {
+/** Pure: `newId` gives the ids of new rows, so no caller chooses one. */
+export function decide(command: Command, snapshot: Snapshot, newId: () => Id): { plan: Plan } | { refusal: Refusal } {
+  const { by, inArchive, rule } = present(definitionOf(command.type));
+  const planner = plannerOn(snapshot, newId);
   try {
-    return { plan: planFor(command, situation) };
+    if (by !== 'anyone' && planner.program.archived && !inArchive) {
+      refuse('frozen', 'This program is archived, so it is read-only until a lead restores it.');
+    }
+    if (by === 'lead') requireLead(planner);
+    const result = rule(command, planner);
+    requireConsent(command, planner);
+    return { plan: planOf(command.id, snapshot, planner, result) };
   } catch (error) {
     if (error instanceof Refused) return { refusal: error.refusal };
     throw error;

@@ -1,62 +1,110 @@
-import type { CommandOf } from '../commands.ts';
-import type { FieldValues, Id, Membership } from '../model.ts';
-import { refuse } from '../refusal.ts';
-import { present, requireLead } from './checks.ts';
-import { combine, creation, type Effects, guard, noChange, revision, unlink } from './plan.ts';
-import type { Scene, Situation } from './situation.ts';
+import { z } from 'zod/v3';
+import { id, invitationFields } from '../fields.ts';
+import { type Membership, ROLES } from '../model.ts';
+import { GONE, refuse } from '../refusal.ts';
+import { hasLeft } from '../seats.ts';
+import { requireLead } from './checks.ts';
+import { command } from './define.ts';
+import type { Planner } from './planner.ts';
+import { revise } from './revise.ts';
+import { about, logCreation } from './trail.ts';
 
-type Row = Pick<Membership, 'id' | 'version'> & FieldValues;
-
-const change = (member: Row, values: FieldValues, unlogged = {}): Effects => ({
-  ...revision({ type: 'membership', id: member.id }, member.version, member, values, unlogged),
-  guards: [guard('memberships', member, 'version')],
-});
+const change = (plan: Planner, member: Membership, values: Partial<Membership>): Membership =>
+  revise(plan, plan.memberships, about.membership(member), values);
 
 // Seats stay, so that nobody's going changes a score or approves an item.
-const vacate = (id: Id): Partial<Effects> => ({
-  exclusive: true,
-  writes: [unlink('deliverable', 'owner_id', id), unlink('activity', 'responsible_id', id)],
-});
+function vacate(plan: Planner, member: Membership, status: 'declined' | 'removed'): Membership {
+  plan.unlinks.push(
+    { item_type: 'deliverable', field: 'owner_id', id: member.id },
+    { item_type: 'activity', field: 'responsible_id', id: member.id },
+  );
+  return change(plan, member, { status });
+}
 
-const isCurrent = ({ status }: Membership): boolean => status === 'active' || status === 'invited';
-
-function keepALead(member: Membership, scene: Scene): void {
-  if (member.role === 'lead' && member.status === 'active' && scene.active_leads <= 1) {
+function keepALead(plan: Planner, member: Membership): void {
+  const leads = plan.memberships.where('role', 'lead').filter(({ status }) => status === 'active');
+  if (leads.length === 1 && leads[0] === member) {
     refuse('invalid', 'A program needs a lead. Make someone else a lead first.', { field: 'role' });
   }
 }
 
-export function inviteMember({ id, fields }: CommandOf<'member.invite'>, scene: Scene): Effects {
-  requireLead(scene);
-  const { member, program, me, now } = scene;
-  const values = { ...fields, status: 'invited' };
-  const stamp = { invited_by: me.id, invited_at: now };
-  if (!member) return creation({ type: 'membership', id }, values, { ...stamp, program_id: program.id });
-  return isCurrent(member) ? noChange(member) : change(member, values, stamp);
+/** Needs the memberships at the address. For someone who is already there, it changes nothing. */
+export function inviteMember(plan: Planner, fields: z.output<typeof invitationFields>): Membership {
+  const known = plan.memberships.where('email', fields.email);
+  const current = known.find((member) => !hasLeft(member));
+  if (current) return current;
+
+  const values = { ...fields, status: 'invited' } as const;
+  const stamp = { invited_by: plan.me.id, invited_at: plan.now };
+  const [earlier] = known.sort((a, b) => Date.parse(b.invited_at) - Date.parse(a.invited_at));
+  if (earlier) return change(plan, plan.memberships.update(earlier.id, stamp), values);
+  const unbound = { user_id: null, display_name: null, name: fields.email };
+  const member = plan.memberships.insert({ ...values, ...stamp, ...unbound, version: 1 });
+  logCreation(plan, about.membership(member), values);
+  return member;
 }
 
-export function respondToInvitation({ accept }: CommandOf<'member.respond'>, situation: Situation): Effects {
-  const { id, version } = present(situation.invitation);
-  const invited = { id, version, status: 'invited' };
-  const { id: user_id, display_name } = situation.user;
-  if (!accept) return combine(change(invited, { status: 'declined' }, { user_id }), vacate(id));
-  if (situation.scene) refuse('invalid', 'You are already a member of this program.');
-  return change(invited, { status: 'active' }, { user_id, display_name });
-}
+const invite = command(
+  'member.invite',
+  { target: id, fields: invitationFields },
+  {
+    by: 'lead',
+    needs: ({ fields }) => ({ target: 'program', emails: [fields.email] }),
+    rule: ({ fields }, plan) => inviteMember(plan, fields),
+  },
+);
 
-export function setRole({ role }: CommandOf<'member.set_role'>, scene: Scene): Effects {
-  requireLead(scene);
-  const member = present(scene.member);
-  if (!isCurrent(member)) refuse('gone', 'This person is no longer in the program.');
-  if (role !== 'lead') keepALead(member, scene);
-  return { ...change(member, { role }), exclusive: true };
-}
+const respond = command(
+  'member.respond',
+  { target: id, accept: z.boolean() },
+  {
+    by: 'anyone',
+    needs: () => ({ target: 'membership' }),
+    rule({ target, accept }, plan) {
+      if (!plan.is_my_invitation) refuse('gone', GONE);
+      const { id: user_id, display_name } = plan.user;
+      if (!accept) return vacate(plan, plan.memberships.update(target, { user_id }), 'declined');
+      if (plan.memberships.where('user_id', user_id).some(({ status }) => status === 'active')) {
+        refuse('invalid', 'You are already a member of this program.');
+      }
+      return change(plan, plan.memberships.update(target, { user_id, display_name }), { status: 'active' });
+    },
+  },
+);
+
+const setRole = command(
+  'member.set_role',
+  { target: id, role: z.enum(ROLES) },
+  {
+    by: 'lead',
+    // The last lead of an archived program must be able to name another before leaving.
+    inArchive: true,
+    needs: () => ({ target: 'membership' }),
+    rule({ target, role }, plan) {
+      const member = plan.memberships.get(target);
+      if (hasLeft(member)) refuse('gone', 'This person is no longer in the program.');
+      if (role !== 'lead') keepALead(plan, member);
+      return change(plan, member, { role });
+    },
+  },
+);
 
 /** Removing a member, withdrawing an invitation, and leaving. */
-export function removeMember(_command: CommandOf<'member.remove'>, scene: Scene): Effects {
-  const member = present(scene.member);
-  if (member.id !== scene.me.id) requireLead(scene);
-  if (!isCurrent(member)) return noChange(member);
-  keepALead(member, scene);
-  return combine(change(member, { status: 'removed' }), vacate(member.id));
-}
+const remove = command(
+  'member.remove',
+  { target: id },
+  {
+    by: 'member',
+    inArchive: true,
+    needs: () => ({ target: 'membership' }),
+    rule({ target }, plan) {
+      const member = plan.memberships.get(target);
+      if (member.id !== plan.me.id) requireLead(plan);
+      if (hasLeft(member)) return member;
+      keepALead(plan, member);
+      return vacate(plan, member, 'removed');
+    },
+  },
+);
+
+export const MEMBER_COMMANDS = [invite, respond, setRole, remove] as const;

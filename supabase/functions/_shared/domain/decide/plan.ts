@@ -1,157 +1,88 @@
-// What a decided command asks `commit_plan` to do, and the pieces that it is built from.
-import { changedValues, isEmpty } from '../changes.ts';
-import type { DetailType, FieldValue, FieldValues, Id, ItemType, NotificationKind } from '../model.ts';
+// What a decided command asks `commit_plan` to do. Guards, locks and gates all follow from the rule's writes.
+import { isEmpty } from '../changes.ts';
+import type { Id } from '../model.ts';
 import type { Result } from '../refusal.ts';
+import { present } from './checks.ts';
+import type { LogEntry, Notice, Planner, Unlink } from './planner.ts';
+import type { RowSet } from './rowSet.ts';
+import type { Snapshot } from './snapshot.ts';
+import { GUARDING, type Rows, type RowSets, type Table, TABLE_OF, TABLES } from './tables.ts';
 
-export const TABLES = {
-  program: 'programs',
-  membership: 'memberships',
-  milestone: 'milestones',
-  assertion: 'assertions',
-  deliverable: 'deliverables',
-  decision: 'decisions',
-  activity: 'activities',
-} as const satisfies Record<ItemType, string>;
-
-type Table = (typeof TABLES)[ItemType] | 'assessments' | 'assertion_links' | 'approvals' | 'gate_records';
-
-export type Write =
-  | { op: 'insert'; table: Table; rows: object[] }
-  | { op: 'update'; table: Table; ids: Id[]; set: object }
-  | { op: 'delete'; table: Table; ids: Id[] }
-  | { op: 'unlink'; table: Table; item_type: ItemType; field: string; old_value: Id };
-
-/** A row to lock, and the values that it must still have. Otherwise the command is decided again. */
-export type Guard = { table: Table; id: Id; match: object };
-
-export type LogEntry = {
-  item_type: ItemType;
-  item_id: Id;
-  history_id: Id;
-  field: string;
-  old_value: string | null;
-  new_value: string | null;
-  subject: string | null;
+/** One table's share. Each guard is a row to lock, and the values that it must still have. */
+export type Step = {
+  table: Table;
+  guards: { id: Id; match: object }[];
+  inserts: object[];
+  updates: { id: Id; changes: object }[];
+  deletes: Id[];
 };
 
-export type Notice = { membership_id: Id; kind: NotificationKind; item_type: DetailType; item_id: Id; title: string };
-
-export type Effects = {
-  result: Result;
-  /** Set by whatever takes a right or a row away: no other command of the program runs beside it. */
-  exclusive?: boolean;
-  /** In locking order: milestone, then item. */
-  guards?: Guard[];
-  writes?: Write[];
-  log?: LogEntry[];
-  notices?: Notice[];
-  /** The milestone whose score this may move. */
-  rescore?: Id | null;
-};
-
-export type Plan = Required<Effects> & {
+export type Plan = {
   command_id: Id;
+  /** A plan that creates the program has no revision. */
   program: { id: Id; revision: number | null };
   actor: { id: Id; user_id: Id };
-  is_edit: boolean;
+  exclusive: boolean;
+  steps: Step[];
+  unlinks: Unlink[];
+  gates: Id[];
+  log: (LogEntry & { is_edit: boolean })[];
+  notices: Notice[];
+  result: Result;
 };
 
-/** An item as the log names it. */
-export type Logged = { type: ItemType; id: Id; history_id?: Id; subject?: string };
-type Row = { id: Id };
-
-const idsOf = (rows: readonly Row[]): Id[] => rows.map((row) => row.id);
-
-export const insert = (table: Table, rows: object[]): Write[] =>
-  rows.length > 0 ? [{ op: 'insert', table, rows }] : [];
-
-export const update = (table: Table, rows: readonly Row[], set: object): Write[] =>
-  rows.length > 0 ? [{ op: 'update', table, ids: idsOf(rows), set }] : [];
-
-export const remove = (table: Table, rows: readonly Row[]): Write[] =>
-  rows.length > 0 ? [{ op: 'delete', table, ids: idsOf(rows) }] : [];
-
-/** Clears a reference wherever it stands, raising each item's version and logging the change. */
-export const unlink = (type: ItemType, field: string, id: Id): Write => ({
-  op: 'unlink',
-  table: TABLES[type],
-  item_type: type,
-  field,
-  old_value: id,
-});
-
-export const guard = <R extends Row>(table: Table, row: R, ...fields: (keyof R)[]): Guard => ({
-  table,
-  id: row.id,
-  match: Object.fromEntries(fields.map((field) => [field, row[field]])),
-});
-
-const logText = (value: FieldValue | undefined): string | null =>
-  value === null || value === undefined ? null : typeof value === 'string' ? value : JSON.stringify(value);
-
-/** One entry for each field that differs. */
-export const logChanges = (item: Logged, before: FieldValues, after: FieldValues): LogEntry[] =>
-  Object.entries(changedValues(before, after)).map(([field, value]) => ({
-    item_type: item.type,
-    item_id: item.id,
-    history_id: item.history_id ?? item.id,
-    field,
-    old_value: logText(before[field]),
-    new_value: logText(value),
-    subject: item.subject ?? null,
-  }));
-
-export const notify = (
-  kind: NotificationKind,
-  people: readonly (Id | null | undefined)[],
-  item: { type: DetailType; id: Id },
-  title: string,
-): Notice[] =>
-  people.flatMap((id) => (id ? [{ membership_id: id, kind, item_type: item.type, item_id: item.id, title }] : []));
-
-/** Adds further effects after a command's main ones. */
-export const combine = (main: Effects, ...others: Partial<Effects>[]): Effects =>
-  others.reduce<Effects>(
-    (all, next) => ({
-      ...all,
-      ...next,
-      guards: [...(all.guards ?? []), ...(next.guards ?? [])],
-      writes: [...(all.writes ?? []), ...(next.writes ?? [])],
-      log: [...(all.log ?? []), ...(next.log ?? [])],
-      notices: [...(all.notices ?? []), ...(next.notices ?? [])],
-    }),
-    main,
-  );
-
-/** Inserts an item and logs its first values. `unlogged` holds columns that are no part of its history. */
-export const creation = (item: Logged, values: FieldValues, unlogged: object): Effects => ({
-  result: { id: item.id, version: 1 },
-  writes: insert(TABLES[item.type], [{ id: item.id, ...values, ...unlogged }]),
-  log: logChanges(item, {}, { created: true, ...values }),
-});
-
-/** Writes and logs the values that differ, under a new version. With none, it does nothing. */
-export function revision(
-  item: Logged,
-  version: number,
-  before: FieldValues,
-  after: FieldValues,
-  unlogged = {},
-): Effects {
-  const changes = changedValues(before, after);
-  if (isEmpty(changes) && isEmpty(unlogged)) return { result: { id: item.id, version } };
-  return {
-    result: { id: item.id, version: version + 1 },
-    writes: update(TABLES[item.type], [item], { ...changes, ...unlogged, version: version + 1 }),
-    log: logChanges(item, before, changes),
-  };
+/** Holds what a table's writes rest on, and says what else they call for. */
+function guardWrites<T extends Table>(table: T, sets: RowSets): { exclusive: boolean; gates: Id[] } {
+  const { holds, exclusive, gate } = GUARDING[table];
+  const set: RowSet<Rows[T]> = sets[table];
+  const changes = set.changes();
+  for (const change of changes) {
+    set.hold(change.row.id);
+    holds(change, sets);
+  }
+  return { exclusive: changes.some(exclusive), gates: changes.flatMap(({ row }) => gate(row) ?? []) };
 }
 
-export const deletion = (item: Logged, version: number, title: string): Effects => ({
-  result: { id: item.id, version },
-  exclusive: true,
-  writes: remove(TABLES[item.type], [item]),
-  log: logChanges(item, { deleted: title }, { deleted: null }),
-});
+function stepFor<T extends Table>(table: T, sets: RowSets): Step {
+  const set: RowSet<Rows[T]> = sets[table];
+  const step: Step = { table, guards: [], inserts: [], updates: [], deletes: [] };
+  for (const [id, columns] of set.held) {
+    const row = present(set.loaded.get(id));
+    const match = Object.fromEntries([...GUARDING[table].stamps, ...columns].map((column) => [column, row[column]]));
+    step.guards.push({ id, match });
+  }
+  for (const { row, before, after } of set.changes()) {
+    if (!before) step.inserts.push(row);
+    else if (!after) step.deletes.push(row.id);
+    else {
+      const differing = Object.entries(after).filter(([column, value]) => value !== before[column as keyof Rows[T]]);
+      if (!isEmpty(differing)) step.updates.push({ id: row.id, changes: Object.fromEntries(differing) });
+    }
+  }
+  return step;
+}
 
-export const noChange = ({ id, version }: Result): Effects => ({ result: { id, version } });
+export function planOf(command_id: Id, snapshot: Snapshot, planner: Planner, { id, version }: Result): Plan {
+  const { user, unlinks, notices } = planner;
+  const calls = TABLES.map((table) => guardWrites(table, planner));
+
+  function isEdit({ item_type, item_id }: LogEntry): boolean {
+    const set = planner[TABLE_OF[item_type]];
+    return set.find(item_id)?.version !== set.loaded.get(item_id)?.version;
+  }
+
+  return {
+    command_id,
+    program: snapshot.program ?? { id: present(planner.programs.all()[0]).id, revision: null },
+    actor: { id: snapshot.me ?? present(planner.memberships.where('user_id', user.id)[0]).id, user_id: user.id },
+    exclusive: unlinks.length > 0 || calls.some(({ exclusive }) => exclusive),
+    steps: TABLES.map((table) => stepFor(table, planner)).filter(
+      (step) => step.guards.length + step.inserts.length > 0,
+    ),
+    unlinks,
+    gates: [...new Set([...calls.flatMap(({ gates }) => gates), ...planner.unsettled])],
+    log: planner.log.map((entry) => ({ ...entry, is_edit: isEdit(entry) })),
+    notices,
+    result: { id, version },
+  };
+}

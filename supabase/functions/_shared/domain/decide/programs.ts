@@ -1,31 +1,54 @@
-import type { CommandOf } from '../commands.ts';
-import { programFields, valuesOf } from '../fields.ts';
+import { z } from 'zod/v3';
+import { count, id, programFields, valuesOf } from '../fields.ts';
 import { refuse } from '../refusal.ts';
-import { requireLead, requireVersion } from './checks.ts';
-import { combine, creation, type Effects, insert, revision } from './plan.ts';
-import type { Scene, User } from './situation.ts';
+import { requireVersion } from './checks.ts';
+import { command } from './define.ts';
+import { revise } from './revise.ts';
+import { about, logCreation } from './trail.ts';
 
-/** The program and its first lead's membership both take the command's id. */
-export function createProgram({ id, fields }: CommandOf<'program.create'>, user: User): Effects {
-  const { id: user_id, email, display_name } = user;
-  if (!email) refuse('forbidden', 'Confirm your e-mail address first.');
-  return combine(creation({ type: 'program', id }, fields, { created_by: user_id }), {
-    writes: insert('memberships', [
-      { id, program_id: id, user_id, email, display_name, role: 'lead', status: 'active' },
-    ]),
-  });
-}
+const create = command(
+  'program.create',
+  { fields: programFields },
+  {
+    by: 'anyone',
+    needs: () => ({ target: null }),
+    rule({ fields }, plan) {
+      const { id: user_id, email, display_name } = plan.user;
+      if (!email) refuse('forbidden', 'Confirm your e-mail address first.');
+      const program = plan.programs.insert({ ...fields, archived: false, created_by: user_id, version: 1 });
+      const person = { user_id, email, display_name, name: display_name ?? email };
+      plan.memberships.insert(
+        { ...person, role: 'lead', status: 'active', invited_by: null, invited_at: plan.now, version: 1 },
+        program.id,
+      );
+      logCreation(plan, about.program(program), fields);
+      return program;
+    },
+  },
+);
 
-export function updateProgram(command: CommandOf<'program.update'>, scene: Scene): Effects {
-  requireLead(scene);
-  const { id, version } = scene.program;
-  const before = valuesOf(programFields, scene.program);
-  requireVersion(scene, command.version, version, before);
-  return { ...revision({ type: 'program', id }, version, before, command.changes), exclusive: true };
-}
+const update = command(
+  'program.update',
+  { target: id, version: count, changes: programFields.partial() },
+  {
+    by: 'lead',
+    needs: () => ({ target: 'program' }),
+    rule({ version, changes }, plan) {
+      requireVersion(plan, version, plan.program.version, valuesOf(programFields, plan.program));
+      return revise(plan, plan.programs, about.program(plan.program), changes);
+    },
+  },
+);
 
-export function archiveProgram({ archived }: CommandOf<'program.archive'>, scene: Scene): Effects {
-  requireLead(scene);
-  const { id, version } = scene.program;
-  return { ...revision({ type: 'program', id }, version, scene.program, { archived }), exclusive: true };
-}
+const archive = command(
+  'program.archive',
+  { target: id, archived: z.boolean() },
+  {
+    by: 'lead',
+    inArchive: true,
+    needs: () => ({ target: 'program' }),
+    rule: ({ archived }, plan) => revise(plan, plan.programs, about.program(plan.program), { archived }),
+  },
+);
+
+export const PROGRAM_COMMANDS = [create, update, archive] as const;

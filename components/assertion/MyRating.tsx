@@ -1,29 +1,30 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { changedSinceRated } from '@domain/evidence';
-import { type Assertion, type Rating, RATINGS } from '@domain/model';
+import { changedSinceRated } from '@domain/basis';
+import { type Assertion, type Rating, RATINGS, type Seat } from '@domain/model';
+import { awaitsAnswer } from '@domain/seats';
 import { Button } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
 import { Labelled } from '@/components/common/Labelled';
 import { Select } from '@/components/common/Select';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
-import { Answer } from '@/components/shared/Answer';
+import { RatingLine } from '@/components/shared/RatingLine';
 import { RATING_CHOICES } from '@/constants/states';
 import { useAction } from '@/hooks/useAction';
-import type { Answers, Input } from '@/hooks/useAnswers';
-import { listed } from '@/lib/format';
-import { type AssertionRead, evidenceOf, mySeat } from '@/lib/reads/assertion';
+import type { Input, MyRatings } from '@/hooks/useMyRatings';
+import { type AssertionRead, mySeat } from '@/lib/reads/assertion';
 import { isFrozen } from '@/lib/reads/seats';
+import { BasisChanges } from './BasisChanges';
 import { RatingButtons } from './RatingButtons';
 
 const OPTIONS = RATINGS.map((value) => ({ value, label: RATING_CHOICES[value].label }));
 
-export type AnswerProps = { data: AssertionRead; assertion: Assertion; answers: Answers };
+export type RatingProps = { data: AssertionRead; assertion: Assertion; ratings: MyRatings };
 
-function CommentBox({ assertion: { id }, answers, input }: AnswerProps & { input: Input }): ReactNode {
+function CommentBox({ assertion, ratings, input }: RatingProps & { input: Input }): ReactNode {
   const box = useRef<TextInput>(null);
-  const problem = answers.problem?.id === id ? answers.problem : null;
+  const problem = ratings.problem?.id === assertion.id ? ratings.problem : null;
   const label = input.value === 'Ready' ? 'Comment (optional)' : 'Comment (required)';
 
   useEffect(() => {
@@ -38,47 +39,52 @@ function CommentBox({ assertion: { id }, answers, input }: AnswerProps & { input
         multiline
         invalid={problem !== null}
         value={input.comment}
-        onChangeText={(comment) => answers.enter(id, { ...input, comment })}
+        onChangeText={(comment) => ratings.enter(assertion, { ...input, comment })}
       />
     </Labelled>
   );
 }
 
-function SecondLook({ data, assertion, answers, saved }: AnswerProps & { saved: Input }): ReactNode {
+const ASKED = {
+  confirm: 'A lead asks everyone to confirm their answers.',
+  follow_up: 'The follow-up to your point is finished. Rate again, or confirm.',
+};
+
+/** Why the viewer's rating waits for them again. It counts meanwhile. */
+function SecondLook({ data, assertion, ratings, seat }: RatingProps & { seat: Seat }): ReactNode {
   const { start } = useAction();
-  const seat = mySeat(data, assertion.id);
-  const changed = seat && changedSinceRated(seat, assertion, evidenceOf(data, assertion));
-  if (!changed) return null;
-  const causes = [
-    changed.statement && 'The statement was reworded.',
-    changed.evidence.length > 0 &&
-      `${listed(changed.evidence.map(({ title }) => `“${title}”`))} slipped, became at risk or was rejected.`,
-  ];
+  if (!awaitsAnswer(seat, assertion)) return null;
+  const changed = changedSinceRated(seat, assertion);
   return (
-    <Callout tone="warn" lead="Changed since rated." text={causes.filter(Boolean).join(' ')}>
+    <Callout
+      tone={changed ? 'warn' : 'info'}
+      lead={changed ? 'Changed since rated.' : undefined}
+      text={seat.asked_again ? ASKED[seat.asked_again] : undefined}
+    >
+      <BasisChanges data={data} seat={seat} />
       <Button
         kind="secondary"
         label="Confirm my rating"
         disabled={isFrozen(data)}
-        onPress={() => start(() => answers.send(assertion, saved))}
+        onPress={() => start(() => ratings.confirm(assertion))}
       />
     </Callout>
   );
 }
 
 /** The viewer's own controls on one assertion: three buttons until it is answered, then a select. */
-export function MyAnswer(props: AnswerProps & { inFront: boolean }): ReactNode {
-  const { data, assertion, answers, inFront } = props;
+export function MyRating(props: RatingProps & { inFront: boolean }): ReactNode {
+  const { data, assertion, ratings, inFront } = props;
   const frozen = isFrozen(data);
   const seat = mySeat(data, assertion.id);
   const saved = seat?.value ? { value: seat.value, comment: seat.comment ?? '' } : undefined;
-  const input = answers.inputs[assertion.id];
+  const input = ratings.inputs[assertion.id];
   const shown = input ?? (inFront && !frozen ? saved : undefined);
 
   function pick(value: Rating): void {
     // The reason for an objection must not stay on as the comment of a Ready.
     const kept = value === 'Ready' && saved?.value !== 'Ready' ? '' : (saved?.comment ?? '');
-    answers.enter(assertion.id, {
+    ratings.enter(assertion, {
       value,
       comment: input?.comment && input.comment !== saved?.comment ? input.comment : kept,
     });
@@ -90,7 +96,7 @@ export function MyAnswer(props: AnswerProps & { inFront: boolean }): ReactNode {
         <Text kind="small">You are not an assignee here. Rating makes you one, and counts in the score.</Text>
       )}
       {seat && saved ? (
-        <Answer
+        <RatingLine
           holder="You"
           seat={shown ? { ...seat, comment: null } : seat}
           control={
@@ -106,20 +112,15 @@ export function MyAnswer(props: AnswerProps & { inFront: boolean }): ReactNode {
       ) : (
         <RatingButtons value={frozen ? undefined : input?.value} disabled={frozen} onPick={pick} />
       )}
-      {saved && !input && <SecondLook {...props} saved={saved} />}
+      {seat && saved && !input && <SecondLook {...props} seat={seat} />}
       {shown && <CommentBox {...props} input={shown} />}
-      {!shown && answers.problem?.id === assertion.id && (
+      {!shown && ratings.problem?.id === assertion.id && (
         <Text kind="label" color="bad" role="alert">
-          {answers.problem.message}
+          {ratings.problem.message}
         </Text>
       )}
       {input && (
-        <Button
-          kind="quiet"
-          icon="undo"
-          label="Not saved yet. Undo"
-          onPress={() => answers.enter(assertion.id, null)}
-        />
+        <Button kind="quiet" icon="undo" label="Not saved yet. Undo" onPress={() => ratings.enter(assertion, null)} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StateChip } from '@/components/common/Chip';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
 import { formatTime, joined } from '@/lib/format';
@@ -10,12 +11,14 @@ type Props = {
   holder: string;
   seat: Pick<SeatRow, 'value' | 'comment' | 'updated_at' | 'queued'>;
   changed?: boolean;
+  unconfirmed?: boolean;
   /** Stands in for the rating's chip. */
   control?: ReactNode;
+  children?: ReactNode;
 };
 
 /** One person's rating, with its time and comment. */
-export function Answer({ holder, seat, changed, control }: Props): ReactNode {
+export function RatingLine({ holder, seat, changed, unconfirmed, control, children }: Props): ReactNode {
   return (
     <View className="gap-1">
       <Wrap>
@@ -25,12 +28,14 @@ export function Answer({ holder, seat, changed, control }: Props): ReactNode {
         {seat.queued && <StateChip state="Queued" />}
         {control ?? <StateChip state={seat.value ?? 'Unrated'} />}
       </Wrap>
-      {seat.comment && <Text selectable>{seat.comment}</Text>}
-      {changed && (
+      {seat.comment && <LinkedText selectable>{seat.comment}</LinkedText>}
+      {(changed || unconfirmed) && (
         <Wrap>
-          <StateChip state="ChangedSinceRated" />
+          {changed && <StateChip state="ChangedSinceRated" />}
+          {unconfirmed && <StateChip state="ToConfirm" />}
         </Wrap>
       )}
+      {children}
     </View>
   );
 }

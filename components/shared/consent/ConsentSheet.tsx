@@ -1,0 +1,110 @@
+import { type ReactNode, useState } from 'react';
+import {
+  agreeingTo,
+  type Consent,
+  type Consequences,
+  isAgainst,
+  setsAside,
+  type Taken,
+  unseenIn,
+} from '@domain/consent';
+import { without } from '@domain/lists';
+import { Avatar } from '@/components/common/Avatar';
+import { Button, type ButtonProps } from '@/components/common/Button';
+import { Callout } from '@/components/common/Callout';
+import { Capped } from '@/components/common/Capped';
+import { ReadOnly } from '@/components/common/ReadOnly';
+import { Row } from '@/components/common/Row';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { Wrap } from '@/components/common/Wrap';
+import { STATES } from '@/constants/states';
+import { answerInWords, consequencesInWords } from '@/lib/consentWords';
+import { formatTime, joined } from '@/lib/format';
+import { ReasonBox } from './ReasonBox';
+
+function TakenAnswer({ answer, namesItem }: { answer: Taken; namesItem: boolean }): ReactNode {
+  const { tone } = STATES[answer.value];
+  return (
+    <Callout tone={tone}>
+      <Row
+        leading={<Avatar name={answer.author} tone={tone} />}
+        title={answerInWords(answer)}
+        detail={joined(namesItem && answer.title, answer.at && formatTime(answer.at))}
+      />
+      {answer.comment && <Text selectable>{answer.comment}</Text>}
+    </Callout>
+  );
+}
+
+type Props = {
+  /** For when all of the answers were shown before. */
+  title: string;
+  text?: string;
+  /** Opens the sentences, as "Saving" does. */
+  doing: string;
+  consequences: Consequences;
+  /** What the person had been shown, and had agreed to. */
+  given: Consent;
+  /** Asks for a reason even though nothing is set aside. */
+  needsReason?: boolean;
+  confirm: Omit<ButtonProps, 'onPress'>;
+  backLabel: string;
+  onConfirm(consent: Consent): void;
+  onClose(): void;
+};
+
+/** Shows what a command would take away, and asks. */
+export function ConsentSheet(props: Props): ReactNode {
+  const { title, text, doing, consequences, given, confirm, backLabel, onConfirm, onClose } = props;
+  const [reason, setReason] = useState(given.reason ?? '');
+  const [tried, setTried] = useState(false);
+  const needsReason = props.needsReason || setsAside(consequences);
+
+  const { taken } = consequences;
+  const unseen = unseenIn(consequences, given);
+  const weighty = taken.filter(isAgainst);
+  const answers = [...weighty, ...without(unseen, weighty)];
+  const namesItem = taken.some((answer) => answer.item_type === 'assertion' || answer.item_id !== taken[0]?.item_id);
+
+  function agree(): void {
+    setTried(true);
+    if (!needsReason || reason.trim() !== '') onConfirm(agreeingTo(consequences, reason.trim()));
+  }
+
+  const isNews = unseen.length > 0;
+  const footer = (
+    <>
+      {needsReason && (
+        <ReadOnly value={confirm.busy === true}>
+          <ReasonBox value={reason} missing={tried} onChange={setReason} />
+        </ReadOnly>
+      )}
+      <Wrap>
+        {!isNews && <Button grow kind="secondary" label={backLabel} onPress={onClose} />}
+        <Button grow {...confirm} {...(isNews && { kind: 'secondary' })} onPress={agree} />
+        {isNews && <Button grow label={backLabel} onPress={onClose} />}
+      </Wrap>
+    </>
+  );
+
+  return (
+    // A new question is a new sheet, whose buttons wait again.
+    <Sheet
+      key={unseen[0]?.key}
+      title={isNews ? 'Given since you opened this' : title}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Capped items={answers} first={Math.max(5, weighty.length)} noun="answers">
+        {(answer) => <TakenAnswer key={answer.key} answer={answer} namesItem={namesItem} />}
+      </Capped>
+      {consequencesInWords(consequences, doing).map((sentence) => (
+        <Text key={sentence.lead}>
+          <Text kind="strong">{sentence.lead}</Text> {sentence.text}
+        </Text>
+      ))}
+      {text !== undefined && <Text>{text}</Text>}
+    </Sheet>
+  );
+}

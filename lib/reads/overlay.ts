@@ -1,0 +1,48 @@
+// The pieces from which the viewer's own work is laid over a read, before the server's next reply shows it.
+import type { Command, Intent } from '@domain/commands';
+import type { Id, Timestamp } from '@domain/model';
+import { scoredState } from '@domain/readiness';
+import type { About, NewComment } from '../outbox/entry';
+import type { MilestoneRow, Page, Queueable } from './parts';
+
+/** `version` is the one that the work produced, or null while it is queued. `by` is a verdict's approver. */
+export type Change = { work: Command | NewComment; at: number; version: number | null; about?: About; by?: Id };
+
+export type Overlay<Data> = (data: Data, change: Change) => Data;
+
+/** Work that is only being considered. */
+export const previewOf = (intent: Intent): Change => ({ work: { ...intent, id: '' }, at: 0, version: null });
+
+export const timeOf = (change: Change): Timestamp => new Date(change.at).toISOString();
+
+type Versioned = { id: Id; version: number };
+
+/** Whether a change is an edit of this row that the row does not hold yet. */
+export const edits = ({ work, version }: Change, row: Versioned): boolean =>
+  'changes' in work && work.target === row.id && (version === null || version > row.version);
+
+/** A row with an edit applied. A copy that missed someone else's edit keeps its version, and so stays stale. */
+export function edited<Row extends Versioned>(row: Row, change: Change, values?: object): Queueable<Row> {
+  const { work, version } = change;
+  if (!('changes' in work) || !edits(change, row)) return row;
+  const stamp = version === null ? { queued: true } : { version: version === row.version + 1 ? version : row.version };
+  const shown = Object.entries(values ?? work.changes).filter(([field]) => field in row);
+  return { ...row, ...Object.fromEntries(shown), ...stamp };
+}
+
+export const withoutDeleted = <Row extends { id: Id }>(rows: Row[], { work }: Change): Row[] =>
+  work.type.endsWith('.delete') && 'target' in work ? rows.filter(({ id }) => id !== work.target) : rows;
+
+/** A page with other rows, which may be fewer. */
+export const withRows = <Data extends Page<unknown>>(page: Data, rows: Data['rows']): Data => ({
+  ...page,
+  rows,
+  total: page.total - page.rows.length + rows.length,
+});
+
+export function overlayMilestoneRow(row: MilestoneRow, change: Change): MilestoneRow {
+  const { work, version } = change;
+  if (work.type !== 'milestone.pass' && work.type !== 'milestone.reopen') return edited(row, change);
+  if (work.target !== row.id || version === null || version <= row.version) return row;
+  return { ...row, state: work.type === 'milestone.pass' ? 'Passed' : scoredState(row) };
+}
