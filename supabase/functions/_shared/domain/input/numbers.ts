@@ -3,9 +3,11 @@ import { type Reading, ruleFrom } from './reading.ts';
 const MAX_HOURS = 10_000;
 const HOURS_RANGE = 'Enter hours from 0 to 10,000';
 
+export const HOURS_UNIT = /\s*(h|hrs?|hours?)$/i;
+
 function readHours(typed: string): Reading<number> {
   const text = typed
-    .replace(/\s*(h|hrs?|hours?)$/i, '')
+    .replace(HOURS_UNIT, '')
     // A thousands mark is certain when it is a space, or when a different decimal mark follows.
     .replace(/^(\d{1,2})(?:[\s']|,(?=\d{3}\.)|\.(?=\d{3},))(?=\d{3}(?!\d))/, '$1');
   if (typed === '') return { value: 0 };
