@@ -1,0 +1,17 @@
+import { expect, test } from '@jest/globals';
+import { openFile } from '@/lib/import/open';
+import { workbook } from '../support/workbook';
+
+test('a phone opens a workbook with a large sheet, and text in the encodings of Excel', async () => {
+  const rows = Array.from({ length: 2000 }, (_, index) => [`Café ${index}`, ...Array(12).fill(index)]);
+  const opened = await openFile('plan.xlsx', await workbook({ Plan: rows }));
+  expect(opened.value[0].rows.at(-1)).toEqual({ number: 2000, cells: rows[1999] });
+
+  for (const bytes of [
+    Buffer.from('Task;Owner\nCaf\xe9 \x80;Zo\xeb', 'latin1'),
+    Buffer.from('\ufeffTask\tOwner\r\nCafé €\tZoë', 'utf16le'),
+  ]) {
+    const { value } = await openFile('plan.csv', new Uint8Array(bytes));
+    expect(value[0].rows[1].cells).toEqual(['Café €', 'Zoë']);
+  }
+});
