@@ -1,5 +1,6 @@
 // What a column can mean, and the headings that usually say so.
 import { folded } from '@domain/words';
+import { FIRST_COLUMNS } from './limits';
 import type { Cell } from './sheet';
 
 export type ImportKind = 'checklist' | 'plan';
@@ -135,13 +136,14 @@ const rankOf = (field: Field, words: string, patterns = LOOSE): number =>
 
 /** How many different cells of a row are known headings. */
 export const countHeadings = (cells: Cell[], fields = EVERY_FIELD): number =>
-  [...new Set(cells)]
+  [...new Set(cells.slice(0, FIRST_COLUMNS))]
     .map(wordsOf)
     .filter((words) => OTHER_HEADINGS.test(words) || fields.some((field) => rankOf(field, words, EXACT) >= 0)).length;
 
 /** The columns whose heading names a field, the surest first. */
 export const columnsNamed = (field: Field, headings: Cell[]): number[] =>
   headings
+    .slice(0, FIRST_COLUMNS)
     .map((heading, column) => ({ column, rank: heading === '' ? -1 : rankOf(field, wordsOf(heading)) }))
     .filter(({ rank }) => rank >= 0)
     .sort((a, b) => a.rank - b.rank)

@@ -9,7 +9,7 @@ import {
   type ImportKind,
   SHEET_NAMES,
 } from './columns';
-import { TOP_ROWS } from './limits';
+import { FIRST_COLUMNS, TOP_ROWS } from './limits';
 import { matchStatus } from './matching';
 import { type Cell, isFilled, type Sheet, type SheetRow, textAt } from './sheet';
 
@@ -22,7 +22,6 @@ export type Layout = {
 };
 
 const SAMPLE_ROWS = 60;
-const SAMPLE_COLUMNS = 100;
 const LIST_HEADING =
   /^(statement|assertion|criteri(on|a)|check(list)?( item)?|item|title|name|description|(task|deliverable)( name)?)s?:?$/i;
 
@@ -47,7 +46,7 @@ export const headingsIn = (rows: SheetRow[], headingRow: number | null): Cell[] 
 
 function samplesOf(rows: SheetRow[]): Sample[] {
   const top = rows.slice(0, SAMPLE_ROWS);
-  const length = Math.min(SAMPLE_COLUMNS, Math.max(0, ...top.map(({ cells }) => cells.length)));
+  const length = Math.min(FIRST_COLUMNS, Math.max(0, ...top.map(({ cells }) => cells.length)));
   return Array.from({ length }, (_, column) => ({
     column,
     texts: top.map((row) => textAt(row, column).slice(0, 100)).filter(Boolean),
@@ -67,7 +66,7 @@ function proposeHeadingRow(rows: SheetRow[]): number | null {
   const widthOf = ({ cells }: SheetRow): number => cells.filter(isFilled).length;
   const widest = Math.max(...top.map(widthOf));
   const first = top.find((row) => widthOf(row) > widest / 2);
-  if (!first || first.cells.some((cell) => isValue(String(cell)))) return null;
+  if (!first || samplesOf([first]).some(({ texts }) => texts.some(isValue))) return null;
   // A list may well begin with a section called People or Release.
   if (widest === 1) return LIST_HEADING.test(first.cells.join('').trim()) ? first.number : null;
   const headsValues = samplesOf(rowsUnder(rows, first.number)).some(

@@ -105,8 +105,13 @@ function byOutlineNumbers(table: Table): Entry[] {
 }
 
 function treeOf(table: Table): Entry[] {
-  if (table.isExport || table.rows.some((row) => textAt(row, table.columns.section))) return bySectionColumn(table);
+  if (table.isExport) return bySectionColumn(table);
   const indented = byIndents(table);
+  const headings = new Set(indented.map(({ parent }) => parent));
+  // A column that only numbers the headings names no sections.
+  const namesSection = (entry: Entry): boolean =>
+    (headings.has(entry) ? /[^\d.]/ : /./).test(textAt(entry.row, table.columns.section));
+  if (indented.some(namesSection)) return bySectionColumn(table);
   return indented.some(({ parent }) => parent) ? indented : byOutlineNumbers(table);
 }
 

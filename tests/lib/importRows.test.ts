@@ -42,6 +42,8 @@ test.each([
     'Wave 2\n\nArea|Check\nData|One\n|Two\nPeople|One\ndata|Three\n|Total',
     ['Data > One', 'Data > Two', 'People > One', 'Data > Three'],
   ],
+  ['Phase|Task\n0|Data\n|   One', ['Data > One']],
+  ['Phase|Task\n0|Data\n| One', ['0 > Data', '0 > One']],
   ['Item|Description\n1.0|Data\n1.1|One\n10|Two', ['Data > One', 'Two']],
   [
     'Design phase|The ledger is mapped|Product owner\nDesign phase|The roles are agreed|Product owner',
