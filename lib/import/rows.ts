@@ -4,7 +4,7 @@ import { folded } from '@domain/words';
 import type { ImportKind } from './columns';
 import { figureReader } from './figures';
 import type { Layout } from './layout';
-import type { Choices, Findings, ImportRow, PeopleField, Question, Table } from './model';
+import type { Choices, Findings, ImportRow, PeopleField, Question } from './model';
 import { type Entry, outlineOf } from './outline';
 import { type Directory, directoryOf, splitPeople } from './people';
 import { saysNothing, type Sheet, textAt } from './sheet';

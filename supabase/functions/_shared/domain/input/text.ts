@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { isBlank, plainlyTyped } from './characters.ts';
+import { isBlank, plainlyTyped, visible } from './characters.ts';
 
 /** A rule for one input: it takes what a person typed, and also its own output. */
 export type Rule<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
@@ -26,7 +26,7 @@ export const optionalText = (max: number): Rule<string> =>
     );
 
 export const requiredText = (max: number, message: string, min = 1): Rule<string> =>
-  optionalText(max).refine((value) => lengthOf(value) >= min, message);
+  optionalText(max).refine((value) => lengthOf(visible(value)) >= min, message);
 
 export const email: Rule<string> = z
   .string({ message: 'Enter an e-mail address' })
