@@ -42,9 +42,10 @@ function bySectionColumn(table: Table): Entry[] {
     const title = textAt(row, columns.title);
     const words = isExport ? section : folded(section).replace(/[.:]$/, '');
     const known = headings.get(words);
-    const lacksTitle = known?.row.cells.length === 0 || (isExport && kind === 'plan');
+    // Only in an exported checklist can two headings have the same words.
+    const canHead = isExport ? kind === 'checklist' : !known;
 
-    if (section && !title && !lacksTitle) {
+    if (section && !title && canHead) {
       const entry = entryOf(row, section, table);
       entries.push(entry);
       if (entry.role === 'leftOut') continue;
