@@ -8,7 +8,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
   moduleNameMapper: { '^@domain/(.*)$': '<rootDir>/supabase/functions/_shared/domain/$1', '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@react-navigation|its-fine|nativewind|postgres|standard-navigation)',
+    '/node_modules/(?!@?react-native|@?expo|@react-navigation|its-fine|nativewind|postgres|standard-navigation|ensure-string|@exodus/bytes|saxen)',
   ],
 });
 

@@ -142,7 +142,7 @@ test('today follows the time zone, and a target date may lie 365 days back', () 
 test('two edits are sorted by who changed what', () => {
   const base = { both: 0, mine: 0, theirs: 0, alike: 0 };
   expect(compareEdits(base, { both: 1, mine: 1, alike: 1 }, { both: 2, mine: 0, theirs: 2, alike: 1 })).toEqual({
-    both: ['both'],
+    both: [['both']],
     onlyMine: ['mine'],
     onlyTheirs: ['theirs', 'alike'],
   });

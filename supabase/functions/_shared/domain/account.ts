@@ -1,5 +1,6 @@
 // What people may enter about their own account.
 import { z } from 'zod/v3';
+import { plainlyTyped } from './input/characters.ts';
 import { email, name } from './input/text.ts';
 
 // The sign-in service hashes no more than 72 bytes.
@@ -10,7 +11,7 @@ const newPassword = z
 
 const code = z
   .string()
-  .transform((typed) => typed.replace(/[\s-]/g, ''))
+  .transform((typed) => plainlyTyped(typed).replace(/[\s-]/g, ''))
   .refine((digits) => /^\d{6,10}$/.test(digits), 'Enter the digits from the e-mail');
 
 export const signInFields = z.object({ email, password: z.string().min(1, 'Enter your password, or use a code') });

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { isAgainst } from './consent.ts';
 import { day, optionalDay, timeZone } from './input/day.ts';
 import { hours, percent, sortOrder } from './input/numbers.ts';
-import { email, longText, name, optionalText, requiredText } from './input/text.ts';
+import { email, longText, MAX_LENGTH, name, optionalText, requiredText } from './input/text.ts';
 import { ACTIVITY_STATUSES, type GivenVerdict, type Rating, ROLES, WORKING_STATUSES } from './model.ts';
 import type { Refusal } from './refusal.ts';
 
@@ -27,7 +27,7 @@ export const idSet = z
   .transform((ids) => [...new Set(ids)].sort());
 
 const options = z
-  .array(optionalText(200))
+  .array(optionalText(MAX_LENGTH.title))
   .transform((all) => all.filter((option) => option !== ''))
   .refine((all) => all.length <= MAX_OPTIONS, `Give at most ${MAX_OPTIONS} options`)
   .refine((all) => new Set(all.map((option) => option.toLowerCase())).size === all.length, 'Two options are the same');
@@ -42,7 +42,7 @@ export const milestoneFields = z.object({ name, gate_date: day, sort_order: sort
 
 export const assertionFields = z
   .object({
-    statement: requiredText(500, 'Enter a statement'),
+    statement: requiredText(MAX_LENGTH.statement, 'Enter a statement'),
     guidance: longText,
     assignee_ids: idSet,
     linked_deliverable_ids: idSet,
@@ -64,7 +64,7 @@ export const commitmentFields = z
 
 /** The part of a deliverable that only leads change. */
 export const briefFields = z.object({
-  title: requiredText(200, 'Enter a title'),
+  title: requiredText(MAX_LENGTH.title, 'Enter a title'),
   description: longText,
   milestone_id: id.nullable(),
   owner_id: id.nullable(),
@@ -97,9 +97,9 @@ export const activityFields = activityProgressFields.extend({ name, responsible_
 
 export const decisionFields = z
   .object({
-    question: requiredText(500, 'Enter the question'),
+    question: requiredText(MAX_LENGTH.statement, 'Enter the question'),
     options,
-    chosen_option: optionalText(200)
+    chosen_option: optionalText(MAX_LENGTH.title)
       .nullable()
       .transform((option) => option || null),
     rationale: longText,
