@@ -2,7 +2,7 @@ import { FiberProvider } from 'its-fine';
 import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { closeTopSheet, useOpenSheets } from './openSheets';
-import { captureKeyboard } from './sheetFocus';
+import { returnFocus, watchEscape } from './sheetFocus';
 import { ToastHost } from './ToastHost';
 
 function Layers(): ReactNode {
@@ -12,7 +12,12 @@ function Layers(): ReactNode {
   if (onIos === 'presented' && sheets.length === 0) setOnIos('leaving');
   const visible = sheets.length > 0 && onIos !== 'leaving';
 
-  useEffect(() => (visible ? captureKeyboard(closeTopSheet) : undefined), [visible]);
+  useEffect(() => (visible ? watchEscape(closeTopSheet) : undefined), [visible]);
+
+  function dismissed(): void {
+    setOnIos('absent');
+    returnFocus();
+  }
 
   return (
     <>
@@ -26,7 +31,7 @@ function Layers(): ReactNode {
         animationType={Platform.OS === 'web' ? 'none' : 'fade'}
         onRequestClose={Platform.OS === 'web' ? undefined : closeTopSheet}
         onShow={() => Platform.OS === 'ios' && setOnIos('presented')}
-        onDismiss={() => setOnIos('absent')}
+        onDismiss={dismissed}
       >
         {visible && (
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

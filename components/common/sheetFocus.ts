@@ -8,5 +8,8 @@ export const releaseFocus = (): void => Keyboard.dismiss();
 export const focusLayer = (_panel: View, heading: View): void =>
   AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
 
-/** Gives sheets the keyboard until the result is called. A phone's Modal does that by itself. */
-export const captureKeyboard = (_onEscape: () => void): (() => void) | undefined => undefined;
+/** The last sheet has gone. A phone's Modal gives the focus back by itself. */
+export const returnFocus = (): void => {};
+
+/** Listens for Escape until the result is called. On a phone the Modal reports it, as it does Back. */
+export const watchEscape = (_onEscape: () => void): (() => void) | undefined => undefined;

@@ -12,7 +12,12 @@ export function focusLayer(area: HTMLElement): void {
   if (!area.contains(document.activeElement)) area.focus({ preventScroll: true });
 }
 
-export function captureKeyboard(onEscape: () => void): () => void {
+export function returnFocus(): void {
+  focusLayer(document.body);
+  openers = [];
+}
+
+export function watchEscape(onEscape: () => void): () => void {
   // The Modal acts when Escape is let go, and by then nothing tells that it only ended a composition.
   // Safari ends the composition even before the key goes down, and marks it with the code 229.
   function onKeyDown({ key, repeat, isComposing, keyCode }: KeyboardEvent): void {
@@ -20,9 +25,5 @@ export function captureKeyboard(onEscape: () => void): () => void {
   }
 
   document.addEventListener('keydown', onKeyDown, true);
-  return () => {
-    document.removeEventListener('keydown', onKeyDown, true);
-    focusLayer(document.body);
-    openers = [];
-  };
+  return () => document.removeEventListener('keydown', onKeyDown, true);
 }
