@@ -34,5 +34,7 @@ export function holdLinks(): () => void {
   return () => {
     stopListening();
     unsubscribe();
+    // Android can start the app again, from another link, without loading its code again.
+    held = undefined;
   };
 }
