@@ -8,6 +8,16 @@ const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion = JSON.stringify(settings.sort());
 
+// On the web a module runs when it is first used, so a start pays only for the screen that it shows.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web',
+    // Every render needs the first three. Sentry's core would be bundled twice, as a module and as CommonJS.
+    nonInlinedRequires: ['react', 'react/jsx-runtime', 'react-native-css-interop/jsx-runtime', '@sentry/core'],
+  },
+});
+
 module.exports = withNativeWind(config, {
   input: './global.css',
   configPath: './tailwind.config.ts',

@@ -5,6 +5,7 @@ import { basename, join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { generateSW } from 'workbox-build';
 import { readSettings, settingsProblem } from '@/lib/settings';
+import { addHeadStart } from './headStart';
 
 const { values, positionals } = parseArgs({
   options: { out: { type: 'string', default: 'dist' } },
@@ -13,8 +14,9 @@ const { values, positionals } = parseArgs({
 const platforms = positionals.length > 0 ? positionals : ['web', 'ios', 'android'];
 
 if (!process.env.EXPO_NO_DOTENV && existsSync('.env')) process.loadEnvFile();
+const settings = readSettings();
 // Checked here too, because a secret key must never get as far as a bundle.
-const problem = settingsProblem(readSettings(), false);
+const problem = settingsProblem(settings, false);
 if (problem) {
   console.error(`${problem}\nSettings come from the environment or from .env (see .env.example).`);
   process.exit(1);
@@ -47,18 +49,22 @@ mkdirSync(maps);
 for (const file of readdirSync(values.out, { recursive: true, encoding: 'utf8' }))
   if (file.endsWith('.map')) renameSync(join(values.out, file), join(maps, basename(file)));
 
-// Lets the web app itself load without a connection. Its data is in the app's own cache.
 if (platforms.includes('web')) {
+  addHeadStart(values.out, settings.url);
+  // Lets the web app itself load without a connection. Its data is in the app's own cache.
   void generateSW({
     globDirectory: values.out,
     globPatterns: ['index.html', '_expo/static/{css,js/web}/*', 'assets/**/*.{ttf,png}'],
-    globIgnores: [],
+    // A crash report needs a connection anyway.
+    globIgnores: ['**/sentry-*.js'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 5_000_000,
     navigateFallback: '/index.html',
     swDest: join(values.out, 'sw.js'),
     inlineWorkboxRuntime: true,
     skipWaiting: true,
+    // So that on a first visit, too, the parts that load on demand open offline.
+    clientsClaim: true,
     sourcemap: false,
     mode: 'production',
   });

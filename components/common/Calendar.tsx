@@ -1,27 +1,39 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import DatePicker from 'react-native-ui-datepicker';
-import type { Day } from '@domain/model';
+import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
+import { usePart } from '@/hooks/usePart';
 import { Icon } from './Icon';
 
-type Props = { value: Day | null; onPick(day: Day): void };
+export type CalendarProps = { date?: Date; onPick(date: Date): void };
 
-export function Calendar({ value, onPick }: Props): ReactNode {
+const HEIGHT = 350;
+const MONDAY = 1;
+
+const loadPicker = (): Promise<typeof import('react-native-ui-datepicker')> => import('react-native-ui-datepicker');
+
+/** Sunday is 0. Not every browser knows it. */
+function firstDayOfWeek(): number {
+  const locale: Intl.Locale & { getWeekInfo?(): { firstDay: number } } = new Intl.Locale(navigator.language);
+  return (locale.getWeekInfo?.().firstDay ?? MONDAY) % 7;
+}
+
+/** The web's calendar. */
+export function Calendar({ date, onPick }: CalendarProps): ReactNode {
   const palette = usePalette();
+  const picker = usePart(loadPicker);
+  if (!picker) return <ActivityIndicator aria-label="Loading" color={palette.accent} style={{ height: HEIGHT }} />;
+
   const label = { color: palette.ink, fontSize: 14 };
   const heading = { ...label, fontSize: 16, fontWeight: '700' } as const;
   const target = { minWidth: 44, minHeight: 44, alignItems: 'center', justifyContent: 'center' } as const;
   const chosen = { backgroundColor: palette.action, borderRadius: 12 };
   const chosenLabel = { color: palette['on-action'], fontWeight: '700' } as const;
   return (
-    <DatePicker
+    <picker.default
       mode="single"
-      firstDayOfWeek={1}
-      // Both ways the day is read on the device's own clock, so its time zone cannot shift it.
-      date={value ? parseISO(value) : undefined}
-      onChange={({ date }) => date && onPick(lightFormat(date.valueOf(), 'yyyy-MM-dd'))}
+      firstDayOfWeek={firstDayOfWeek()}
+      date={date}
+      onChange={(picked) => picked.date && onPick(new Date(picked.date.valueOf()))}
       components={{ IconPrev: <Icon name="chevron-left" />, IconNext: <Icon name="chevron-right" /> }}
       styles={{
         day_label: label,

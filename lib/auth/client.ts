@@ -4,8 +4,7 @@ import { fetchInTime, markOffline } from '../connection';
 import { Failure } from '../failure';
 import { settings } from '../settings';
 import { writeEssential } from '../storage/disk';
-
-export const SESSION_KEY = 'readymile:session';
+import { SESSION_KEY } from './keys';
 
 export type AuthClient = {
   auth: SupabaseClient['auth'];

@@ -7,10 +7,9 @@ import { Failure } from '../failure';
 import { folderPrefix, removeUnder, writeEssential } from '../storage/disk';
 import { onOtherTabWrite } from '../storage/tabs';
 import { stopAwaitingCode } from './awaitedCode';
-import { type AuthClient, createAuthClient, SESSION_KEY } from './client';
+import { type AuthClient, createAuthClient } from './client';
+import { SESSION_KEY, USER_KEY } from './keys';
 
-// Offline with an expired token the SDK names no user, so the app remembers who was signed in.
-const USER_KEY = 'readymile:user';
 const SIGN_OUT_WAIT_MS = 1_000;
 
 /** `userId` is undefined until the disk has been read. */

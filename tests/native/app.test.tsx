@@ -8,7 +8,19 @@ import { App } from '@/app/App';
 import { PALETTES } from '@/constants/colors';
 import { mailedCode } from '@/dev/mailbox';
 import { inDays, newEmail, newLogin, newProgram, sql } from '../support/world';
-import { closesSheets, control, fill, goOffline, launch, pushAbout, sees, select, tap, tapPush } from './phone';
+import {
+  closesSheets,
+  control,
+  fill,
+  goOffline,
+  launch,
+  pickDate,
+  pushAbout,
+  sees,
+  select,
+  tap,
+  tapPush,
+} from './phone';
 
 afterAll(() => sql.end());
 
@@ -39,8 +51,8 @@ test('a lead sets up a gate, rates it and passes it', async () => {
   await tap('ERP Rollout');
   await tap('Add milestone');
   await fill('Name', 'Go-live');
-  await tap(/^Calendar/);
-  await tap('15');
+  await pickDate(new Date(2031, 2, 15, 23, 30));
+  await screen.findByDisplayValue('15 Mar 2031');
   await tap('Save');
   await tap(/^Next gate: Go-live/);
   await tap('Add assertion');

@@ -1,5 +1,7 @@
 import { afterEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { Picker } from '@react-native-picker/picker';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
@@ -40,6 +42,15 @@ export async function select(label, value) {
   const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === label);
   fireEvent(picker, 'valueChange', value);
   if (Platform.OS === 'ios') await tap('Done');
+}
+
+/** On iOS the calendar stands in a sheet. On Android it is a dialog of the system. */
+export async function pickDate(date) {
+  if (Platform.OS === 'android') mockAndroidDialogDateChange(date);
+  await tap(/^Calendar/);
+  if (Platform.OS === 'android') return;
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+  await tap('Done');
 }
 
 export async function goOffline() {

@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { beforeEach, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { WebSocket } from 'ws';
 import { local } from '@/dev/localSupabase';
@@ -30,6 +30,9 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
+
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  NativeModules[`RNC${picker}Picker`] = { dismiss() {} };
 
 globalThis.WebSocket ??= WebSocket;
 Object.assign(settings, {

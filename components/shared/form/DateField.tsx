@@ -1,12 +1,12 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 import { readDay } from '@domain/input/day';
-import type { Day } from '@domain/model';
-import { Calendar } from '@/components/common/Calendar';
+import { DayPicker } from '@/components/common/DayPicker';
 import { IconButton } from '@/components/common/IconButton';
 import { Labelled } from '@/components/common/Labelled';
 import { ReadOnly } from '@/components/common/ReadOnly';
-import { Sheet } from '@/components/common/Sheet';
 import { TextBox } from '@/components/common/TextBox';
 import { type FieldName, FIELDS } from '@/constants/fields';
 import { useField } from '@/hooks/useField';
@@ -26,10 +26,11 @@ export function DateField({ name, hint }: { name: FieldName; hint?: string }): R
     set(text);
   }
 
-  function pick(picked: Day): void {
+  // Both ways the day is read on the device's own clock, so its time zone cannot shift it.
+  function pick(picked: Date): void {
     setPicking(false);
     setTyping(false);
-    set(picked);
+    set(lightFormat(picked, 'yyyy-MM-dd'));
   }
 
   return (
@@ -56,11 +57,7 @@ export function DateField({ name, hint }: { name: FieldName; hint?: string }): R
           />
         </View>
       </View>
-      {picking && (
-        <Sheet title="Pick a date" onClose={() => setPicking(false)}>
-          <Calendar value={day} onPick={pick} />
-        </Sheet>
-      )}
+      {picking && <DayPicker date={day ? parseISO(day) : undefined} onPick={pick} onClose={() => setPicking(false)} />}
     </Labelled>
   );
 }
