@@ -30,6 +30,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // The type checker finds the same, in a fraction of the time.
+      'import/namespace': 'off',
     },
   },
   {
