@@ -147,6 +147,9 @@ export const seatSchema = z.object({
 export const deliverableSchema = z.object({
   id,
   milestone_id: id.nullable(),
+  /** Where it stands in the spreadsheet that it was imported from. */
+  reference: text.default(''),
+  section: text.default(''),
   title: text,
   description: text,
   owner_id: id.nullable(),

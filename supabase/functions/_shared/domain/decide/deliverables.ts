@@ -65,7 +65,7 @@ export function createDeliverable(
   };
   const values = { baseline_date: fields.target_date, actual_effort_h: 0, result: '', ...entered, ...progress };
 
-  const deliverable = plan.deliverables.insert({ ...values, version: 1 });
+  const deliverable = plan.deliverables.insert({ reference: '', section: '', ...values, version: 1 });
   const subject = about.deliverable(deliverable);
   logCreation(plan, subject, values);
   saveApprovers(plan, subject, { votes: votesAfterEdit([], false, approver_ids), substanceChanged: false });
