@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 // Each may use what those before it define.
-const FOLDERS = ['parts', 'reads', 'jobs', 'access'].map((name) => `supabase/schemas/${name}`);
+const FOLDERS = ['parts', 'reads', 'jobs', 'access', 'catch_up'].map((name) => `supabase/schemas/${name}`);
 
 const filesIn = (folder: string): string[] =>
   readdirSync(folder)

@@ -134,6 +134,19 @@ set by = (select name from public.memberships m where m.id = r.membership_id),
 from paired, public.milestones m, public.programs p
 where paired.id = r.id and m.id = r.milestone_id and p.id = r.program_id;
 
+-- Where a statement was reworded between a rating and its record, the record learns the words that were rated.
+update public.gate_records r set answers = (
+  select jsonb_agg(assertion || jsonb_build_object('seats', array(
+    select seat || coalesce((
+      select case when l.title <> assertion ->> 'statement' then jsonb_build_object('rated_on', l.detail || jsonb_build_object('statement', l.title)) end
+      from public.change_logs l
+      where (l.item_id, l.field, l.seat_id) = ((assertion ->> 'id')::uuid, 'value', (seat ->> 'membership_id')::uuid)
+        and l.at <= r.at and seat ->> 'value' is not null
+      order by l.save_no desc limit 1), '{}')
+    from jsonb_array_elements(assertion -> 'seats') seat)) order by place)
+  from jsonb_array_elements(r.answers) with ordinality a (assertion, place))
+where answers <> '[]';
+
 alter table public.gate_records alter column by set not null, alter column details set not null;
 
 -- A rating's basis is its wording and its evidence. One count covers both, and each step of it is a row here.

@@ -936,16 +936,6 @@ create trigger clear_unproven_password before update on auth.users
 for each row when (old.email_confirmed_at is null and new.email_confirmed_at is not null)
 execute function private.clear_unproven_password();
 
--- Catches up with whatever happened while these triggers were not there.
-do $$
-begin
-  perform private.close_account(user_id) from (
-    select user_id from public.memberships where user_id is not null and email is not null
-    union select user_id from public.profiles
-    except select id from auth.users where deleted_at is null) gone;
-  perform private.readdress(id, lower(btrim(email))) from auth.users where email <> '';
-end $$;
-
 -- supabase/schemas/jobs/commit_plan.sql
 
 -- The rules are decided in TypeScript (functions/_shared/domain). These functions carry out the resulting plan.
@@ -1466,3 +1456,15 @@ with check (exists (
 grant select, update (read_at) on public.notifications to authenticated;
 create policy own_notifications on public.notifications for all to authenticated
 using (user_id = (select auth.uid()) and program_id = any (array(select private.my_program_ids())));
+
+-- supabase/schemas/catch_up/accounts.sql
+
+-- Accounts that were deleted or changed their address while no trigger was there to follow them.
+do $$
+begin
+  perform private.close_account(user_id) from (
+    select user_id from public.memberships where user_id is not null and email is not null
+    union select user_id from public.profiles
+    except select id from auth.users where deleted_at is null) gone;
+  perform private.readdress(id, lower(btrim(email))) from auth.users where email <> '';
+end $$;

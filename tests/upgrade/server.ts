@@ -4,6 +4,7 @@ import postgres from 'postgres';
 import { actorOf, succeeded } from '@/dev/actor';
 import { local, localClient, startLocalSupabase, statusOf } from '@/dev/localSupabase';
 import { startSecondSupabase } from '@/dev/secondSupabase';
+import { strict } from '../support/world';
 import { MIGRATIONS, TABLES } from './release';
 
 /** Puts the rows back as a backup's restore does: no trigger runs, and each sequence goes on from where it stood. */
@@ -42,7 +43,7 @@ export async function startUpgraded() {
   async function signIn(name) {
     const client = localClient(key, url);
     const { data } = succeeded(await client.auth.signInWithPassword({ email: `${name}@upgrade.example`, password }));
-    return actorOf(client, data.session, name);
+    return strict(actorOf(client, data.session, name));
   }
 
   async function stop() {

@@ -57,13 +57,3 @@ end $$;
 create trigger clear_unproven_password before update on auth.users
 for each row when (old.email_confirmed_at is null and new.email_confirmed_at is not null)
 execute function private.clear_unproven_password();
-
--- Catches up with whatever happened while these triggers were not there.
-do $$
-begin
-  perform private.close_account(user_id) from (
-    select user_id from public.memberships where user_id is not null and email is not null
-    union select user_id from public.profiles
-    except select id from auth.users where deleted_at is null) gone;
-  perform private.readdress(id, lower(btrim(email))) from auth.users where email <> '';
-end $$;
