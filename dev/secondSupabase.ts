@@ -1,7 +1,10 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { type Cli, cliWith, supabase } from './localSupabase';
+import { type Cli, cliWith, local, supabase } from './localSupabase';
 
 const CONFIGURED_API_PORT = 54321;
+
+/** A port of its own for each `slot`. It lies below those that the system lends to outgoing connections. */
+export const sparePort = (slot: number): number => 20_000 + 1_000 * slot + (Number(new URL(local().url).port) % 1_000);
 
 /**
  * Starts an empty Supabase beside the developer's, with its API on `port`. It runs from a copy of supabase/ in

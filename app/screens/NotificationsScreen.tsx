@@ -14,7 +14,8 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useRead } from '@/hooks/useRead';
 import { rowsOf } from '@/hooks/useRows';
-import { formatTime, joined } from '@/lib/format';
+import { isolate } from '@/lib/bidi';
+import { formatNumber, formatTime, joined } from '@/lib/format';
 import { markRead } from '@/lib/profile';
 import type { Notification } from '@/lib/reads/notifications';
 import type { ScreenProps } from './props';
@@ -27,7 +28,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   if (!read.data) return <Unloaded read={read} title="Notifications" />;
 
   function open({ id, item_type, item_id, read_at }: Notification): void {
-    navigation.navigate(DETAIL_ROUTES[item_type], { id: item_id });
+    if (item_type && item_id) navigation.navigate(DETAIL_ROUTES[item_type], { id: item_id });
     // Offline it just stays unread.
     if (!read_at) markRead(workspace, id).catch(() => {});
   }
@@ -52,15 +53,24 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
           <EmptyState
             icon="bell-o"
             title="No notifications"
-            text="Assignments, approvals and reminders show here while notifications are on in your Profile."
+            text="What waits for you, and news of your gates and items, show here while notifications are on in your Profile."
           />
         }
       >
         {(notice) => (
           <ItemCard
-            leading={<Avatar icon={ITEM_ICONS[notice.item_type]} tone={notice.read_at ? 'muted' : 'accent'} />}
-            title={`${NOTIFICATION_TITLES[notice.kind]}: ${notice.title}`}
-            detail={joined(notice.program_name, formatTime(notice.created_at))}
+            leading={
+              <Avatar
+                icon={notice.item_type ? ITEM_ICONS[notice.item_type] : 'ban'}
+                tone={notice.read_at ? 'muted' : 'accent'}
+              />
+            }
+            title={`${NOTIFICATION_TITLES[notice.kind]}${notice.count > 1 ? ` (${formatNumber(notice.count)})` : ''}: ${isolate(notice.title)}`}
+            detail={joined(
+              isolate(notice.program_name),
+              formatTime(notice.created_at),
+              notice.reason && `Reason: ${isolate(notice.reason)}`,
+            )}
             chips={[!notice.read_at && { label: 'New', tone: 'accent' }]}
             onPress={() => open(notice)}
           />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DeleteAccount } from '@/components/account/DeleteAccount';
 import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { NameCard, NotificationsCard, PasswordCard } from '@/components/account/ProfileCards';
 import { SignOutButton } from '@/components/account/SignOutButton';
@@ -24,6 +25,7 @@ export function ProfileScreen(): ReactNode {
           <NoData read={read} />
         )}
         <SignOutButton />
+        <DeleteAccount />
         <PrivacyLink />
       </Body>
     </Screen>

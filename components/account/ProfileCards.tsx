@@ -62,7 +62,7 @@ export function NotificationsCard({ profile }: { profile: Profile }): ReactNode 
       <Choice
         role="switch"
         title="Notify me"
-        detail="Assignments, approvals, due dates and gates that are not ready"
+        detail="What waits for you, and news of your gates and items"
         checked={profile.push_enabled}
         disabled={busy || !online}
         onPress={() => start(() => saveProfile(workspace, { push_enabled: !profile.push_enabled }))}

@@ -106,3 +106,26 @@ test('A6: Members and Profile follow a changed address, and so does inviting aga
   expect((await program.invite({ email })).seat).toBe(person.seat);
   expect((await person.read('programs')).invitations).toMatchObject([{ id: person.seat }]);
 });
+
+test('H3: an account is deleted from the app once no program with other members would be left without a lead', async () => {
+  const { program, lead, deputy } = await withDeputy();
+  const alone = await newProgram({ name: 'On my own' }, deputy);
+  await program.join();
+  const replies = await Promise.all([lead, deputy].map(({ client }) => client.rpc('delete_my_account')));
+  expect(replies.map(({ data }) => data.needing_a_lead).sort()).toEqual([
+    [],
+    [{ id: program.id, name: 'ERP Rollout' }],
+  ]);
+  expect(
+    await sql`select from auth.users where id in ${sql([lead, deputy].map(({ session }) => session.user.id))}`,
+  ).toHaveLength(1);
+  expect(await sql`select from programs where id in ${sql([program.id, alone.id])}`).toHaveLength(2);
+});
+
+test('H7: an account that the operator makes and confirms in a second statement keeps its password', async () => {
+  const id = randomUUID();
+  await sql`insert into auth.users (id, email, encrypted_password) values (${id}, ${newEmail()}, 'a hash')`;
+  const confirmed =
+    await sql`update auth.users set email_confirmed_at = now() where id = ${id} returning encrypted_password`;
+  expect(confirmed[0].encrypted_password).toBe('a hash');
+});

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, readdirSync, rmSync } from 'node:fs';
 import postgres from 'postgres';
 import { actorOf, succeeded } from '@/dev/actor';
-import { local, localClient, startLocalSupabase, statusOf } from '@/dev/localSupabase';
-import { startSecondSupabase } from '@/dev/secondSupabase';
+import { localClient, startLocalSupabase, statusOf } from '@/dev/localSupabase';
+import { sparePort, startSecondSupabase } from '@/dev/secondSupabase';
 import { strict } from '../support/world';
 import { MIGRATIONS, TABLES } from './release';
 
@@ -33,7 +33,7 @@ async function restore(sql, password) {
 
 /** A Supabase of its own that held 0.1.0's tables and rows, and then took every later migration. */
 export async function startUpgraded() {
-  const { cli, folder } = startSecondSupabase('upgrade', Number(new URL(local().url).port) + 100, (copy) => {
+  const { cli, folder } = startSecondSupabase('upgrade', sparePort(1), (copy) => {
     for (const name of readdirSync(`${copy}/migrations`)) if (!MIGRATIONS[name]) rmSync(`${copy}/migrations/${name}`);
   });
   const { url, key, databaseUrl } = statusOf(cli);

@@ -5,7 +5,7 @@ grant select on all tables in schema private to authenticated, service_role;
 
 do $$
 declare
-  for_members constant text[] := '{load_snapshot, settle_command, register_device, revoke_device}';
+  for_members constant text[] := '{load_snapshot, settle_command, register_device, revoke_device, delete_my_account}';
   for_functions constant text[] := '{commit_plan, store_scores, store_reminders}';
   f record;
 begin

@@ -5,7 +5,7 @@ declare
     'deliverables', 'activities', 'decisions', 'approvals', 'follow_ups', 'comments', 'change_logs'];
   name text;
 begin
-  foreach name in array shared_tables || array['profiles', 'programs', 'notifications', 'command_receipts'] loop
+  foreach name in array shared_tables || array['profiles', 'programs', 'notifications', 'notice_keys', 'command_receipts'] loop
     execute format('alter table public.%I enable row level security', name);
     execute format('revoke all on public.%I from public, anon, authenticated', name);
     execute format('grant select, insert, update, delete on public.%I to service_role', name);

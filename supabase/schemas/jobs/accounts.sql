@@ -19,6 +19,7 @@ begin
   delete from public.profiles where user_id = account;
   delete from public.push_devices where user_id = account;
   delete from public.notifications where user_id = account;
+  delete from public.notice_keys where user_id = account;
 end $$;
 
 create function private.readdress(account uuid, address text) returns void
@@ -54,6 +55,8 @@ begin
   return new;
 end $$;
 
+-- Registering sends a mail. An account that the operator makes is confirmed without one, and keeps its password.
 create trigger clear_unproven_password before update on auth.users
-for each row when (old.email_confirmed_at is null and new.email_confirmed_at is not null)
+for each row when (old.email_confirmed_at is null and new.email_confirmed_at is not null
+  and coalesce(old.confirmation_sent_at, old.recovery_sent_at) is not null)
 execute function private.clear_unproven_password();

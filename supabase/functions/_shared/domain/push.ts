@@ -17,6 +17,7 @@ export const NOTIFICATION_TITLES = {
   gate_moved: 'Gate moved',
   gate_passed: 'Gate passed',
   gate_reopened: 'Gate reopened',
+  comment: 'New comment',
 };
 
 export type NotificationKind = keyof typeof NOTIFICATION_TITLES;
@@ -35,5 +36,6 @@ export type Registration = { token: string; platform: string } | 'denied' | 'una
 export interface PushGateway {
   register(userId: Id): Promise<Registration>;
   unregister(userId: Id): Promise<void>;
-  send(userId: Id, kind: NotificationKind, payload: PushPayload): Promise<void>;
+  /** False when there is nowhere to send it. */
+  send(userId: Id, kind: NotificationKind, payload: PushPayload): Promise<boolean>;
 }

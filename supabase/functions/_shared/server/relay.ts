@@ -11,10 +11,10 @@ export type RelaySettings = { url: string | undefined; secret: string | undefine
 /** Posts each notification to the operator's relay, which holds the APNs and FCM keys. With no relay it sends nothing. */
 export const relayGateway = (service: SupabaseClient, { url, secret }: RelaySettings): PushSender => ({
   async send(userId, kind, { title, ...target }) {
-    if (!url) return;
+    if (!url) return false;
     if (!isEncryptedOrLocal(url)) throw new Error('PUSH_RELAY_URL must be an https:// address');
     const devices = dataOf(await service.from('push_devices').select('token, platform').eq('user_id', userId));
-    if (devices.length === 0) return;
+    if (devices.length === 0) return false;
 
     const response = await fetch(url, {
       method: 'POST',
@@ -25,5 +25,6 @@ export const relayGateway = (service: SupabaseClient, { url, secret }: RelaySett
     });
     await response.body?.cancel();
     if (!response.ok) throw new Error(`The push relay answered ${response.status}`);
+    return true;
   },
 });

@@ -1,7 +1,10 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
 import { z } from 'zod/v3';
-import { type Push, type PushSender, sendAll } from './deliver.ts';
+import { deliver, type Push, type PushSender } from './deliver.ts';
 import { dataOf } from './store.ts';
+
+// After this it answers, and the remaining pushes go on in the background.
+const RELAY_WAIT_MS = 2_000;
 
 // Digests are compared, so that the time taken says nothing about the secret.
 const digest = async (text: string): Promise<string> =>
@@ -22,6 +25,7 @@ export const remindHandler =
     const { pushes } = dataOf<{ pushes: Push[] }>(
       await service.rpc('store_reminders', { only_program: scope.data.program_id }),
     );
-    await sendAll(sender, pushes);
-    return Response.json({ reminded: pushes.length });
+    const delivery = deliver(sender, pushes);
+    await Promise.race([delivery.finished, new Promise((resolve) => setTimeout(resolve, RELAY_WAIT_MS))]);
+    return Response.json({ reminded: pushes.length, sent: delivery.sent() });
   };

@@ -43,10 +43,8 @@ export async function runCommand(
     const scores = commit.gates.map(({ seats, ...revision }) => ({ ...revision, ...scoreOf(seats) }));
     const scored = scores.length > 0 ? await store.storeScores(plan.program.id, scores) : { pushes: [] };
     const byPerson = groupBy([...commit.pushes, ...scored.pushes], ({ user_id }) => user_id);
-    deliver(
-      push,
-      [...byPerson.values()].flatMap((pushes) => pushes.slice(0, 1)),
-    );
+    const onePerPerson = [...byPerson.values()].flatMap((pushes) => pushes.slice(0, 1));
+    deliver(push, onePerPerson);
     return { ok: true, result: plan.result };
   }
   return 'busy';

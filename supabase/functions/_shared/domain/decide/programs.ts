@@ -51,4 +51,11 @@ const archive = command(
   },
 );
 
-export const PROGRAM_COMMANDS = [create, update, archive] as const;
+/** Every commit pushes its program's new notifications. A comment is written without one, so this follows it. */
+const push = command(
+  'program.push',
+  { target: id },
+  { by: 'member', needs: () => ({ target: 'program' }), rule: (_command, plan) => plan.program },
+);
+
+export const PROGRAM_COMMANDS = [create, update, archive, push] as const;
