@@ -9,7 +9,7 @@ import { decisionReadSchema, overlayDecision } from './decision';
 import { deliverableReadSchema, overlayDeliverable } from './deliverable';
 import { deliverablesSchema, overlayDeliverables } from './deliverables';
 import { historySchema } from './history';
-import { membersSchema, overlayMembers } from './members';
+import { holdingsSchema, membersSchema, overlayMembers } from './members';
 import { gateRecordSchema, milestoneReadSchema, overlayMilestone } from './milestone';
 import { notificationsSchema } from './notifications';
 import type { Change, Overlay } from './overlay';
@@ -46,6 +46,7 @@ const CATALOG = {
   notifications: taking<Paged>()(notificationsSchema),
   overview: taking<Target>()(overviewSchema, overlayOverview),
   members: taking<Target>()(membersSchema, overlayMembers),
+  holdings: taking<Target>()(holdingsSchema),
   choices: taking<Target>()(choicesSchema),
   link_choices: taking<Target & { kind: ApprovableType; search: string }>()(linkChoicesSchema),
   worklist: taking<Target & { list: ProgramList } & Paged>()(worklistSchema, overlayWorkPage),

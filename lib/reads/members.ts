@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { holdingSchema } from '@domain/handOver';
 import { membershipSchema } from '@domain/model';
 import type { Overlay } from './overlay';
 import { programFrameSchema } from './parts';
@@ -8,6 +9,8 @@ const memberSchema = membershipSchema
   .extend({ email: z.string() });
 
 export const membersSchema = z.object({ program: programFrameSchema, members: z.array(memberSchema) });
+
+export const holdingsSchema = z.object({ program: programFrameSchema, rows: z.array(holdingSchema) });
 
 export type Member = z.output<typeof memberSchema>;
 

@@ -8,7 +8,7 @@ begin
   foreach statement in array array(
     select format('drop function if exists %s cascade', oid::regprocedure) from pg_proc
     where pronamespace = 'private'::regnamespace
-      or (pronamespace = 'public'::regnamespace and proname = any ('{read_assertion, read_choices, read_comments, read_decision, read_deliverable, read_deliverables, read_gate_record, read_history, read_link_choices, read_members, read_milestone, read_my_list, read_my_work, read_notifications, read_overview, read_profile, read_programs, read_worklist, commit_plan, register_device, revoke_device, load_snapshot, store_scores, settle_command, store_reminders}'))
+      or (pronamespace = 'public'::regnamespace and proname = any ('{read_assertion, read_choices, read_comments, read_decision, read_deliverable, read_deliverables, read_gate_record, read_history, read_holdings, read_link_choices, read_members, read_milestone, read_my_list, read_my_work, read_notifications, read_overview, read_profile, read_programs, read_worklist, commit_plan, delete_my_account, register_device, revoke_device, load_snapshot, store_scores, settle_command, store_reminders}'))
     union all
     select format('drop %s if exists %s cascade', case relkind when 'v' then 'view' else 'type' end, oid::regclass) from pg_class
     where relnamespace = 'private'::regnamespace and relkind in ('v', 'c'))
@@ -74,6 +74,25 @@ begin
   join public.programs p on p.id = m.program_id and not p.archived
   left join public.memberships inviter on inviter.id = m.invited_by
   where m.status = 'invited' and m.id = any (mine);
+end $$;
+
+-- supabase/schemas/parts/destination.sql
+
+-- What a notification opens, and is called: its item, or its gate when it stands for several items or its item is
+-- gone. With neither, it opens nothing.
+create function private.destination(n public.notifications) returns jsonb
+language plpgsql stable set search_path = '' as $$
+declare
+  is_one constant boolean := n.item_id = all (n.item_ids);
+begin
+  if is_one and private.program_of(n.item_type, n.item_id) = n.program_id then
+    return jsonb_build_object('item_type', n.item_type, 'item_id', n.item_id, 'title', case n.item_type
+      when 'assertion' then (select statement from public.assertions where id = n.item_id) else n.title end);
+  end if;
+  return coalesce(
+    (select jsonb_build_object('item_type', 'milestone', 'item_id', id, 'title', case when is_one then n.title else name end)
+     from public.milestones where id = n.milestone_id),
+    jsonb_build_object('item_type', null, 'item_id', null, 'title', n.title));
 end $$;
 
 -- supabase/schemas/parts/envelope.sql
@@ -639,6 +658,59 @@ begin
   return private.envelope(case when program is not null then private.history_page(program, kind, target, after) end);
 end $$;
 
+-- supabase/schemas/reads/holdings.sql
+
+-- What a member has that can be handed over: unanswered seats and unfinished commitments. For a leaver also what they
+-- owned until they went, and their objections and rejections. `seated` are the others who hold the same kind of seat.
+create function private.holdings(member public.memberships)
+returns table (role text, item_type text, item_id uuid, title text, milestone_id uuid, is_against boolean, seated uuid[])
+language plpgsql stable set search_path = '' as $$
+#variable_conflict use_column
+declare
+  has_left constant boolean := member.status in ('declined', 'removed');
+begin
+  return query
+  select 'rater', 'assertion', a.id, a.statement, a.milestone_id, s.value is not null,
+    array(select o.membership_id from public.assessments o where o.assertion_id = a.id and o.id <> s.id)
+  from public.assessments s
+  join public.assertions a on a.id = s.assertion_id
+  join public.milestones m on m.id = s.milestone_id and m.is_open
+  where s.membership_id = member.id and (s.value is null or (has_left and s.value = 'NotReady'))
+  order by m.gate_date, a.position;
+
+  return query
+  select 'approver', s.item_type, s.item_id, coalesce(d.title, c.question), coalesce(d.milestone_id, c.milestone_id), s.rejects,
+    array(select o.approver_id from public.approvals o where (o.item_id, o.item_type) = (s.item_id, s.item_type) and o.id <> s.id)
+  from (select *, last_verdict ->> 'verdict' is not distinct from 'Rejected' as rejects from public.approvals where approver_id = member.id) s
+  left join public.deliverables d on d.id = s.deliverable_id
+  left join public.decisions c on c.id = s.decision_id
+  where case when s.rejects then has_left else s.verdict = 'Pending' end;
+
+  return query
+  select 'owner', c.kind, c.id, c.title, (select d.milestone_id from public.deliverables d where d.id = c.deliverable_id), false, '{}'::uuid[]
+  from (
+    select kind, id, deliverable_id, title from private.open_commitments where person_id = member.id
+    union all
+    select * from (
+      select 'deliverable' as kind, id, id as deliverable_id, title from public.deliverables
+      where has_left and owner_id is null and program_id = member.program_id
+      union all
+      select 'activity', id, deliverable_id, name from public.activities
+      where has_left and responsible_id is null and program_id = member.program_id) vacant
+    where member.id::text = (
+      select l.old_value from public.change_logs l
+      where (l.history_id, l.item_id, l.item_type) = (vacant.deliverable_id, vacant.id, vacant.kind) and l.field in ('owner_id', 'responsible_id')
+      order by l.save_no desc limit 1)) c;
+end $$;
+
+create function public.read_holdings(target uuid) returns json
+language plpgsql stable set search_path = '' as $$
+begin
+  return private.envelope((
+    select json_build_object('program', private.program_frame(m.program_id), 'rows', array(select to_json(h) from private.holdings(m) h))
+    from public.memberships m where id = target));
+end $$;
+
 -- supabase/schemas/reads/link_choices.sql
 
 -- Candidates for an assertion's links.
@@ -748,16 +820,19 @@ language plpgsql stable set search_path = '' as $$
 declare
   size constant integer := 30;
   newest constant bigint := coalesce(after::bigint, 9223372036854775807);
+  page constant public.notifications[] := array(select n from public.notifications n where id <= newest order by id desc limit 31);
 begin
-  return private.envelope((
-    select json_build_object(
-      'rows', coalesce(json_agg(to_jsonb(r) - 'n' order by n) filter (where n <= size), '[]'),
-      'people', '{}'::json,
-      'next', min(id) filter (where n > size))
-    from (
-      select t.id::text, kind, item_type, item_id, title, created_at, read_at, row_number() over (order by t.id desc) as n,
-        (select name from public.programs p where p.id = program_id) as program_name
-      from public.notifications t where t.id <= newest order by t.id desc limit size + 1) r));
+  return private.envelope(json_build_object(
+    'rows', array(
+      select private.destination(n) || jsonb_build_object(
+        'id', n.id::text, 'kind', n.kind, 'count', cardinality(n.item_ids), 'created_at', n.created_at, 'read_at', n.read_at,
+        'program_name', (select name from public.programs p where p.id = n.program_id),
+        'reason', case n.kind when 'set_aside' then (
+          select l.new_value from public.change_logs l join public.memberships m on m.id = l.seat_id and m.user_id = n.user_id
+          where l.program_id = n.program_id and l.field = 'set_aside' and l.at = n.created_at limit 1) end)
+      from unnest(page[:size]) n),
+    'people', '{}'::json,
+    'next', (page[size + 1]).id::text));
 end $$;
 
 -- supabase/schemas/reads/overview.sql
@@ -897,6 +972,7 @@ begin
   delete from public.profiles where user_id = account;
   delete from public.push_devices where user_id = account;
   delete from public.notifications where user_id = account;
+  delete from public.notice_keys where user_id = account;
 end $$;
 
 create function private.readdress(account uuid, address text) returns void
@@ -932,8 +1008,10 @@ begin
   return new;
 end $$;
 
+-- Registering sends a mail. An account that the operator makes is confirmed without one, and keeps its password.
 create trigger clear_unproven_password before update on auth.users
-for each row when (old.email_confirmed_at is null and new.email_confirmed_at is not null)
+for each row when (old.email_confirmed_at is null and new.email_confirmed_at is not null
+  and coalesce(old.confirmation_sent_at, old.recovery_sent_at) is not null)
 execute function private.clear_unproven_password();
 
 -- supabase/schemas/jobs/commit_plan.sql
@@ -1058,6 +1136,27 @@ exception
   when sqlstate 'RM001' or unique_violation then return '{"stale": true}';
 end $$;
 
+-- supabase/schemas/jobs/delete_my_account.sql
+
+-- Deletes the caller's account, unless they are the last lead of programs with other members. It then names those.
+create function public.delete_my_account() returns json
+language plpgsql security definer set search_path = '' as $$
+declare
+  caller constant uuid := auth.uid();
+  leaderless json;
+begin
+  -- So that two leads who go at the same moment cannot each count on the other.
+  perform from public.programs where id in (select private.my_program_ids()) order by id for no key update;
+
+  select json_agg(json_build_object('id', p.id, 'name', p.name) order by p.name) into leaderless
+  from public.memberships me join public.programs p on p.id = me.program_id
+  where me.user_id = caller and me.status = 'active' and me.role = 'lead' and (
+    select not bool_or(role = 'lead') from public.memberships where program_id = p.id and status = 'active' and id <> me.id);
+
+  if leaderless is null then delete from auth.users where id = caller; end if;
+  return json_build_object('needing_a_lead', coalesce(leaderless, '[]'));
+end $$;
+
 -- supabase/schemas/jobs/devices.sql
 
 -- A token belongs to one account, so registering it takes it over. An account keeps its ten newest.
@@ -1178,9 +1277,21 @@ declare
   me constant uuid := (select id from public.memberships where program_id = home and user_id = caller and status = 'active');
   is_my_invitation constant boolean := kind = 'membership' and exists (select from private.my_invitations() i where i.id = target);
   program public.programs;
+  needs jsonb := request -> 'needs';
+  holdings jsonb;
 begin
   if caller is null then return '{"user": null}'; end if;
   select * into program from public.programs where id = home and (me is not null or is_my_invitation);
+
+  if me is not null and needs ? 'holdings' then
+    select coalesce(jsonb_agg(h), '[]'), needs || jsonb_strip_nulls(jsonb_build_object(
+      'assertions', array_agg(item_id) filter (where item_type = 'assertion'),
+      'deliverables', array_agg(item_id) filter (where item_type = 'deliverable'),
+      'decisions', array_agg(item_id) filter (where item_type = 'decision'),
+      'activities', array_agg(item_id) filter (where item_type = 'activity')))
+    into holdings, needs
+    from public.memberships m, private.holdings(m) h where m.id = target and m.program_id = home;
+  end if;
 
   return json_build_object(
     'user', json_build_object(
@@ -1197,9 +1308,10 @@ begin
     'me', me,
     'is_my_invitation', is_my_invitation,
     'rows', case
-      when me is not null then private.snapshot_rows(program, me, gate, request -> 'needs')
+      when me is not null then private.snapshot_rows(program, me, gate, needs)
       when is_my_invitation then json_build_object('memberships', array(select m from public.memberships m where id = target))
       else '{}' end,
+    'holdings', holdings,
     'last_save', case when me is not null then (
       select json_build_object(
         'by', (select name from public.memberships m where m.id = l.membership_id), 'at', l.at, 'is_mine', l.membership_id = me)
@@ -1246,25 +1358,92 @@ for each row execute function private.stamp_profile();
 
 -- supabase/schemas/jobs/notify.sql
 
--- Stores notices for the active members who want them, never for the actor, and returns what to push.
-create function private.notify(program uuid, actor uuid, notices jsonb) returns jsonb
+-- Stores notices for the active members who want them, never for the actor. Each joins the unread notification of its
+-- kind for its gate or item, which then counts as new.
+create function private.store_notices(program uuid, actor uuid, notices jsonb) returns void
 language plpgsql set search_path = '' as $$
-declare
-  stored jsonb;
 begin
-  if notices = '[]' then return notices; end if;
-  with inserted as (
-    insert into public.notifications (program_id, user_id, kind, item_type, item_id, title, once_key)
-    select program, m.user_id, n.kind, n.item_type, n.item_id, n.title, n.once_key
-    from jsonb_to_recordset(notices) n (membership_id uuid, kind text, item_type text, item_id uuid, title text, once_key text)
+  if notices = '[]' then return; end if;
+  with wanted as (
+    select m.user_id, n.*
+    from rows from (jsonb_to_recordset(notices) as (
+      membership_id uuid, kind text, item_type text, item_id uuid, milestone_id uuid, title text, once_key text)) with ordinality n
     join public.memberships m on m.id = n.membership_id and m.status = 'active' and m.id is distinct from actor
     join public.profiles p on p.user_id = m.user_id and p.push_enabled
     join public.programs g on g.id = program and g.id = m.program_id and not g.archived
-    on conflict do nothing
-    returning user_id, kind, item_type, item_id, title)
-  select coalesce(jsonb_agg(inserted), '[]') into stored from inserted;
-  return stored;
+  ), first_time as (
+    insert into public.notice_keys select user_id, program, once_key from wanted where once_key is not null
+    on conflict do nothing returning user_id, once_key)
+  insert into public.notifications as n (program_id, user_id, kind, milestone_id, item_type, item_id, title, item_ids, pushed)
+  select program, user_id, kind, milestone_id, (array_agg(item_type order by ordinality desc))[1],
+    (array_agg(item_id order by ordinality desc))[1], (array_agg(title order by ordinality desc))[1],
+    array_agg(item_id order by ordinality), false
+  from wanted where once_key is null or (user_id, once_key) in (select * from first_time)
+  group by user_id, kind, milestone_id, coalesce(milestone_id, item_id) order by user_id, min(ordinality)
+  on conflict (user_id, program_id, kind, group_id) where read_at is null do update
+  set id = default, created_at = default, item_type = excluded.item_type, item_id = excluded.item_id, title = excluded.title,
+    item_ids = n.item_ids || excluded.item_ids, pushed = false;
 end $$;
+
+-- Stores notices, and returns what is to be pushed in the program.
+create function private.notify(program uuid, actor uuid, notices jsonb) returns jsonb
+language plpgsql set search_path = '' as $$
+declare
+  pushes jsonb;
+begin
+  perform private.store_notices(program, actor, notices);
+  with claimed as (
+    update public.notifications n set pushed = true
+    where id = any (array(select id from public.notifications where program_id = program and not pushed for update skip locked))
+    returning id, user_id, kind, n as notification)
+  select coalesce(jsonb_agg(private.destination(notification) || jsonb_build_object('user_id', user_id, 'kind', kind) order by id), '[]')
+  into pushes from claimed;
+  return pushes;
+end $$;
+
+-- To the item's owner, its seat holders and those who commented before. The program's next command pushes it.
+create function private.announce_comment() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  title constant text := coalesce(
+    (select statement from public.assertions where id = new.assertion_id),
+    (select d.title from public.deliverables d where id = new.deliverable_id),
+    (select question from public.decisions where id = new.decision_id));
+begin
+  perform private.store_notices(new.program_id, new.membership_id, to_jsonb(array(
+    select jsonb_build_object('membership_id', member, 'kind', 'comment', 'item_type', new.parent_type, 'item_id', new.parent_id, 'title', title)
+    from (
+      select owner_id as member from public.deliverables where id = new.deliverable_id
+      union select approver_id from public.approvals where item_id = new.parent_id and item_type = new.parent_type
+      union select membership_id from public.assessments where assertion_id = any (
+        new.assertion_id || array(select id from public.assertions where parent_assertion_id = new.assertion_id))
+      union select membership_id from public.comments where parent_id = new.parent_id and parent_type = new.parent_type) concerned)));
+  return null;
+end $$;
+
+create trigger announce_comment after insert on public.comments
+for each row when (current_user = 'authenticated') execute function private.announce_comment();
+
+-- An invitee gets no notices, so what was prepared for them is announced when they accept.
+create function private.announce_waiting_work() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform private.store_notices(new.program_id, null, to_jsonb(array(
+    select to_jsonb(work) || jsonb_build_object('membership_id', new.id) from (
+      select 'assignment' as kind, 'assertion' as item_type, a.id as item_id, a.milestone_id, a.statement as title
+      from private.awaited_ratings s join public.assertions a on a.id = s.assertion_id where s.membership_id = new.id
+      union all
+      select 'assignment', 'deliverable', deliverable_id, null, title from private.open_commitments where person_id = new.id
+      union all
+      select 'approval', item_type, item_id, null, case item_type
+        when 'deliverable' then (select title from public.deliverables where id = item_id)
+        else (select question from public.decisions where id = item_id) end
+      from private.awaited_verdicts where approver_id = new.id) work)));
+  return null;
+end $$;
+
+create trigger announce_waiting_work after update on public.memberships
+for each row when (old.status = 'invited' and new.status = 'active') execute function private.announce_waiting_work();
 
 -- supabase/schemas/jobs/scores.sql
 
@@ -1361,21 +1540,115 @@ end $$;
 create trigger refuse_voided_comment before insert on public.comments
 for each row when (current_user = 'authenticated') execute function private.refuse_voided_comment();
 
+-- supabase/schemas/jobs/stale_notifications.sql
+
+-- A notification goes when its item does, and an unread one when what it says no longer holds. That an answer was set
+-- aside always stays.
+
+-- Takes items out of the notifications that stand for them. One that stood for nothing else goes.
+create function private.retract(notification_ids bigint[], items uuid[]) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if notification_ids = '{}' then return; end if;
+  delete from public.notifications where id = any (notification_ids) and item_ids <@ items;
+  update public.notifications n set (item_ids, item_id) = (
+    select array_agg(item order by place), (array_agg(item order by place desc))[1]
+    from unnest(n.item_ids) with ordinality i (item, place) where item <> all (items))
+  where id = any (notification_ids) and item_ids && items;
+end $$;
+
+create function private.item_gone() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  delete from public.notifications where group_id = old.id and program_id = old.program_id and kind <> 'set_aside';
+  if tg_table_name = 'assertions' then
+    perform private.retract(array(
+      select id from public.notifications
+      where group_id = old.milestone_id and program_id = old.program_id and kind <> 'set_aside'), array[old.id]);
+  end if;
+  return null;
+end $$;
+
+create trigger item_gone after delete on public.milestones for each row execute function private.item_gone();
+create trigger item_gone after delete on public.assertions for each row execute function private.item_gone();
+create trigger item_gone after delete on public.deliverables for each row execute function private.item_gone();
+create trigger item_gone after delete on public.decisions for each row execute function private.item_gone();
+
+create function private.unread_of(member uuid, gate_or_item uuid, kinds text[]) returns bigint[]
+language plpgsql stable set search_path = '' as $$
+begin
+  return array(
+    select n.id from public.memberships m join public.notifications n using (user_id, program_id)
+    where m.id = member and n.kind = any (kinds) and n.group_id = gate_or_item and n.read_at is null);
+end $$;
+
+-- A seat that is answered or taken away asks nothing more of its holder.
+create function private.seat_settled() returns trigger
+language plpgsql set search_path = '' as $$
+declare
+  requests bigint[];
+begin
+  if tg_table_name = 'approvals' then
+    perform private.retract(private.unread_of(old.approver_id, old.item_id, '{approval, complete}'), array[old.item_id]);
+    return null;
+  end if;
+  perform private.retract(private.unread_of(old.membership_id, old.milestone_id, '{assignment, rate_again}'), array[old.assertion_id]);
+  requests := private.unread_of(old.membership_id, old.milestone_id, '{reminder, confirm}');
+  if requests <> '{}' then
+    delete from public.notifications where id = any (requests)
+      and not exists (select from private.awaited_ratings where membership_id = old.membership_id and milestone_id = old.milestone_id);
+  end if;
+  return null;
+end $$;
+
+create trigger seat_settled after delete on public.assessments for each row execute function private.seat_settled();
+create trigger seat_answered after update on public.assessments
+for each row when (new.version > old.version) execute function private.seat_settled();
+create trigger seat_settled after delete on public.approvals for each row execute function private.seat_settled();
+create trigger seat_answered after update on public.approvals
+for each row when (new.version > old.version) execute function private.seat_settled();
+
+create function private.gate_moved_on() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  delete from public.notifications
+  where group_id = new.id and program_id = new.program_id and read_at is null and case kind
+    when 'set_aside' then false
+    when 'gate_passed' then new.state <> 'Passed'
+    when 'not_ready' then new.state <> 'NotReady' or not new.is_open
+    else not new.is_open end;
+  return null;
+end $$;
+
+create trigger gate_moved_on after update on public.milestones
+for each row when ((old.state, old.is_open) is distinct from (new.state, new.is_open)) execute function private.gate_moved_on();
+
 -- supabase/schemas/jobs/store_reminders.sql
 
--- Covers everything due within three days, not only on the third, so a missed run is made up for by the next.
+-- Commitments that are due within three days, and awaited answers 7 and 3 days before their gate. Each covers its whole
+-- span, not only its first day, so a missed run is made up for by the next.
 create function public.store_reminders(only_program uuid default null) returns jsonb
-language sql set search_path = '' as $$
-  select jsonb_build_object('pushes', coalesce(jsonb_agg(push), '[]'))
-  from (
-    select p.id, jsonb_agg(jsonb_build_object(
-      'membership_id', c.person_id, 'kind', 'due_soon', 'item_type', 'deliverable', 'item_id', c.deliverable_id,
-      'title', c.title, 'once_key', concat_ws(' ', c.id, to_char(c.due, 'YYYY-MM-DD')))) as notices
-    from public.programs p join private.open_commitments c on c.program_id = p.id
-    where c.due - (now() at time zone p.time_zone)::date between 0 and 3 and p.id = coalesce(only_program, p.id)
-    group by p.id) due,
-    jsonb_array_elements(private.notify(due.id, null, due.notices)) push;
-$$;
+language plpgsql set search_path = '' as $$
+declare
+  program record;
+  pushes jsonb := '[]';
+begin
+  for program in
+    select id, (now() at time zone time_zone)::date as today from public.programs where id = coalesce(only_program, id) and not archived
+  loop
+    pushes := pushes || private.notify(program.id, null, to_jsonb(array(
+      select to_jsonb(notice) from (
+        select person_id as membership_id, 'due_soon' as kind, 'deliverable' as item_type, deliverable_id as item_id,
+          null::uuid as milestone_id, title, concat_ws(' ', id, to_char(due, 'YYYY-MM-DD')) as once_key
+        from private.open_commitments where program_id = program.id and due between program.today and program.today + 3
+        union
+        select s.membership_id, 'reminder', 'milestone', m.id, m.id, m.name,
+          concat_ws(' ', 'gate', m.id, to_char(m.gate_date, 'YYYY-MM-DD'), m.gate_date <= program.today + 3)
+        from public.milestones m join private.awaited_ratings s on s.milestone_id = m.id
+        where m.program_id = program.id and m.gate_date between program.today and program.today + 7) notice)));
+  end loop;
+  return jsonb_build_object('pushes', pushes);
+end $$;
 
 -- supabase/schemas/access/functions.sql
 
@@ -1386,7 +1659,7 @@ grant select on all tables in schema private to authenticated, service_role;
 
 do $$
 declare
-  for_members constant text[] := '{load_snapshot, settle_command, register_device, revoke_device}';
+  for_members constant text[] := '{load_snapshot, settle_command, register_device, revoke_device, delete_my_account}';
   for_functions constant text[] := '{commit_plan, store_scores, store_reminders}';
   f record;
 begin
@@ -1420,7 +1693,7 @@ declare
     'deliverables', 'activities', 'decisions', 'approvals', 'follow_ups', 'comments', 'change_logs'];
   name text;
 begin
-  foreach name in array shared_tables || array['profiles', 'programs', 'notifications', 'command_receipts'] loop
+  foreach name in array shared_tables || array['profiles', 'programs', 'notifications', 'notice_keys', 'command_receipts'] loop
     execute format('alter table public.%I enable row level security', name);
     execute format('revoke all on public.%I from public, anon, authenticated', name);
     execute format('grant select, insert, update, delete on public.%I to service_role', name);

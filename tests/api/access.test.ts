@@ -61,6 +61,15 @@ const COMMANDS = [
   ['program.update', LEAD, change('program', { description: 'Changed' })],
   ['program.archive', LEAD, on('program', { archived: false })],
   ['member.invite', LEAD, (ids) => ({ target: ids.program, fields: { email: newEmail(), role: 'lead' } })],
+  ['program.push', MEMBERS, on('program')],
+  ['member.invite_many', LEAD, on('program', { role: 'lead', people: [{ email: newEmail(), name: null }] })],
+  [
+    'member.hand_over',
+    LEAD,
+    (ids) => ({ target: ids.member, receiver_id: ids.lead, milestone_id: null, with_objections: false }),
+  ],
+  ['assertion.assign_section', LEAD, (ids) => ({ target: ids.assertion, assignee_ids: [ids.member] })],
+  ['milestone.reorder', LEAD, (ids) => ({ target: ids.milestone, assertion_ids: [ids.assertion] })],
   ['member.set_role', LEAD, on('member', { role: 'lead' })],
   ['member.remove', LEAD, on('member')],
   ['member.respond', [], on('member', { accept: true })],
@@ -162,6 +171,7 @@ describe('commands', () => {
 const READS = {
   overview: on('program'),
   members: on('program'),
+  holdings: on('member'),
   choices: on('program'),
   link_choices: on('program', { kind: 'deliverable' }),
   worklist: on('program', { list: 'approvals' }),
@@ -198,7 +208,7 @@ describe('functions', () => {
         .sort();
     const reads = Object.keys({ ...READS, ...OWN_READS }).map((name) => `read_${name}`);
     expect(await callable('authenticated')).toEqual(
-      [...reads, 'load_snapshot', 'settle_command', 'register_device', 'revoke_device'].sort(),
+      [...reads, 'load_snapshot', 'settle_command', 'delete_my_account', 'register_device', 'revoke_device'].sort(),
     );
     expect(await callable('anon')).toEqual(['revoke_device']);
     expect(
@@ -253,10 +263,12 @@ const TABLES = {
   profiles: ['holder'],
   notifications: ['holder'],
   command_receipts: [],
+  notice_keys: [],
   push_devices: [],
 };
 
 describe('tables', () => {
+  beforeAll(() => who.lead.run({ type: 'milestone.remind', target: items.milestone, member_ids: [who.holder.seat] }));
   beforeAll(() =>
     who.holder.client.rpc('register_device', { token: randomUUID(), platform: 'ios', secret: randomUUID() }).then(),
   );

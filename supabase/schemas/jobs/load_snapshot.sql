@@ -97,9 +97,21 @@ declare
   me constant uuid := (select id from public.memberships where program_id = home and user_id = caller and status = 'active');
   is_my_invitation constant boolean := kind = 'membership' and exists (select from private.my_invitations() i where i.id = target);
   program public.programs;
+  needs jsonb := request -> 'needs';
+  holdings jsonb;
 begin
   if caller is null then return '{"user": null}'; end if;
   select * into program from public.programs where id = home and (me is not null or is_my_invitation);
+
+  if me is not null and needs ? 'holdings' then
+    select coalesce(jsonb_agg(h), '[]'), needs || jsonb_strip_nulls(jsonb_build_object(
+      'assertions', array_agg(item_id) filter (where item_type = 'assertion'),
+      'deliverables', array_agg(item_id) filter (where item_type = 'deliverable'),
+      'decisions', array_agg(item_id) filter (where item_type = 'decision'),
+      'activities', array_agg(item_id) filter (where item_type = 'activity')))
+    into holdings, needs
+    from public.memberships m, private.holdings(m) h where m.id = target and m.program_id = home;
+  end if;
 
   return json_build_object(
     'user', json_build_object(
@@ -116,9 +128,10 @@ begin
     'me', me,
     'is_my_invitation', is_my_invitation,
     'rows', case
-      when me is not null then private.snapshot_rows(program, me, gate, request -> 'needs')
+      when me is not null then private.snapshot_rows(program, me, gate, needs)
       when is_my_invitation then json_build_object('memberships', array(select m from public.memberships m where id = target))
       else '{}' end,
+    'holdings', holdings,
     'last_save', case when me is not null then (
       select json_build_object(
         'by', (select name from public.memberships m where m.id = l.membership_id), 'at', l.at, 'is_mine', l.membership_id = me)

@@ -6,10 +6,12 @@ import { DECISION_COMMANDS } from './decide/decisions.ts';
 import type { AnyDefinition } from './decide/define.ts';
 import { DELIVERABLE_COMMANDS } from './decide/deliverables.ts';
 import { FOLLOW_UP_COMMANDS } from './decide/followUps.ts';
+import { HAND_OVER_COMMANDS } from './decide/handOvers.ts';
 import { MEMBER_COMMANDS } from './decide/members.ts';
 import { MILESTONE_COMMANDS } from './decide/milestones.ts';
 import { PROGRAM_COMMANDS } from './decide/programs.ts';
 import { RATING_COMMANDS } from './decide/ratings.ts';
+import { SECTION_COMMANDS } from './decide/sections.ts';
 import { STEERING_COMMANDS } from './decide/steering.ts';
 import { VERDICT_COMMANDS } from './decide/verdicts.ts';
 import type { Refusal } from './refusal.ts';
@@ -17,9 +19,11 @@ import type { Refusal } from './refusal.ts';
 export const COMMANDS = [
   ...PROGRAM_COMMANDS,
   ...MEMBER_COMMANDS,
+  ...HAND_OVER_COMMANDS,
   ...MILESTONE_COMMANDS,
   ...STEERING_COMMANDS,
   ...ASSERTION_COMMANDS,
+  ...SECTION_COMMANDS,
   ...RATING_COMMANDS,
   ...FOLLOW_UP_COMMANDS,
   ...DELIVERABLE_COMMANDS,

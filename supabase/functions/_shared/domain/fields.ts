@@ -8,6 +8,7 @@ import { ACTIVITY_STATUSES, type GivenVerdict, type Rating, ROLES, WORKING_STATU
 import type { Refusal } from './refusal.ts';
 
 export const MAX_SEATS = 500;
+export const MAX_INVITEES = 500;
 export const MAX_OPTIONS = 20;
 const MAX_COMMENT = 2000;
 

@@ -1,3 +1,4 @@
+import type { z } from 'zod/v3';
 import { changedValues } from '../changes.ts';
 import { activityDatesProblem, mayUpdateActivity } from '../deliverable.ts';
 import { activityFields, activityProgressFields, count, id, valuesOf } from '../fields.ts';
@@ -11,6 +12,16 @@ import { about, logCreation, logDeletion, notify } from './trail.ts';
 
 const announce = (plan: Planner, person: Id | null | undefined, { deliverable_id, name }: Activity): void =>
   notify(plan, 'assignment', [person], { ...about.deliverable(plan.deliverables.get(deliverable_id)), title: name });
+
+export function updateActivity(plan: Planner, target: Id, given: Partial<z.output<typeof activityFields>>): Activity {
+  const activity = plan.activities.get(target);
+  const changes = changedValues(activity, given);
+  const after = { ...activity, ...changes };
+  requireKnown(plan, activity, changes);
+  check(activityDatesProblem(after));
+  announce(plan, changes.responsible_id, after);
+  return revise(plan, plan.activities, about.activity(after), changes);
+}
 
 const create = command(
   'activity.create',
@@ -41,15 +52,8 @@ const update = command(
         refuse('forbidden', 'Only the responsible person, the deliverable’s owner or a lead can update this.');
       }
       if (!Object.keys(given).every((field) => field in activityProgressFields.shape)) requireLead(plan);
-      const before = valuesOf(activityFields, activity);
-      requireVersion(plan, version, activity.version, before);
-
-      const changes = changedValues(before, given);
-      const after = { ...activity, ...changes };
-      requireKnown(plan, before, changes);
-      check(activityDatesProblem(after));
-      announce(plan, changes.responsible_id, after);
-      return revise(plan, plan.activities, about.activity(after), changes);
+      requireVersion(plan, version, activity.version, valuesOf(activityFields, activity));
+      return updateActivity(plan, target, given);
     },
   },
 );

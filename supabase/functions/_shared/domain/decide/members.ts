@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
-import { id, invitationFields } from '../fields.ts';
+import { id, invitationFields, MAX_INVITEES } from '../fields.ts';
+import { email, name } from '../input/text.ts';
 import { type Membership, ROLES } from '../model.ts';
 import { GONE, refuse } from '../refusal.ts';
 import { hasLeft } from '../seats.ts';
@@ -29,7 +30,11 @@ function keepALead(plan: Planner, member: Membership): void {
 }
 
 /** Needs the memberships at the address. For someone who is already there, it changes nothing. */
-export function inviteMember(plan: Planner, fields: z.output<typeof invitationFields>): Membership {
+export function inviteMember(
+  plan: Planner,
+  fields: z.output<typeof invitationFields>,
+  display_name: string | null = null,
+): Membership {
   const known = plan.memberships.where('email', fields.email);
   const current = known.find((member) => !hasLeft(member));
   if (current) return current;
@@ -38,7 +43,7 @@ export function inviteMember(plan: Planner, fields: z.output<typeof invitationFi
   const stamp = { invited_by: plan.me.id, invited_at: plan.now };
   const [earlier] = known.sort((a, b) => Date.parse(b.invited_at) - Date.parse(a.invited_at));
   if (earlier) return change(plan, plan.memberships.update(earlier.id, stamp), values);
-  const unbound = { user_id: null, display_name: null, name: fields.email };
+  const unbound = { user_id: null, display_name, name: display_name ?? fields.email };
   const member = plan.memberships.insert({ ...values, ...stamp, ...unbound, version: 1 });
   logCreation(plan, about.membership(member), values);
   return member;
@@ -51,6 +56,27 @@ const invite = command(
     by: 'lead',
     needs: ({ fields }) => ({ target: 'program', emails: [fields.email] }),
     rule: ({ fields }, plan) => inviteMember(plan, fields),
+  },
+);
+
+/** A name stands for its invitee until they accept under their own. */
+const inviteMany = command(
+  'member.invite_many',
+  {
+    target: id,
+    role: z.enum(ROLES),
+    people: z
+      .array(z.object({ email, name: name.nullable() }).strict())
+      .min(1)
+      .max(MAX_INVITEES, `Invite at most ${MAX_INVITEES} at once`),
+  },
+  {
+    by: 'lead',
+    needs: ({ people }) => ({ target: 'program', emails: people.map((person) => person.email) }),
+    rule({ role, people }, plan) {
+      for (const person of people) inviteMember(plan, { email: person.email, role }, person.name);
+      return plan.program;
+    },
   },
 );
 
@@ -107,4 +133,4 @@ const remove = command(
   },
 );
 
-export const MEMBER_COMMANDS = [invite, respond, setRole, remove] as const;
+export const MEMBER_COMMANDS = [invite, inviteMany, respond, setRole, remove] as const;

@@ -35,7 +35,7 @@ export type Notice = Pick<Subject, 'item_id' | 'milestone_id' | 'title'> & {
 export type Unlink = { item_type: 'deliverable' | 'decision' | 'activity'; field: string; id: Id };
 
 export type Planner = RowSets &
-  Pick<Snapshot, 'user' | 'now' | 'today' | 'is_my_invitation' | 'last_save' | 'past'> & {
+  Pick<Snapshot, 'user' | 'now' | 'today' | 'is_my_invitation' | 'holdings' | 'last_save' | 'past'> & {
     /** Both refuse the command unless its author is an active member. */
     readonly me: Membership;
     readonly program: Rows['programs'];

@@ -1,4 +1,5 @@
 // What `load_snapshot` is asked for a command, and what it answers.
+import type { Holding } from '../handOver.ts';
 import type { Day, Id, ItemType, SetAside, Timestamp, Trend } from '../model.ts';
 import type { Result, Theirs } from '../refusal.ts';
 import type { Rows, Table, TABLE_OF } from './tables.ts';
@@ -16,6 +17,8 @@ export type Needs = Partial<Record<(typeof TABLE_OF)[ItemType], Id[]>> & {
   dependants?: boolean;
   /** Everything in the target milestone. */
   gate?: boolean;
+  /** What the target member can hand over, with those items. */
+  holdings?: boolean;
 };
 
 export type SnapshotRequest = { id: Id; kind: ItemType | null; target: Id | null; needs: Needs };
@@ -33,6 +36,7 @@ export type Snapshot = {
   me: Id | null;
   is_my_invitation: boolean;
   rows: { [T in Table]?: Rows[T][] };
+  holdings: Holding[] | null;
   last_save: Pick<Theirs, 'by' | 'at' | 'is_mine'> | null;
   /** What only the log and the trend know of a gate. `was_contested` covers records, objections and concerns. */
   past: { set_aside: SetAside[]; trend: Trend; was_rated: boolean; was_contested: boolean } | null;
