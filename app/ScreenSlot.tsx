@@ -1,5 +1,6 @@
 import { type Route, useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Covered } from '@/components/common/Covered';
 import { currentTabIndex } from './MainTabs';
 
@@ -7,8 +8,9 @@ type Props = { route: Route<string, { id?: string } | undefined>; children: Reac
 
 export function ScreenSlot({ route, children }: Props): ReactNode {
   // The web keeps earlier tabs in the stack for the browser's Back. They are drawn again when it leads there.
-  const inEarlierTab = useNavigationState(({ routes }) =>
-    routes.slice(0, currentTabIndex(routes)).some(({ key }) => key === route.key),
+  const inEarlierTab = useNavigationState(
+    ({ routes }) =>
+      Platform.OS === 'web' && routes.slice(0, currentTabIndex(routes)).some(({ key }) => key === route.key),
   );
   // The navigator reuses a route for another item of its kind, and nothing of one item may carry over to the next.
   return !inEarlierTab && <Covered key={route.params?.id}>{children}</Covered>;

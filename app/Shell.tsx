@@ -1,5 +1,5 @@
 import type { NavigationHelpers, NavigationState, ParamListBase } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeAllSheets } from '@/components/common/openSheets';
@@ -17,6 +17,11 @@ type Props = { state: NavigationState; navigation: NavigationHelpers<ParamListBa
 export function Shell({ state, navigation, children }: Props): ReactNode {
   const { sidebar } = useLayout();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const route = state.routes[state.index];
+
+  // No sheet stays over another screen, whatever leads there: the browser's Forward, say.
+  useLayoutEffect(() => closeAllSheets, [route?.key]);
+
   usePush(({ item_type, item_id }) => {
     closeAllSheets();
     navigation.navigate(DETAIL_ROUTES[item_type], { id: item_id });
@@ -36,7 +41,7 @@ export function Shell({ state, navigation, children }: Props): ReactNode {
         <View role="main" className="flex-1">
           {children}
         </View>
-        {!sidebar && !WITHOUT_TABS.includes(state.routes[state.index]?.name ?? '') && tabs}
+        {!sidebar && !WITHOUT_TABS.includes(route?.name ?? '') && tabs}
       </View>
     </KeyboardAvoidingView>
   );

@@ -13,26 +13,15 @@ export function forgetLink(): void {
   if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
 }
 
-/** A link that reaches the running app, or the browser's Back and Forward. */
-function onOutsideLink(listener: (url: string) => void): () => void {
-  if (Platform.OS !== 'web') {
-    const links = Linking.addEventListener('url', ({ url }) => listener(url));
-    return () => links.remove();
-  }
-  const onMove = (): void => listener(window.location.href);
-  window.addEventListener('popstate', onMove);
-  return () => window.removeEventListener('popstate', onMove);
-}
-
 export function holdLinks(): () => void {
-  const stopListening = onOutsideLink((url) => {
+  const links = Linking.addEventListener('url', ({ url }) => {
     closeAllSheets();
     // Once signed in, the navigator hears links itself.
     if (!session.getState().userId) held = url;
   });
   const unsubscribe = session.subscribe((now, before) => before.userId && now.userId === undefined && forgetLink());
   return () => {
-    stopListening();
+    links.remove();
     unsubscribe();
     // Android can start the app again, from another link, without loading its code again.
     held = undefined;

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import logins from '@/dev/logins.json';
@@ -77,6 +78,11 @@ test('each screen needs one request, even from a cold start', async ({ open }) =
     ).toEqual([]);
     await app.page.close();
   }
+});
+
+test('H2: the iOS project gets a scene manifest', () => {
+  const { ios } = JSON.parse(execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json']));
+  expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
 });
 
 test('the release build holds both phone bundles, the given settings, and nothing from dev/', () => {
