@@ -30,6 +30,7 @@ export function SheetLayer({ id, title, onClose, footer, children }: SheetProps 
 
   return (
     <View
+      collapsable={false}
       aria-hidden={covered}
       {...(Platform.OS === 'web' ? { inert: covered } : { onAccessibilityEscape: onClose })}
       className={`absolute inset-0 items-center ${wide ? 'justify-center pb-6' : 'justify-end'}`}
