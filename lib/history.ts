@@ -1,11 +1,13 @@
 // The change log in plain words.
+import { format, isThisYear, isToday, isYesterday } from 'date-fns';
 import { groupBy, without } from '@domain/lists';
 import type { FieldValue, Id, ItemType, People } from '@domain/model';
-import { RECORD_ACTIONS } from '@domain/record';
+import { isReview, RECORD_ACTIONS } from '@domain/record';
 import type { Tone } from '@/constants/colors';
 import { type FieldName, FIELDS, inFieldOrder } from '@/constants/fields';
 import { type IconName, isState, RECORD_LOOKS, SET_ASIDE_NOUNS, STATES } from '@/constants/states';
-import { counted, formatPct, listed, nameOf, type Names } from './format';
+import { isolate } from './bidi';
+import { counted, formatPct, formatTime, listed, nameOf, type Names } from './format';
 import type { LoggedChange, Save } from './reads/history';
 
 /** One thing that happened to one item. */
@@ -19,6 +21,8 @@ export type Happening = {
   /** The comment that a changed answer had before. */
   earlier?: string | null;
   notes?: string[];
+  /** Who did it, where the headline does not say. */
+  by?: string;
 };
 
 type Context = {
@@ -31,7 +35,7 @@ type Context = {
 
 const LISTS = ['list', 'links', 'people'];
 
-const quoted = (words: string | null | undefined): string[] => (words ? [`“${words}”`] : []);
+const quoted = (words: string | null | undefined): string[] => (words ? [`“${isolate(words)}”`] : []);
 const lookOf = (state: string | null): (typeof STATES)['Ready'] => STATES[state && isState(state) ? state : 'Unrated'];
 const listIn = (logged: string | null | undefined): string[] => JSON.parse(logged ?? '[]');
 
@@ -41,10 +45,10 @@ function settingAside(who: string, people: People, change: LoggedChange): Happen
     headline: `${who} set aside ${noun === 'objection' ? 'an' : 'a'} ${noun}`,
     icon: 'ban',
     tone: 'warn',
-    about: `${nameOf(people, change.seat_id ?? '')}, on “${change.title}”:`,
+    about: `${isolate(nameOf(people, change.seat_id ?? ''))}, on “${isolate(change.title ?? '')}”:`,
     notes: [
       ...quoted(change.detail?.comment),
-      change.new_value ? `Reason: ${change.new_value}` : 'No reason was recorded.',
+      change.new_value ? `Reason: ${isolate(change.new_value)}` : 'No reason was recorded.',
     ],
   };
 }
@@ -72,9 +76,10 @@ function steering({ who, people, changes, find }: Context): Happening | undefine
   const action = RECORD_ACTIONS.find((one) => one === record?.new_value);
   if (record && action) {
     const { label, icon } = RECORD_LOOKS[action];
+    const { readiness_pct = null, comment } = record.detail ?? {};
     const asked = find('asked_to_confirm') ? ['Everyone was asked to confirm their answers.'] : [];
-    const headline = `${who}: ${label} at ${formatPct(record.detail?.readiness_pct ?? null)}`;
-    return { headline, icon, tone: 'accent', notes: [...quoted(record.detail?.comment), ...asked] };
+    const headline = `${isReview(action) ? 'Review: ' : ''}${label}${readiness_pct === null ? '' : ` at ${formatPct(readiness_pct)}`}`;
+    return { headline, icon, tone: 'accent', notes: [...(comment ? [comment] : []), ...asked], by: who };
   }
   const followUp = find('follow_up');
   if (followUp) {
@@ -160,7 +165,7 @@ function edit(context: Context): Happening {
 }
 
 export function happeningsIn({ membership_id, changes: all }: Save, people: People): Happening[] {
-  const who = nameOf(people, membership_id);
+  const who = isolate(nameOf(people, membership_id));
   const setAside = all.filter(({ field }) => field === 'set_aside');
   const byItem = groupBy(without(all, setAside), (change) => change.item_id);
   return [
@@ -178,4 +183,10 @@ export function happeningsIn({ membership_id, changes: all }: Save, people: Peop
       return rating(context) ?? steering(context) ?? edit(context);
     }),
   ];
+}
+
+/** "Today 09:12". A gate tells its story `byDay`, so there anything before yesterday is just "20 Jan". */
+export function whenSaved({ at }: Pick<Save, 'at'>, byDay: boolean): string {
+  if (byDay && !isToday(at) && !isYesterday(at)) return format(at, isThisYear(at) ? 'd MMM' : 'd MMM yyyy');
+  return formatTime(at).replace(/^./, (letter) => letter.toUpperCase());
 }

@@ -17,12 +17,14 @@ export const upTo = (trend: Trend, today: Day, readiness_pct: number | null): Tr
   { day: today, readiness_pct },
 ];
 
-/** "+12 points" and "in 7 days", or over fewer days while the trend is younger. Null on its first day. */
-export function trendChange(trend: Trend, today: Day): { points: number; amount: string; period: string } | null {
+export type TrendChange = { points: number; amount: string; period: string };
+
+/** "+12 points" and "in 7 days", or over fewer days while the trend is younger. Null on its first day, and without a score. */
+export function trendChange(trend: Trend, today: Day): TrendChange | null {
   const points = scored(trend);
   const weekAgo = addDays(today, -WINDOW_DAYS);
   const [from, to] = [points.findLast(({ day }) => day <= weekAgo) ?? points[0], points.at(-1)];
-  if (!from || !to || from.day >= today) return null;
+  if (!from || !to || from.day >= today || trend.at(-1)?.readiness_pct === null) return null;
   const gain = to.pct - from.pct;
   return {
     points: gain,

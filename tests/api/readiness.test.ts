@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { scoreOf } from '@domain/readiness';
 import { gateSeats } from '@/lib/reads/assertion';
-import { gateOf } from '@/lib/reads/milestone';
-import { overlaySeating } from '@/lib/reads/seats';
+import { gateOf, overlayMilestone } from '@/lib/reads/milestone';
+import { previewOf } from '@/lib/reads/overlay';
 import { edit, inDays, newProgram, rating, rounds, sql, times } from '../support/world';
 
 async function seated() {
@@ -12,7 +12,7 @@ async function seated() {
   return { program, lead: program.lead, rater, assertion: await program.assertion({ assignee_ids: [rater.seat] }) };
 }
 
-test('fifty simultaneous raters all succeed, and the stored score is exact', async () => {
+test('fifty simultaneous raters all succeed, and the stored score and the trend are exact', async () => {
   const program = await newProgram();
   const raters = await Promise.all(times(50, (index) => program.join(`Rater ${index}`)));
   const assertion = await program.assertion({ assignee_ids: raters.map(({ seat }) => seat) });
@@ -25,6 +25,7 @@ test('fifty simultaneous raters all succeed, and the stored score is exact', asy
     state: 'Ready',
     breakdown: { Ready: 37, Concerns: 13, Unrated: 0 },
   });
+  expect((await program.lead.read('milestone', { target: program.gate })).trend.at(-1).readiness_pct).toBe(87);
 });
 
 test('a repeated command acts once, at the same moment or after a newer one', async () => {
@@ -59,7 +60,7 @@ test('a rating racing Passed is in the frozen record or refused', async () => {
   }
 });
 
-test('a gate with more than 1,000 ratings counts them all', async () => {
+test('a gate with more than 1,000 ratings counts them all, and its read packs them without loss', async () => {
   const { program, lead, rater, assertion } = await seated();
   const members = await sql`
     insert into memberships (program_id, email, role, status)
@@ -68,7 +69,18 @@ test('a gate with more than 1,000 ratings counts them all', async () => {
   await sql`update assessments set value = 'Ready' where milestone_id = ${program.gate} and membership_id <> ${rater.seat}`;
   await rater.run(rating(assertion, 'NotReady'));
   expect(await program.standing()).toMatchObject({ state: 'NotReady', breakdown: { Ready: 1200, NotReady: 1 } });
-  expect((await lead.read('milestone', { target: program.gate })).seats).toHaveLength(1201);
+
+  const read = await lead.read('milestone', { target: program.gate });
+  const { seats: rows } = await lead.read('assertion', { target: assertion });
+  const sorted = (seats) => seats.map((seat) => JSON.stringify({ ...seat, updated_at: null })).sort();
+  expect(sorted(gateOf(read).seats)).toEqual(sorted(rows));
+  expect(JSON.stringify([read.seats, read.packed]).length).toBeLessThan(JSON.stringify(rows).length / 4);
+  expect((await rater.read('milestone', { target: program.gate })).seats).toMatchObject([{ value: 'NotReady' }]);
+
+  const work = edit('assertion', assertion, { assignee_ids: [rater.seat, lead.seat] });
+  const queued = gateOf(overlayMilestone(read, previewOf(work)));
+  await lead.run(work);
+  expect(queued.milestone.breakdown).toEqual((await program.standing()).breakdown);
 });
 
 test('the Milestone and Assertion reads hold enough to work out the stored score', async () => {
@@ -153,12 +165,13 @@ test.each([
   [false, 200],
   [true, 409],
 ])('a lead’s own rating counts as seen; with another in between (%s), passing answers %i', async (between, status) => {
-  const { lead, gate, assertion, join, passing } = await newProgram();
+  const { lead, assertion, join, passing } = await newProgram();
   const colleague = await join();
   const work = rating(await assertion({ assignee_ids: [lead.seat, colleague.seat] }));
-  const cached = await lead.read('milestone', { target: gate });
+  const unseated = await assertion();
+  const asSeen = await passing();
   if (between) await colleague.run(work);
-  const { version } = await lead.run(work);
-  const { seats_revision } = overlaySeating(cached, { work, version, at: 0, about: { milestone_id: gate } }).milestone;
-  expect((await lead.attempt({ ...(await passing()), seats_revision })).status).toBe(status);
+  await lead.run(work);
+  await lead.run(rating(unseated));
+  expect((await lead.attempt(asSeen)).status).toBe(status);
 });

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deliverableShifts } from '@domain/basis';
-import { familiesOf, seatless } from '@domain/gate';
-import { milestoneReadiness } from '@domain/readiness';
+import { familiesOf, pooledSeats, seatless } from '@domain/gate';
+import { milestoneReadiness, scoreOf } from '@domain/readiness';
+import { stepsToReady } from '@domain/steps';
 import cases from './readiness.json';
 
 const seat = fc.constantFrom('Ready', 'Concerns', 'NotReady', null);
@@ -25,6 +26,42 @@ test('the steps to Ready are the fewest that any choice of seats needs', () => {
       expect(milestoneReadiness(seats).stepsToReady).toBe(fewest);
     }),
   );
+});
+
+/** Sections, each a list of assertions with the first as their parent, each a list of ratings. Member 0 has left. */
+function gateFrom(sections) {
+  const assertions = sections.flatMap((rows, s) =>
+    rows.map((values, r) => ({ id: `${s}.${r}`, parent_assertion_id: r ? `${s}.0` : null, values })),
+  );
+  const seats = assertions.flatMap(({ id, values }) =>
+    values.map((value, member) => ({ assertion_id: id, membership_id: String(member), value })),
+  );
+  return { assertions, seats, steps: stepsToReady(familiesOf(assertions, seats), { 0: { status: 'removed' } }) };
+}
+
+test('doing exactly the listed steps gives each promised figure, and Ready with the last and no sooner', () => {
+  const section = fc.array(fc.array(seat, { maxLength: 3 }), { minLength: 1, maxLength: 4 });
+  fc.assert(
+    fc.property(fc.array(section, { minLength: 1, maxLength: 6 }), (sections) => {
+      const { assertions, seats, steps } = gateFrom(sections);
+      const score = () => scoreOf(pooledSeats(familiesOf(assertions, seats)));
+      for (const step of steps) {
+        expect(score().state).not.toBe('Ready');
+        if (step.seats.length === 0) seats.push({ assertion_id: step.assertion.id, value: 'Ready' });
+        for (const { membership_id } of step.seats)
+          seats.find((one) => one.assertion_id === step.assertion.id && one.membership_id === membership_id).value =
+            'Ready';
+        expect(score().readiness_pct).toBe(step.pct);
+      }
+      expect(score().state).toBe('Ready');
+    }),
+  );
+});
+
+test('a leaver’s concern is a step only where Ready is out of reach without it', () => {
+  const listed = (sections) => gateFrom(sections).steps.map(({ assertion, pct }) => [assertion.id, pct]);
+  expect(listed([[['Concerns']], [['Ready', 'Concerns']], [['Ready']]])).toEqual([['1.0', 83]]);
+  expect(listed([[['Concerns']], [['Ready']]])).toEqual([['0.0', 100]]);
 });
 
 test('order and repetition of seats change neither score nor state', () => {

@@ -10,6 +10,7 @@ begin
     select json_build_object(
       'program', private.program_frame(record.program_id),
       'details', record.details,
+      'unconfirmed', jsonb_array_length(jsonb_path_query_array(record.answers, '$[*].seats[*].unconfirmed')),
       'answers', coalesce(json_agg(assertion order by place) filter (where earlier < 200), '[]'),
       'next', (min(place) filter (where earlier >= 200))::text)
     from (

@@ -6,30 +6,23 @@ export const READY_FROM_PCT = 80;
 export type PooledSeats = readonly (readonly (Rating | null)[])[];
 export type Readiness = { pct: number | null; state: ScoredState; stepsToReady: number | null };
 export type Score = { readiness_pct: number | null; state: ScoredState; breakdown: Breakdown };
-/** The seats that must turn Ready, by their place in the pools, and the score once they have. */
-export type PathToReady = { steps: { pool: number; seat: number }[]; pct: number };
+/** A seat by its place in the pools, and what the gate gains when it turns Ready. */
+type Turn = { pool: number; seat: number; gain: bigint };
+/** The seats that must turn Ready, and the score once some of their gains are made. */
+export type PathToReady = { turns: Turn[]; pctWith(gain: bigint): number };
 
-const halfPoints = (rating: Rating | null): bigint => (rating === 'Ready' ? 2n : rating === 'Concerns' ? 1n : 0n);
-
-type WeighedSeat = { pool: number; seat: number; objects: boolean; earned: bigint; gain: bigint };
+const halfPoints = (rating: Rating | null): number => (rating === 'Ready' ? 2 : rating === 'Concerns' ? 1 : 0);
 
 // Whole numbers over a common denominator: floating point rounds 57.5 down.
-function weigh(seats: PooledSeats): { weighed: WeighedSeat[]; earned: bigint; toPct: (points: bigint) => number } {
+function weigh(seats: PooledSeats): Pick<PathToReady, 'pctWith'> & { weightIn(pool: PooledSeats[number]): bigint } {
   const sizes = new Set(seats.map((pool) => pool.length || 1));
   const common = [...sizes].reduce((product, size) => product * BigInt(size), 1n);
   const full = 2n * common * BigInt(seats.length);
-  const weighed = seats.flatMap((ratings, pool) => {
-    const weight = common / BigInt(ratings.length || 1);
-    return ratings.map((rating, seat) => {
-      const earned = halfPoints(rating) * weight;
-      return { pool, seat, objects: rating === 'NotReady', earned, gain: 2n * weight - earned };
-    });
-  });
-  return {
-    weighed,
-    earned: weighed.reduce((sum, seat) => sum + seat.earned, 0n),
-    toPct: (points) => Number((200n * points + full) / (2n * full)),
-  };
+  const weightIn = (pool: PooledSeats[number]): bigint => common / BigInt(pool.length || 1);
+  const earned = seats
+    .map((pool) => weightIn(pool) * BigInt(pool.reduce((sum, rating) => sum + halfPoints(rating), 0)))
+    .reduce((sum, points) => sum + points, 0n);
+  return { weightIn, pctWith: (gain) => Number((200n * (earned + gain) + full) / (2n * full)) };
 }
 
 export function breakdownOf(ratings: readonly (Rating | null)[]): Breakdown {
@@ -49,30 +42,39 @@ export function scoredState({ readiness_pct, breakdown }: Omit<Score, 'state'>):
 export function scoreOf(seats: PooledSeats): Score {
   const breakdown = breakdownOf(seats.flat());
   if (seats.length === 0) return { readiness_pct: null, state: 'Open', breakdown };
-  const { earned, toPct } = weigh(seats);
-  const pct = toPct(earned);
+  const pct = weigh(seats).pctWith(0n);
   return { readiness_pct: pct, state: scoredState({ readiness_pct: pct, breakdown }), breakdown };
 }
 
 /** Every objection, then the largest gains. Null when seatless assertions keep Ready out of reach. */
-export function pathToReady(seats: PooledSeats): PathToReady | null {
+export function pathToReady(
+  seats: PooledSeats,
+  isLastResort: (pool: number, seat: number) => boolean = () => false,
+): PathToReady | null {
   if (seats.length === 0) return null;
-  const { weighed, earned, toPct } = weigh(seats);
-  const candidates = weighed
-    .filter((seat) => seat.gain > 0n)
-    .sort((a, b) => Number(b.objects) - Number(a.objects) || Number(b.gain > a.gain) - Number(b.gain < a.gain));
+  const { weightIn, pctWith } = weigh(seats);
+  const [objections, usual, lastResorts]: [Turn[], Turn[], Turn[]] = [[], [], []];
+  seats.forEach((ratings, pool) => {
+    const weight = weightIn(ratings);
+    ratings.forEach((rating, seat) => {
+      if (rating === 'Ready') return;
+      const kind = rating === 'NotReady' ? objections : isLastResort(pool, seat) ? lastResorts : usual;
+      kind.push({ pool, seat, gain: weight * BigInt(2 - halfPoints(rating)) });
+    });
+  });
 
-  const steps: PathToReady['steps'] = [];
-  let points = earned;
-  for (const { pool, seat, objects, gain } of candidates) {
-    if (!objects && toPct(points) >= READY_FROM_PCT) break;
-    steps.push({ pool, seat });
-    points += gain;
+  const largestFirst = (a: Turn, b: Turn): number => Number(b.gain > a.gain) - Number(b.gain < a.gain);
+  const turns = objections.sort(largestFirst);
+  let gained = turns.reduce((sum, { gain }) => sum + gain, 0n);
+  for (const turn of [...usual.sort(largestFirst), ...lastResorts.sort(largestFirst)]) {
+    if (pctWith(gained) >= READY_FROM_PCT) break;
+    turns.push(turn);
+    gained += turn.gain;
   }
-  return toPct(points) >= READY_FROM_PCT ? { steps, pct: toPct(points) } : null;
+  return pctWith(gained) >= READY_FROM_PCT ? { turns, pctWith } : null;
 }
 
 export function milestoneReadiness(seats: PooledSeats): Readiness {
   const { readiness_pct: pct, state } = scoreOf(seats);
-  return { pct, state, stepsToReady: pathToReady(seats)?.steps.length ?? null };
+  return { pct, state, stepsToReady: pathToReady(seats)?.turns.length ?? null };
 }

@@ -103,6 +103,8 @@ export type RecordSummary = z.output<typeof recordSummarySchema>;
 export type RecordedAssertion = z.output<typeof recordedAssertionSchema>;
 export type RecordDetails = z.output<typeof recordDetailsSchema>;
 
+export const isReview = (action: RecordAction): boolean => REVIEW_KINDS.some((kind) => kind === action);
+
 /** Everything that a record is made from. Assertions are in the gate's order, and basis changes oldest first. */
 export type WholeGate = {
   program: Pick<Program, 'name' | 'time_zone'>;

@@ -24,12 +24,9 @@ export function tellRaters(plan: Planner, kind: NotificationKind, gate: Gate): v
   notify(plan, kind, raters, about.milestone(gate));
 }
 
-/** The seats whose holders can still answer. */
-const heldSeats = (plan: Planner, gate: Gate): Rows['assessments'][] =>
-  plan.assessments.where('milestone_id', gate.id).filter((seat) => !hasLeft(plan.memberships.get(seat.membership_id)));
-
+/** A leaver's answer is marked too, so that it never passes for confirmed. */
 function askEveryone(plan: Planner, gate: Gate): void {
-  const rated = heldSeats(plan, gate).filter((seat) => seat.value !== null);
+  const rated = plan.assessments.where('milestone_id', gate.id).filter((seat) => seat.value !== null);
   for (const seat of rated) plan.assessments.update(seat.id, { asked_again: seat.asked_again ?? 'confirm' });
   plan.milestones.update(gate.id, { confirm_asked_at: plan.now });
   logChanges(plan, about.milestone(gate), {}, { asked_to_confirm: rated.length });
@@ -41,10 +38,14 @@ function askEveryone(plan: Planner, gate: Gate): void {
   );
 }
 
-/** A record is of the gate that its author was looking at. */
+/** A record is of the gate that its author was looking at, with their own ratings that were still on their way. */
 function gateAsSeen(plan: Planner, target: Id, seatsRevision: number): Gate {
   const gate = openMilestone(plan, target);
-  if (seatsRevision !== gate.seats_revision)
+  // A rating moves the gate on by one revision, and has that revision as its version.
+  const ownSince = plan.assessments
+    .where('milestone_id', target)
+    .filter((seat) => seat.membership_id === plan.me.id && seat.value !== null && seat.version > seatsRevision);
+  if (seatsRevision + ownSince.length !== gate.seats_revision)
     refuse('conflict', 'Ratings changed since you looked. Check them, then confirm again.');
   return gate;
 }
@@ -62,11 +63,13 @@ const remind = command(
     needs: wholeGate,
     rule({ target, member_ids }, plan) {
       const gate = openMilestone(plan, target);
-      const awaited = heldSeats(plan, gate).filter((seat) =>
-        awaitsAnswer(seat, plan.assertions.get(seat.assertion_id)),
-      );
+      const awaited = plan.assessments
+        .where('milestone_id', target)
+        .filter((seat) => awaitsAnswer(seat, plan.assertions.get(seat.assertion_id)));
       const chosen = new Set(member_ids);
-      const people = [...new Set(awaited.map((seat) => seat.membership_id))].filter((member) => chosen.has(member));
+      const people = [...new Set(awaited.map((seat) => seat.membership_id))].filter(
+        (member) => chosen.has(member) && !hasLeft(plan.memberships.get(member)),
+      );
       for (const seat_id of people)
         logChanges(plan, { ...about.milestone(gate), seat_id }, {}, { reminded: people.length });
       notify(plan, 'reminder', people, about.milestone(gate), `reminder ${gate.id} ${plan.today}`);
