@@ -3,71 +3,81 @@ import { isOpen } from '@domain/gate';
 import { Callout } from '@/components/common/Callout';
 import { Columns } from '@/components/common/Columns';
 import { FullTitle } from '@/components/common/Header';
-import { IconButton } from '@/components/common/IconButton';
 import { Section } from '@/components/common/Section';
 import { NewAssertion } from '@/components/editors/AssertionEditor';
+import { FollowUpHost } from '@/components/editors/FollowUpHost';
 import { MilestoneEditor } from '@/components/editors/MilestoneEditor';
 import { AssertionList } from '@/components/milestone/AssertionList';
-import { GateDecision } from '@/components/milestone/GateDecision';
+import { Conditions } from '@/components/milestone/Conditions';
+import { DueList } from '@/components/milestone/DueList';
+import { GateBar } from '@/components/milestone/GateBar';
+import { type GateChoice, GateMenu } from '@/components/milestone/GateMenu';
 import { GateRecords } from '@/components/milestone/GateRecords';
 import { InTheWay } from '@/components/milestone/InTheWay';
 import { ScoreCard } from '@/components/milestone/ScoreCard';
+import { AfterFirstPaint } from '@/components/shared/AfterFirstPaint';
 import { Body } from '@/components/shared/Body';
 import { Saves } from '@/components/shared/history/History';
 import { Screen } from '@/components/shared/Screen';
 import { StrandedDrafts } from '@/components/shared/sync/DraftList';
 import { Unloaded } from '@/components/shared/Unloaded';
 import { useRead } from '@/hooks/useRead';
-import { gateOf } from '@/lib/reads/milestone';
-import { canManage } from '@/lib/reads/parts';
+import { gateOf, maySteer } from '@/lib/reads/milestone';
 import type { ScreenProps } from './props';
 
 export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode {
   const read = useRead('milestone', { target: route.params.id });
   const gate = useMemo(() => read.data && gateOf(read.data), [read.data]);
-  const [sheet, setSheet] = useState<'edit' | 'assertion' | null>(null);
+  const [sheet, setSheet] = useState<GateChoice | null>(null);
   if (!gate) return <Unloaded read={read} title="Milestone" />;
 
   const { program, milestone } = gate;
-  const manages = canManage(program) && !milestone.deleted_at;
+  const open = isOpen(milestone);
   const close = (): void => setSheet(null);
+  const closedForms = open ? /^reopen:/ : /^(pass|review):/;
+  const records = gate.records.length > 0 && <GateRecords gate={gate} />;
   return (
     <Screen
       read={read}
       eyebrow={program.name}
       title={milestone.name}
       parent={{ name: 'Overview', params: { id: program.id } }}
-      actions={manages && <IconButton label="Edit milestone" icon="pencil" onPress={() => setSheet('edit')} />}
+      actions={<GateMenu gate={gate} onChoose={setSheet} />}
     >
-      <Body read={read} wide>
-        <FullTitle title={milestone.name} />
-        {milestone.deleted_at && (
-          <Callout
-            tone="muted"
-            heading={{ title: 'Deleted', icon: 'trash-o' }}
-            text="This gate counts nowhere. It is kept for the record."
+      <FollowUpHost data={gate}>
+        <Body read={read} wide>
+          <FullTitle title={milestone.name} />
+          {milestone.deleted_at && (
+            <Callout
+              tone="muted"
+              heading={{ title: 'Deleted', icon: 'trash-o' }}
+              text="This gate counts nowhere. It is kept for the record."
+            />
+          )}
+          <StrandedDrafts itemId={milestone.id} isReachable={(_id, key) => maySteer(gate) && !closedForms.test(key)} />
+          <Columns
+            main={
+              <>
+                <ScoreCard gate={gate} />
+                {open && gate.families.length > 0 && <InTheWay gate={gate} />}
+                <Conditions gate={gate} />
+                {!open && records}
+              </>
+            }
+            side={
+              <AfterFirstPaint>
+                <AssertionList gate={gate} onChoose={setSheet} />
+                <DueList gate={gate} />
+                <Section title="What changed" icon="history">
+                  <Saves kind="milestone" id={milestone.id} title={milestone.name} first={gate.history} />
+                </Section>
+                {open && records}
+              </AfterFirstPaint>
+            }
           />
-        )}
-        <StrandedDrafts itemId={milestone.id} isReachable={() => manages} />
-        <Columns
-          main={
-            <>
-              <ScoreCard gate={gate} />
-              {isOpen(milestone) && gate.families.length > 0 && <InTheWay gate={gate} />}
-              {gate.records.length > 0 && <GateRecords gate={gate} />}
-            </>
-          }
-          side={
-            <>
-              <AssertionList gate={gate} onAdd={() => setSheet('assertion')} />
-              <Section title="What changed" icon="history">
-                <Saves kind="milestone" id={milestone.id} title={milestone.name} first={gate.history} />
-              </Section>
-              {manages && <GateDecision gate={gate} />}
-            </>
-          }
-        />
-      </Body>
+        </Body>
+        <GateBar gate={gate} />
+      </FollowUpHost>
       {sheet === 'edit' && <MilestoneEditor data={gate} onClose={close} />}
       {sheet === 'assertion' && <NewAssertion data={gate} onClose={close} />}
     </Screen>

@@ -7,7 +7,7 @@ import { NewMilestone } from '@/components/editors/MilestoneEditor';
 import { ProgramEditor } from '@/components/editors/ProgramEditor';
 import { Figures } from '@/components/overview/Figures';
 import { NextGate } from '@/components/overview/NextGate';
-import { ArchivedNotice, UnassignedFlag } from '@/components/overview/Notices';
+import { ArchivedNotice, OpenConditions, UnassignedFlag } from '@/components/overview/Notices';
 import { ProgramLinks } from '@/components/overview/ProgramLinks';
 import { StatusCounts } from '@/components/overview/StatusCounts';
 import { Timeline } from '@/components/overview/Timeline';
@@ -44,6 +44,7 @@ export function OverviewScreen({ route }: ScreenProps<'Overview'>): ReactNode {
             <>
               <NextGate data={data} />
               <Figures data={data} />
+              <OpenConditions data={data} />
               {canManage(program) && <UnassignedFlag data={data} />}
               <Timeline data={data} onAdd={() => setSheet('milestone')} />
             </>

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import type { RecordSummary } from '@domain/record';
+import { isReview, type RecordSummary } from '@domain/record';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
 import { Divided } from '@/components/common/Divided';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
 import { ScoreAndState } from '@/components/shared/ReadinessBar';
 import { RECORD_LOOKS } from '@/constants/states';
 import { answersInWords, formatTime } from '@/lib/format';
@@ -14,10 +14,11 @@ import type { Gate } from '@/lib/reads/milestone';
 import { RecordSheet } from './RecordSheet';
 
 const ratingsLabel = ({ action }: RecordSummary): string =>
-  action === 'passed' || action === 'deleted' ? `Ratings when ${action}` : 'Ratings at this review';
+  isReview(action) ? 'Ratings at this review' : `Ratings when ${action}`;
 
 /** Each record of a gate: who, when, why, and on what ratings. */
-export function GateRecords({ gate: { records } }: { gate: Gate }): ReactNode {
+export function GateRecords({ gate }: { gate: Gate }): ReactNode {
+  const { records } = gate;
   const [opened, setOpened] = useState<RecordSummary | null>(null);
   return (
     <Section title={`Gate record (${records.length})`} icon="lock">
@@ -29,7 +30,7 @@ export function GateRecords({ gate: { records } }: { gate: Gate }): ReactNode {
               title={`${RECORD_LOOKS[record.action].label} by ${record.by}`}
               detail={formatTime(record.at)}
             />
-            {record.reason !== '' && <Text selectable>{record.reason}</Text>}
+            {record.reason !== '' && <LinkedText selectable>{record.reason}</LinkedText>}
             {record.action !== 'reopened' && (
               <>
                 <Row light title={answersInWords(record.breakdown)} trailing={<ScoreAndState score={record} />} />
@@ -39,7 +40,9 @@ export function GateRecords({ gate: { records } }: { gate: Gate }): ReactNode {
           </Divided>
         )}
       </Capped>
-      {opened && <RecordSheet record={opened} title={ratingsLabel(opened)} onClose={() => setOpened(null)} />}
+      {opened && (
+        <RecordSheet gate={gate} record={opened} title={ratingsLabel(opened)} onClose={() => setOpened(null)} />
+      )}
     </Section>
   );
 }

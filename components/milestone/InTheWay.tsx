@@ -1,51 +1,80 @@
-import type { ReactNode } from 'react';
-import { pooledSeats } from '@domain/gate';
-import type { Assertion } from '@domain/model';
-import { pathToReady, READY_FROM_PCT } from '@domain/readiness';
+import { type ReactNode, useMemo, useState } from 'react';
+import { groupBy } from '@domain/lists';
+import type { Assertion, SetAside } from '@domain/model';
+import { stepsToReady } from '@domain/steps';
+import { Avatar } from '@/components/common/Avatar';
+import { Divided } from '@/components/common/Divided';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { AfterFirstPaint } from '@/components/shared/AfterFirstPaint';
 import { SetAsideList } from '@/components/shared/SetAsideList';
+import { SET_ASIDE_NOUNS } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
-import { counted, listed, nameOf } from '@/lib/format';
+import { useToday } from '@/hooks/useToday';
+import { counted, listed } from '@/lib/format';
+import { type Awaited, obstaclesOf, readyInWords } from '@/lib/obstacles';
 import type { Gate } from '@/lib/reads/milestone';
-import { addressOf } from '@/lib/reads/seats';
-import { Flagged, Remarks, Unanswered } from './Obstacles';
+import { canManage } from '@/lib/reads/parts';
+import { TroubledItems } from './DueList';
+import { Fold } from './Fold';
+import { Flagged, type ObstacleProps, Remarks } from './Obstacles';
+import { RemindSheet } from './RemindSheet';
+import { StepsToReady } from './StepsToReady';
+import { Unanswered } from './Unanswered';
 
-function StepsToReady({ gate: { families, people, milestone } }: { gate: Gate }): ReactNode {
-  const path = pathToReady(pooledSeats(families));
-  if (!path)
-    return `This gate cannot reach ${READY_FROM_PCT}% until its Unassigned assertions have someone to rate them.`;
-  if (path.steps.length === 0) return 'Nothing blocks this gate: it is Ready.';
+const setAsideInWords = (answers: SetAside[]): string =>
+  `${listed([...groupBy(answers, ({ value }) => value)].map(([value, all]) => counted(all.length, SET_ASIDE_NOUNS[value])))} set aside`;
 
-  const objections = milestone.breakdown.NotReady;
-  const further = path.steps.slice(objections).flatMap(({ pool, seat }) => families[pool]?.pool[seat] ?? []);
-  const names = listed([...new Set(further.map((seat) => nameOf(people, seat.membership_id)))]);
+function WayAhead(props: Required<ObstacleProps>): ReactNode {
+  const { gate, obstacles, onOpen } = props;
+  const { awaited, ...above } = obstacles;
+  const [reminding, setReminding] = useState<Awaited[] | null>(null);
+  const steps = useMemo(() => stepsToReady(gate.families, gate.people), [gate]);
+  const isFirst = Object.values(above).every((list) => list.length === 0);
   return (
     <>
-      With {objections > 0 && `${objections === 1 ? 'the objection' : counted(objections, 'objection')} resolved`}
-      {further.length > 0 && (
-        <>
-          {objections > 0 && ' and '}
-          <Text kind="strong">{further.length} more Ready</Text> ({names})
-        </>
+      {awaited.length > 0 && (
+        <Divided first={isFirst}>
+          <Unanswered {...props} onRemind={canManage(gate.program) ? setReminding : undefined} />
+        </Divided>
       )}
-      , this gate is Ready at <Text kind="strong">{path.pct}%</Text>.
+      {steps.length > 0 ? (
+        <Divided>
+          <StepsToReady gate={gate} steps={steps} onOpen={onOpen} />
+        </Divided>
+      ) : (
+        <Text className="rounded-xl bg-raised p-3">{readyInWords(obstacles)}</Text>
+      )}
+      {reminding && <RemindSheet gate={gate} people={reminding} onClose={() => setReminding(null)} />}
     </>
   );
 }
 
 export function InTheWay({ gate }: { gate: Gate }): ReactNode {
   const go = useGo();
-  const open = (assertion: Assertion): void => go.navigate('Assertion', addressOf(assertion));
+  const today = useToday(gate.program);
+  const obstacles = useMemo(() => obstaclesOf(gate, today), [gate, today]);
+  const { setAside, troubled } = obstacles;
+  const onOpen = ({ id, parent_assertion_id }: Assertion): void =>
+    go.navigate('Assertion', { id: parent_assertion_id ?? id, focus: id });
+  const parts = { gate, obstacles, onOpen };
   return (
     <Section title="What stands in the way" icon="map-signs">
-      <Remarks gate={gate} rating="NotReady" onOpen={open} />
-      <SetAsideList answers={gate.set_aside} />
-      <Unanswered gate={gate} onOpen={open} />
-      <Flagged gate={gate} onOpen={open} />
-      <Text className="rounded-xl bg-raised p-3">
-        <StepsToReady gate={gate} />
-      </Text>
+      <Remarks {...parts} />
+      <AfterFirstPaint>
+        {setAside.length > 0 && (
+          <Fold
+            leading={<Avatar icon="ban" tone="warn" />}
+            title={setAsideInWords(setAside)}
+            detail="No longer in the score"
+          >
+            <SetAsideList answers={setAside} />
+          </Fold>
+        )}
+        <TroubledItems gate={gate} items={troubled} linked />
+        <Flagged {...parts} />
+        <WayAhead {...parts} />
+      </AfterFirstPaint>
     </Section>
   );
 }

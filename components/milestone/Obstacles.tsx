@@ -1,106 +1,76 @@
 // The parts of "What stands in the way". The confirmation for passing shows them too, without links.
-import { type ReactNode, useState } from 'react';
-import { seatless } from '@domain/gate';
-import { groupBy } from '@domain/lists';
-import type { Assertion, Id } from '@domain/model';
-import { hasLeft, needsSuccessor } from '@domain/seats';
+import type { ReactNode } from 'react';
+import type { Assertion } from '@domain/model';
 import { Avatar } from '@/components/common/Avatar';
-import { Callout } from '@/components/common/Callout';
 import { Capped } from '@/components/common/Capped';
-import { StateChip } from '@/components/common/Chip';
 import { Row } from '@/components/common/Row';
-import { Text } from '@/components/common/Text';
-import { STATES } from '@/constants/states';
-import { holderOf, nameOf } from '@/lib/format';
+import { FollowUps } from '@/components/shared/FollowUps';
+import { Remark } from '@/components/shared/Remark';
+import { type IconName, STATES } from '@/constants/states';
+import { isolate } from '@/lib/bidi';
+import { holderOf } from '@/lib/format';
+import type { Obstacles } from '@/lib/obstacles';
 import type { Gate, PlacedSeat } from '@/lib/reads/milestone';
 
-type Props = { gate: Gate; onOpen?(assertion: Assertion): void };
+export type ObstacleProps = { gate: Gate; obstacles: Obstacles; onOpen?(assertion: Assertion): void };
 
-export function Remarks({ gate, rating, onOpen }: Props & { rating: 'NotReady' | 'Concerns' }): ReactNode {
-  const { label, tone } = STATES[rating];
-  return (
-    <Capped
-      items={gate.placed.filter(({ seat }) => seat.value === rating)}
-      first={3}
-      noun={rating === 'NotReady' ? 'objections' : 'concerns'}
+export function Remarks({ gate, obstacles: { objections, concerns }, onOpen }: ObstacleProps): ReactNode {
+  const isLinked = onOpen !== undefined;
+  const remark = ({ seat, assertion }: PlacedSeat): ReactNode => (
+    <Remark
+      key={assertion.id + seat.membership_id}
+      data={gate}
+      seat={seat}
+      brief={isLinked}
+      onPress={onOpen && (() => onOpen(assertion))}
     >
-      {({ seat, assertion }) => (
-        <Callout key={assertion.id + seat.membership_id} tone={tone}>
-          <Row
-            leading={<Avatar name={nameOf(gate.people, seat.membership_id)} tone={tone} />}
-            title={`${holderOf(gate.people, seat.membership_id, gate.program.me.id, seat)}: ${label}`}
-            detail={assertion.statement}
-            trailing={seat.queued && <StateChip state="Queued" />}
-            onPress={onOpen && (() => onOpen(assertion))}
-          />
-          <Text selectable>{seat.comment}</Text>
-        </Callout>
-      )}
-    </Capped>
+      <FollowUps data={gate} seat={seat} listed={isLinked} />
+    </Remark>
   );
-}
-
-function Silent({ gate, member, seats, onOpen }: Props & { member: Id; seats: PlacedSeat[] }): ReactNode {
-  const [open, setOpen] = useState(false);
   return (
     <>
-      <Row
-        leading={<Avatar name={nameOf(gate.people, member)} />}
-        title={holderOf(gate.people, member, gate.program.me.id)}
-        detail={`${seats.length} unanswered${gate.people[member]?.status === 'invited' ? ' · has not accepted the invitation' : ''}`}
-        expanded={open}
-        onPress={() => setOpen(!open)}
-      />
-      {open && (
-        <Capped items={seats} first={10} noun="assertions">
-          {({ assertion }) => (
-            <Row
-              key={assertion.id}
-              light
-              title={assertion.statement}
-              className="ml-4 border-l-2 border-line pl-3"
-              onPress={onOpen && (() => onOpen(assertion))}
-            />
-          )}
-        </Capped>
-      )}
+      <Capped items={objections} first={3} noun="objections">
+        {remark}
+      </Capped>
+      <Capped items={concerns} first={isLinked && objections.length > 0 ? 1 : 3} noun="concerns">
+        {remark}
+      </Capped>
     </>
   );
 }
 
-export function Unanswered({ gate, onOpen }: Props): ReactNode {
-  const open = gate.placed.filter(({ seat }) => !seat.value && !hasLeft(gate.people[seat.membership_id]));
-  const byMember = [...groupBy(open, ({ seat }) => seat.membership_id)].sort(([, a], [, b]) => b.length - a.length);
-  return (
-    <Capped items={byMember} first={5} noun="people">
-      {([member, seats]) => <Silent key={member} gate={gate} member={member} seats={seats} onOpen={onOpen} />}
+type Flag = [icon: IconName | undefined, title: string, assertion: Assertion];
+
+/** Sections without an answer, assertions that need a person, and ratings that need a second look. */
+export function Flagged({ gate: { people, program }, obstacles, onOpen }: ObstacleProps): ReactNode {
+  const holder = ({ seat }: PlacedSeat): string => isolate(holderOf(people, seat.membership_id, program.me.id, seat));
+  const { Unassigned, ChangedSinceRated } = STATES;
+  const list = <Item,>(items: Item[], noun: string, flag: (item: Item) => Flag): ReactNode => (
+    <Capped items={items} first={2} noun={noun}>
+      {(item, index) => {
+        const [icon = 'flag', title, assertion] = flag(item);
+        return (
+          <Row
+            key={index}
+            leading={<Avatar icon={icon} tone="warn" />}
+            title={title}
+            detail={assertion.statement}
+            onPress={onOpen && (() => onOpen(assertion))}
+          />
+        );
+      }}
     </Capped>
   );
-}
-
-/** Assertions that need a person, and ratings that need a second look. */
-export function Flagged({ gate: { families, placed, people, program }, onOpen }: Props): ReactNode {
-  const flag = (state: 'Unassigned' | 'ChangedSinceRated', assertion: Assertion, detail: string) =>
-    ({ state, assertion, detail }) as const;
-  const flags = [
-    ...families.flatMap(seatless).map((assertion) => flag('Unassigned', assertion, STATES.Unassigned.label)),
-    ...placed.flatMap(({ seat, assertion, changed }) => {
-      const holder = holderOf(people, seat.membership_id, program.me.id, seat);
-      if (needsSuccessor(seat, people[seat.membership_id])) return flag('Unassigned', assertion, holder);
-      return changed ? flag('ChangedSinceRated', assertion, `${holder}: changed since rated`) : [];
-    }),
-  ];
   return (
-    <Capped items={flags} first={3} noun="flags">
-      {({ state, assertion, detail }, index) => (
-        <Row
-          key={index}
-          leading={<Avatar icon={STATES[state].icon ?? 'flag'} tone="warn" />}
-          title={detail}
-          detail={assertion.statement}
-          onPress={onOpen && (() => onOpen(assertion))}
-        />
-      )}
-    </Capped>
+    <>
+      {list(obstacles.silent, 'unanswered sections', (top) => ['question', 'Nobody has answered', top])}
+      {list(obstacles.unassigned, 'unassigned', (assertion) => [Unassigned.icon, Unassigned.label, assertion])}
+      {list(obstacles.vacated, 'seats of leavers', (one) => [Unassigned.icon, holder(one), one.assertion])}
+      {list(obstacles.changed, 'changed since rated', (one) => [
+        ChangedSinceRated.icon,
+        `${holder(one)}: changed since rated`,
+        one.assertion,
+      ])}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { Capped } from '@/components/common/Capped';
 import { StateChip } from '@/components/common/Chip';
 import { Divided } from '@/components/common/Divided';
 import { Fact } from '@/components/common/Fact';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
@@ -14,8 +15,12 @@ import { SetAsideList } from '@/components/shared/SetAsideList';
 import { NoData } from '@/components/shared/Unloaded';
 import { STATES } from '@/constants/states';
 import { useRead } from '@/hooks/useRead';
+import { isolate } from '@/lib/bidi';
 import { answersInWords, formatDay, formatTime, holderOf, joined } from '@/lib/format';
+import { confirmedInWords } from '@/lib/obstacles';
+import type { Gate } from '@/lib/reads/milestone';
 import { shownStatus } from '@/lib/schedule';
+import { ChangedTerms } from './Conditions';
 
 function Recorded({ assertion, section }: { assertion: RecordedAssertion; section: string | undefined }): ReactNode {
   const { parent_assertion_id, statement, guidance, seats } = assertion;
@@ -50,9 +55,9 @@ function Evidence({ evidence }: { evidence: NonNullable<RecordDetails['evidence'
         <Divided key={item.id}>
           <Row title={item.title} detail="Evidence" trailing={<StateChip state={shownStatus(item)} />} />
           {item.verdicts.map(({ approver, verdict, comment, decided_at }, index) => (
-            <Text key={index} kind="small" selectable>
+            <LinkedText key={index} kind="small" selectable>
               {joined(`${approver}: ${STATES[verdict].label}`, decided_at && formatTime(decided_at), comment)}
-            </Text>
+            </LinkedText>
           ))}
         </Divided>
       )}
@@ -60,15 +65,41 @@ function Evidence({ evidence }: { evidence: NonNullable<RecordDetails['evidence'
   );
 }
 
-export function RecordSheet({
+type Props = { gate: Gate; record: RecordSummary; title: string; onClose(): void };
+
+/** As they stood then, conditions first. While that passing holds, each also says what has changed since. */
+function RecordedFollowUps({
+  gate,
   record,
-  title,
-  onClose,
-}: {
-  record: RecordSummary;
-  title: string;
-  onClose(): void;
-}): ReactNode {
+  details,
+}: Pick<Props, 'gate' | 'record'> & { details: RecordDetails }): ReactNode {
+  const ordered = [...details.follow_ups].sort((a, b) => Number(b.is_condition) - Number(a.is_condition));
+  const current = record.id === gate.records[0]?.id ? gate.follow_ups : [];
+  return (
+    <Capped items={ordered} first={5} noun="follow-ups">
+      {(item) => {
+        const now = current.find(({ deliverable_id }) => deliverable_id === item.deliverable_id);
+        const kind = item.is_condition ? 'Condition' : 'Follow-up';
+        return (
+          <Divided key={item.deliverable_id}>
+            <Row
+              title={item.title}
+              detail={joined(
+                kind,
+                isolate(item.owner ?? STATES.Unassigned.label),
+                `due ${formatDay(item.target_date)}`,
+              )}
+              trailing={<StateChip state={shownStatus(item)} />}
+            />
+            {now && <ChangedTerms followUp={now} people={gate.people} shown="now" />}
+          </Divided>
+        );
+      }}
+    </Capped>
+  );
+}
+
+export function RecordSheet({ gate, record, title, onClose }: Props): ReactNode {
   const read = useRead('gate_record', { target: record.id });
   const details = read.data?.details;
   const answers = read.pages.flatMap((page) => page.answers);
@@ -82,10 +113,14 @@ export function RecordSheet({
       )}
       <Row
         title={answersInWords(record.breakdown)}
-        detail={`Frozen ${formatTime(record.at)}`}
+        detail={joined(
+          `Recorded ${formatTime(record.at)}`,
+          details?.confirm_asked_at && confirmedInWords(record.breakdown, read.data?.unconfirmed ?? 0),
+        )}
         trailing={<ScoreAndState score={record} />}
       />
       {!read.data && <NoData read={read} />}
+      {details && <RecordedFollowUps gate={gate} record={record} details={details} />}
       <SetAsideList answers={details?.set_aside ?? []} />
       <Evidence evidence={details?.evidence ?? []} />
       {answers.map((assertion) => (

@@ -1,18 +1,35 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { dayIn } from '@domain/days';
+import { isOpen } from '@domain/gate';
 import { RATINGS } from '@domain/model';
-import { READY_FROM_PCT } from '@domain/readiness';
 import { CARD } from '@/components/common/Card';
 import { StateChip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { FILL } from '@/components/common/tones';
 import { Wrap } from '@/components/common/Wrap';
-import { BreakdownBar, ScoreFigure } from '@/components/shared/ReadinessBar';
-import { STATES } from '@/constants/states';
-import { formatDay, formatNumber } from '@/lib/format';
+import { BreakdownBar, GateChip, ScoreFigure } from '@/components/shared/ReadinessBar';
+import { TrendWords } from '@/components/shared/TrendWords';
+import { RECORD_LOOKS, STATES } from '@/constants/states';
+import { useToday } from '@/hooks/useToday';
+import { dayAndDistance, formatNumber, fromToday } from '@/lib/format';
+import { confirmationOf } from '@/lib/obstacles';
 import type { Gate } from '@/lib/reads/milestone';
+import { trendChange, upTo } from '@/lib/trend';
+import { TrendChart } from './TrendChart';
 
-export function ScoreCard({ gate: { milestone, seats } }: { gate: Gate }): ReactNode {
+export function ScoreCard({ gate }: { gate: Gate }): ReactNode {
+  const { program, milestone, seats, records } = gate;
+  const { gate_date } = milestone;
+  const today = useToday(program);
+  const open = isOpen(milestone);
+  const trend = open ? upTo(gate.trend, today, milestone.readiness_pct) : gate.trend;
+  const change = open && trendChange(trend, today);
+  const frozen = !open && records[0];
+  const until = frozen
+    ? { day: dayIn(program.time_zone, Date.parse(frozen.at)), label: RECORD_LOOKS[frozen.action].label }
+    : { day: today, label: 'Today' };
+  const confirmation = confirmationOf(gate);
   return (
     <View role="group" aria-label="Readiness" className={`gap-3 px-4 pb-4 pt-2 ${CARD}`}>
       <View>
@@ -20,13 +37,15 @@ export function ScoreCard({ gate: { milestone, seats } }: { gate: Gate }): React
           <View className="grow">
             <ScoreFigure score={milestone} />
           </View>
-          {[milestone, ...seats].some((row) => row.queued) && <StateChip state="Queued" />}
-          <StateChip state={milestone.state} />
+          {(milestone.queued || seats.some((seat) => seat.queued)) && <StateChip state="Queued" />}
+          <GateChip score={milestone} />
         </Wrap>
         <Text kind="small">
-          Gate {formatDay(milestone.gate_date)} · Ready from {READY_FROM_PCT}% with no objection
+          {change && <TrendWords change={change} />}
+          {change ? ` · gate ${fromToday(gate_date, today)}` : `Gate ${dayAndDistance(gate_date, today)}`}
         </Text>
       </View>
+      {milestone.readiness_pct !== null && <TrendChart trend={trend} until={until} gate={gate_date} today={today} />}
       <BreakdownBar breakdown={milestone.breakdown} />
       <Wrap className="justify-between">
         {[...RATINGS, 'Unrated' as const].map((rating) => (
@@ -39,6 +58,7 @@ export function ScoreCard({ gate: { milestone, seats } }: { gate: Gate }): React
           </View>
         ))}
       </Wrap>
+      {confirmation && <Text kind="small">{confirmation}</Text>}
     </View>
   );
 }

@@ -5,10 +5,12 @@ import { StateChip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
 import { ReadinessBar, ScoreFigure, scoreInWords } from '@/components/shared/ReadinessBar';
+import { TrendWords } from '@/components/shared/TrendWords';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import { answersInWords, dayAndDistance } from '@/lib/format';
 import type { OverviewRead } from '@/lib/reads/overview';
+import { trendChange, upTo } from '@/lib/trend';
 
 export function NextGate({ data }: { data: OverviewRead }): ReactNode {
   const go = useGo();
@@ -17,9 +19,10 @@ export function NextGate({ data }: { data: OverviewRead }): ReactNode {
   if (!gate) return null;
 
   const reason = gate.readiness_pct === null ? 'No assertions yet' : answersInWords(gate.breakdown);
+  const change = trendChange(upTo(data.trend, today, gate.readiness_pct), today);
   return (
     <LinkCard
-      label={`Next gate: ${gate.name}, ${scoreInWords(gate)}, ${reason}`}
+      label={`Next gate: ${gate.name}, ${scoreInWords(gate)}, ${reason}${change ? `, ${change.amount} ${change.period}` : ''}`}
       onPress={() => go.navigate('Milestone', { id: gate.id })}
     >
       <CardTitle title="Next gate" icon="flag" chevron="right" />
@@ -30,7 +33,10 @@ export function NextGate({ data }: { data: OverviewRead }): ReactNode {
           </Text>
           <Text kind="small">{dayAndDistance(gate.gate_date, today)}</Text>
         </View>
-        <ScoreFigure score={gate} />
+        <View className="max-w-full items-end">
+          <ScoreFigure score={gate} />
+          {change && <TrendWords change={change} />}
+        </View>
       </Wrap>
       <ReadinessBar score={gate} />
       <Wrap>

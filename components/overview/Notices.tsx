@@ -5,6 +5,7 @@ import { Callout } from '@/components/common/Callout';
 import { Row } from '@/components/common/Row';
 import { TINT } from '@/components/common/tones';
 import { NeedsConnection } from '@/components/shared/NeedsConnection';
+import { stateInWords } from '@/components/shared/ReadinessBar';
 import { useCommand } from '@/hooks/useCommand';
 import { useGo } from '@/hooks/useGo';
 import { useOnline } from '@/hooks/useOnline';
@@ -29,6 +30,8 @@ export function ArchivedNotice({ data: { program } }: { data: OverviewRead }): R
   );
 }
 
+const FLAG = `rounded-2xl border px-4 py-3 ${TINT.warn}`;
+
 export function UnassignedFlag({ data: { program, unassigned } }: { data: OverviewRead }): ReactNode {
   const go = useGo();
   if (unassigned === 0) return null;
@@ -38,7 +41,24 @@ export function UnassignedFlag({ data: { program, unassigned } }: { data: Overvi
       title="Unassigned"
       detail={`${counted(unassigned, 'item needs', 'items need')} a person`}
       onPress={() => go.navigate('Unassigned', { id: program.id })}
-      className={`rounded-2xl border px-4 py-3 ${TINT.warn}`}
+      className={FLAG}
     />
   );
+}
+
+/** The gates that were passed on conditions which are not met yet. */
+export function OpenConditions({ data: { milestones } }: { data: OverviewRead }): ReactNode {
+  const go = useGo();
+  return milestones
+    .filter(({ state, open_conditions }) => state === 'Passed' && open_conditions > 0)
+    .map((gate) => (
+      <Row
+        key={gate.id}
+        leading={<Avatar icon="level-up" tone="warn" />}
+        title={gate.name}
+        detail={stateInWords(gate)}
+        onPress={() => go.navigate('Milestone', { id: gate.id })}
+        className={FLAG}
+      />
+    ));
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Milestone } from '@domain/model';
 import { StateChip } from '@/components/common/Chip';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { Wrap } from '@/components/common/Wrap';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import { formatDay, fromToday, joined } from '@/lib/format';
-import type { ProgramFrame } from '@/lib/reads/parts';
+import type { MilestoneRow, ProgramFrame } from '@/lib/reads/parts';
 import { ScoreAndState, scoreInWords } from './ReadinessBar';
 
 /** Keeps the program and its gate in view above a detail. */
@@ -17,7 +17,7 @@ export function ProgramStrip({
   milestone,
 }: {
   program: ProgramFrame;
-  milestone: Milestone | null;
+  milestone: MilestoneRow | null;
 }): ReactNode {
   const go = useGo();
   const today = useToday(program);
@@ -49,9 +49,9 @@ export function ProgramStrip({
           {when}
         </Text>
       </View>
-      <View className="flex-row items-center gap-2">
+      <Wrap>
         {program.archived ? <StateChip state="Archived" /> : milestone && <ScoreAndState score={milestone} />}
-      </View>
+      </Wrap>
     </Touchable>
   );
 }

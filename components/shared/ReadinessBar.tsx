@@ -1,16 +1,33 @@
 import type { ReactNode } from 'react';
-import { type Breakdown, type Milestone, RATINGS } from '@domain/model';
+import { type Breakdown, RATINGS } from '@domain/model';
 import { answeredIn, READY_FROM_PCT } from '@domain/readiness';
 import { Bar } from '@/components/common/Bar';
-import { StateChip } from '@/components/common/Chip';
+import { Chip } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
-import { STATES } from '@/constants/states';
-import { formatPct } from '@/lib/format';
+import { type Look, STATES } from '@/constants/states';
+import { counted, formatPct } from '@/lib/format';
+import type { MilestoneRow } from '@/lib/reads/parts';
 
-type Props = { score: Pick<Milestone, 'state' | 'readiness_pct'> };
+/** A milestone, or a record of one. */
+type Props = {
+  score: Pick<MilestoneRow, 'state' | 'readiness_pct'> & Partial<Pick<MilestoneRow, 'open_conditions' | 'deleted_at'>>;
+};
+
+function lookOf({ state, open_conditions = 0, deleted_at }: Props['score']): Look {
+  const look = STATES[deleted_at ? 'Deleted' : state];
+  return state === 'Passed' && open_conditions > 0
+    ? { ...look, label: `${look.label}, ${counted(open_conditions, 'condition')} open`, tone: 'warn' }
+    : look;
+}
+
+export const stateInWords = (score: Props['score']): string => lookOf(score).label;
 
 export const scoreInWords = (score: Props['score']): string =>
-  `${formatPct(score.readiness_pct)}, ${STATES[score.state].label}`;
+  `${formatPct(score.readiness_pct)}, ${stateInWords(score)}`;
+
+export function GateChip({ score }: Props): ReactNode {
+  return <Chip {...lookOf(score)} />;
+}
 
 export function ScoreFigure({ score: { readiness_pct } }: Props): ReactNode {
   return <Text kind={readiness_pct === null ? 'noFigure' : 'figure'}>{formatPct(readiness_pct)}</Text>;
@@ -20,7 +37,7 @@ export function ScoreAndState({ score }: Props): ReactNode {
   return (
     <>
       <Text kind="strong">{formatPct(score.readiness_pct)}</Text>
-      <StateChip state={score.state} />
+      <GateChip score={score} />
     </>
   );
 }

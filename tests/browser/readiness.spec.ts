@@ -59,7 +59,7 @@ test('from a new program to a Passed gate (checks 2 to 6 and 12)', async ({ open
   await rater.seesNo('Queued');
   await lead.tap('Refresh');
   await expect(lead.card('Readiness')).toContainText(/^75%.?Not ready/);
-  await lead.sees('With 1 more Ready (Data lead), this gate is Ready at 100%.');
+  await expect(lead.card('Steps to Ready')).toContainText(/Ready at 100%.*Data is convertedData lead100%/);
 
   await rater.select('Assessment', 'Ready');
   await rater.tap('Save');
@@ -69,6 +69,7 @@ test('from a new program to a Passed gate (checks 2 to 6 and 12)', async ({ open
   await lead.tap('Next gate: Go-live, 100%, Ready, 2 of 2 answered');
   await expect(lead.card('Readiness')).toContainText(/^100%.?Ready/);
 
+  await lead.sees('Nothing blocks this gate');
   await lead.tap('Mark as Passed');
   await lead.tap('Pass the gate');
   await lead.sees('Passed by Program lead');
@@ -108,7 +109,7 @@ test('passing shows what stands in the way, asks again after a new rating, and l
   await program.assertion({ statement: 'Nobody vouches for this' });
   await objector.run(rating(assertion, 'NotReady'));
   const app = await open(program.lead, `/milestones/${program.gate}`);
-  const obstacles = /Data lead: Not ready.*Balances differ.*HR lead1 unanswered.*UnassignedNobody vouches/;
+  const obstacles = /Data lead: Not ready.*Balances differ.*UnassignedNobody vouches.*1 person has not answered/;
   await expect(app.card('What stands in the way')).toContainText(obstacles);
 
   await app.tap('Mark as Passed');
@@ -119,7 +120,7 @@ test('passing shows what stands in the way, asks again after a new rating, and l
   await silent.run(rating(assertion, 'Concerns'));
   await app.tap('Pass the gate');
   await app.sees('Ratings changed since you looked');
-  await app.sees('HR lead: Concerns');
+  await app.sees('HR lead: Ready with concerns');
   await app.tap('Pass the gate');
 
   await app.tap('Reopen gate');
@@ -179,6 +180,7 @@ test('a lead is told before rating, dropping an objection and deleting', async (
   await expect(app.control('heading', 'Day shift')).toBeVisible();
 
   for (const noun of ['sub-assertion', 'assertion', 'milestone']) {
+    if (noun === 'milestone') await app.tap('More');
     await app.tap(`Edit ${noun}`);
     await app.tap(`Delete ${noun}`);
     await app.tap('Delete');

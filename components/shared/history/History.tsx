@@ -15,7 +15,14 @@ export function Saves({ kind, id, title, first }: Props): ReactNode {
   return (
     <>
       {list.rows.map((save) => (
-        <SaveEntry key={save.id} save={save} people={list.people} title={title} isLast={save === list.rows.at(-1)} />
+        <SaveEntry
+          key={save.id}
+          save={save}
+          people={list.people}
+          kind={kind}
+          title={title}
+          isLast={save === list.rows.at(-1)}
+        />
       ))}
       <MoreButton list={list} label="Show older history" />
     </>

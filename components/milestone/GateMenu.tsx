@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from 'react';
+import { Avatar } from '@/components/common/Avatar';
+import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Row';
+import { Sheet } from '@/components/common/Sheet';
+import type { IconName } from '@/constants/states';
+import { type Gate, mayRestructure, maySteer } from '@/lib/reads/milestone';
+
+const ENTRIES = [
+  { choice: 'edit', title: 'Edit milestone', icon: 'pencil', isOffered: maySteer },
+  { choice: 'assertion', title: 'Add assertion', icon: 'plus', isOffered: mayRestructure },
+] as const satisfies { choice: string; title: string; icon: IconName; isOffered(gate: Gate): boolean }[];
+
+export type GateChoice = (typeof ENTRIES)[number]['choice'];
+
+/** The header's menu: what is done to a gate only now and then. */
+export function GateMenu({ gate, onChoose }: { gate: Gate; onChoose(choice: GateChoice): void }): ReactNode {
+  const [open, setOpen] = useState(false);
+  const entries = ENTRIES.filter(({ isOffered }) => isOffered(gate));
+  if (entries.length === 0) return null;
+
+  function choose(choice: GateChoice): void {
+    setOpen(false);
+    onChoose(choice);
+  }
+
+  return (
+    <>
+      <IconButton label="More" icon="ellipsis-h" onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title="This gate" onClose={() => setOpen(false)}>
+          {entries.map(({ choice, title, icon }) => (
+            <Row key={choice} leading={<Avatar icon={icon} />} title={title} onPress={() => choose(choice)} />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
