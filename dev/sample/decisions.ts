@@ -1,6 +1,7 @@
 // Made-up decisions, one in each state.
 import type { DecisionValues } from '@domain/fields';
-import { idOf, LEAD, memberId, programId, type Script } from './script';
+import { inDays } from '../fields';
+import { idOf, LEAD, memberId, programId, type Scene } from './script';
 
 export const TRAINING_FORMAT = 'Classroom or remote training?';
 
@@ -39,20 +40,24 @@ const DECISIONS: Story[] = [
   },
 ];
 
-export async function loadDecisions({ run }: Script): Promise<void> {
-  const shared = {
-    decision_date: null,
-    milestone_id: idOf('Migration'),
-    approver_ids: [memberId('Sponsor')],
-    approval_guidance: 'Approve if the chosen option fits the budget and the gate date.',
-  };
-  for (const { verdict, comment = '', ...story } of DECISIONS) {
+const DECIDED = -44;
+
+export const decisionScenes = DECISIONS.map(({ verdict, comment = '', ...story }): Scene => [
+  DECIDED,
+  async ({ run }) => {
+    const fields = {
+      ...story,
+      decision_date: verdict === 'Approved' ? inDays(DECIDED) : null,
+      milestone_id: idOf('Migration'),
+      approver_ids: [memberId('Sponsor')],
+      approval_guidance: 'Approve if the chosen option fits the budget and the gate date.',
+    };
     const { id: target, version } = await run(
       LEAD,
-      { type: 'decision.create', target: programId(), fields: { ...shared, ...story } },
+      { type: 'decision.create', target: programId(), fields },
       story.question,
     );
     if (verdict)
       await run('Sponsor', { type: 'approval.decide', item_type: 'decision', target, version, verdict, comment });
-  }
-}
+  },
+]);

@@ -2,9 +2,8 @@
 import type { DeliverableValues } from '@domain/fields';
 import { groupBy } from '@domain/lists';
 import type { ActivityStatus, Id } from '@domain/model';
-import type { Result } from '@domain/refusal';
 import { inDays } from '../fields';
-import { gsaRows, idOf, LEAD, memberId, programId, type Script, type Who } from './script';
+import { gsaRows, idOf, LEAD, memberId, programId, type Scene, type Who } from './script';
 
 /** Each phase's gate, in days from today. */
 export const GATE_DAYS: Record<string, number> = {
@@ -17,7 +16,16 @@ export const GATE_DAYS: Record<string, number> = {
 };
 
 type Step = Partial<DeliverableValues> | [who: Who, verdict: 'Approved' | 'Rejected', comment?: string];
-type Story = { due: number; hours: number; description: string; guidance: string; approvers: Who[]; steps: Step[] };
+/** `days` has each step's day. Without it they follow one another, and end by the due date. */
+type Story = {
+  days?: number[];
+  due: number;
+  hours: number;
+  description: string;
+  guidance: string;
+  approvers: Who[];
+  steps: Step[];
+};
 
 const OWNERS: [RegExp, Who][] = [
   [/data|conversion|system|interface|technical|requirements/i, 'Data lead'],
@@ -47,6 +55,7 @@ export const deliverableId = (task: string, phase = 'Migration'): Id => idOf(`${
 const MIGRATION: Record<string, Partial<Story>> = {
   [MOCK_CONVERSIONS]: {
     due: -12,
+    days: [-14, -13, -13, -10, -2],
     hours: 120,
     description: 'Load a full copy of the ledgers into the test system and reconcile the balances.',
     guidance: 'Approve only if each open difference has an owner and a date.',
@@ -78,6 +87,7 @@ const MIGRATION: Record<string, Partial<Story>> = {
   },
   'Test Systems and Processes': {
     due: -10,
+    days: [-11],
     steps: [
       { ...underWay(85), working_status: 'AtRisk', target_date: inDays(-3), result: '4 high defects are still open.' },
     ],
@@ -104,61 +114,82 @@ const ACTIVITIES: [task: string, name: string, who: Who, start: number, end: num
   [CUTOVER, 'Rehearse the cutover', 'Data lead', 5, 7, 'NotStarted'],
 ];
 
-async function play(script: Script, owner: Who, created: Result, steps: Step[]): Promise<void> {
-  const target = created.id;
-  let { version } = created;
-  for (const step of steps) {
-    if (Array.isArray(step)) {
-      const [who, verdict, comment = ''] = step;
-      await script.run(who, { type: 'approval.decide', item_type: 'deliverable', target, version, verdict, comment });
-    } else {
-      ({ version } = await script.run(owner, { type: 'deliverable.update', target, version, changes: step }));
-    }
-  }
+function taskScenes(phase: string, title: string, index: number, tasks: number): Scene[] {
+  const gate = GATE_DAYS[phase] ?? 0;
+  const planned = 40 + 20 * (index % 5);
+  const isAhead = phase === 'Operations';
+  const story: Story = {
+    due: gate - 4 * (tasks - index) - 6,
+    hours: planned,
+    description: `A task of the ${phase} phase in the GSA M3 playbook.`,
+    guidance: 'Approve when the result meets what the playbook asks of this task.',
+    approvers: isAhead ? [] : ['Sponsor'],
+    steps: isAhead ? [] : [done(planned + 4 * ((index % 4) - 1)), ['Sponsor', 'Approved']],
+    ...(phase === 'Migration' && MIGRATION[title]),
+  };
+  const create: Scene[1] = ({ run }) => {
+    const fields = {
+      title,
+      description: story.description,
+      milestone_id: idOf(phase),
+      owner_id: memberId(ownerOf(title)),
+      target_date: inDays(story.due),
+      planned_effort_h: story.hours,
+      approver_ids: story.approvers.map(memberId),
+      approval_guidance: story.guidance,
+    };
+    return run(LEAD, { type: 'deliverable.create', target: programId(), fields }, `${phase} ${title}`);
+  };
+
+  let version = 1;
+  return [
+    [Math.min(gate - 4 * tasks - 20, -60), create],
+    ...story.steps.map((step, place): Scene => [
+      story.days?.[place] ?? Math.min(story.due, -3) + place + 1 - story.steps.length,
+      async ({ run }) => {
+        const target = deliverableId(title, phase);
+        if (Array.isArray(step)) {
+          const [who, verdict, comment = ''] = step;
+          await run(who, { type: 'approval.decide', item_type: 'deliverable', target, version, verdict, comment });
+        } else {
+          ({ version } = await run(ownerOf(title), { type: 'deliverable.update', target, version, changes: step }));
+        }
+      },
+    ]),
+  ];
 }
 
-export async function loadDeliverables(script: Script): Promise<void> {
-  for (const [phase, tasks] of groupBy(gsaRows<{ Phase: string; Task: string }>('schedule'), (row) => row.Phase)) {
-    for (const [index, { Task: title }] of tasks.entries()) {
-      const planned = 40 + 20 * (index % 5);
-      const isAhead = phase === 'Operations';
-      const story: Story = {
-        due: (GATE_DAYS[phase] ?? 0) - 4 * (tasks.length - index) - 6,
-        hours: planned,
-        description: `A task of the ${phase} phase in the GSA M3 playbook.`,
-        guidance: 'Approve when the result meets what the playbook asks of this task.',
-        approvers: isAhead ? [] : ['Sponsor'],
-        steps: isAhead ? [] : [done(planned + 4 * ((index % 4) - 1)), ['Sponsor', 'Approved']],
-        ...(phase === 'Migration' && MIGRATION[title]),
-      };
+const PHASES = groupBy(gsaRows<{ Phase: string; Task: string }>('schedule'), (row) => row.Phase);
+
+const remark = (who: Who, words: string): Scene => [
+  -3,
+  ({ comment }) => comment(who, 'deliverable', deliverableId(MOCK_CONVERSIONS), words),
+];
+
+export const deliverableScenes: Scene[] = [
+  ...[...PHASES].flatMap(([phase, tasks]) =>
+    tasks.flatMap(({ Task }, index) => taskScenes(phase, Task, index, tasks.length)),
+  ),
+  ...ACTIVITIES.flatMap(([task, name, who, start, end, status]): Scene[] => {
+    const plan: Scene[1] = ({ run }) => {
       const fields = {
-        title,
-        description: story.description,
-        milestone_id: idOf(phase),
-        owner_id: memberId(ownerOf(title)),
-        target_date: inDays(story.due),
-        planned_effort_h: story.hours,
-        approver_ids: story.approvers.map(memberId),
-        approval_guidance: story.guidance,
-      };
-      const created = await script.run(
-        LEAD,
-        { type: 'deliverable.create', target: programId(), fields },
-        `${phase} ${title}`,
-      );
-      await play(script, ownerOf(title), created, story.steps);
-    }
-  }
-
-  for (const [task, name, who, start, end, status] of ACTIVITIES) {
-    const fields = { name, responsible_id: memberId(who), start_date: inDays(start), end_date: inDays(end), status };
-    await script.run(LEAD, { type: 'activity.create', target: deliverableId(task), fields });
-  }
-  await script.comment('Controller', 'deliverable', deliverableId(MOCK_CONVERSIONS), 'Which ledgers are still open?');
-  await script.comment(
-    'Data lead',
-    'deliverable',
-    deliverableId(MOCK_CONVERSIONS),
-    'Grants, fixed assets and intercompany. The next run is on Friday.',
-  );
-}
+        name,
+        responsible_id: memberId(who),
+        start_date: inDays(start),
+        end_date: inDays(end),
+        status: 'NotStarted',
+      } as const;
+      return run(LEAD, { type: 'activity.create', target: deliverableId(task), fields }, name);
+    };
+    const update: Scene[1] = ({ run }) =>
+      run(who, { type: 'activity.update', target: idOf(name), version: 1, changes: { status } });
+    return status === 'NotStarted'
+      ? [[-30, plan]]
+      : [
+          [-30, plan],
+          [status === 'Done' ? end : start, update],
+        ];
+  }),
+  remark('Controller', 'Which ledgers are still open?'),
+  remark('Data lead', 'Grants, fixed assets and intercompany. The next run is on Friday.'),
+];

@@ -1,11 +1,14 @@
+import postgres, { type Sql } from 'postgres';
 import { type Actor, enrol, succeeded } from '../actor';
 import { inDays } from '../fields';
-import { local, localClient } from '../localSupabase';
+import { local } from '../localSupabase';
 import logins from '../logins.json';
-import { loadDecisions } from './decisions';
-import { deliverableId, GATE_DAYS, loadDeliverables, TRAINING } from './deliverables';
-import { loadGoLive, passEarlierGates } from './gates';
-import { LEAD, memberId, programId, ROLES, scriptFor, stableId, type Who } from './script';
+import { backdateTimes, backdateTrend, type Played } from './backdate';
+import { decisionScenes } from './decisions';
+import { deliverableId, deliverableScenes, GATE_DAYS, TRAINING } from './deliverables';
+import { earlierGateScenes } from './gates';
+import { goLiveScenes } from './goLive';
+import { LEAD, memberId, programId, ROLES, type Scene, type Script, scriptFor, stableId, type Who } from './script';
 
 const LAST_STEP = 'last step';
 
@@ -25,16 +28,7 @@ async function enrolAll(): Promise<Record<Who, Actor>> {
   return Object.fromEntries(await Promise.all(actors));
 }
 
-/** Builds the sample program in the local Supabase through the real commands, once. */
-export async function loadSample(): Promise<void> {
-  const receipts = succeeded(
-    await localClient(local().secretKey).from('command_receipts').select('id').eq('id', stableId(LAST_STEP)),
-  );
-  if (receipts.data?.length) return;
-  console.log('Loading the sample program…');
-
-  const script = scriptFor(await enrolAll());
-  const { run, actors } = script;
+async function found({ run, actors }: Script): Promise<void> {
   await run(LEAD, { type: 'program.create', fields: PROGRAM_FIELDS }, 'program');
   for (const who of ROLES.slice(1)) {
     await run(
@@ -48,16 +42,50 @@ export async function loadSample(): Promise<void> {
     const fields = { name: phase === 'Migration' ? 'Go-live' : phase, gate_date: inDays(days), sort_order };
     await run(LEAD, { type: 'milestone.create', target: programId(), fields }, phase);
   }
+}
 
-  await loadDeliverables(script);
-  await loadDecisions(script);
-  await passEarlierGates(script);
-  await loadGoLive(script);
-  for (const { client } of Object.values(actors)) {
+const STORY = [
+  [-340, found] satisfies Scene,
+  ...deliverableScenes,
+  ...decisionScenes,
+  ...earlierGateScenes,
+  ...goLiveScenes,
+].sort(([a], [b]) => a - b);
+
+async function tell(sql: Sql): Promise<void> {
+  const played: Played[] = [];
+  let day = 0;
+  const script = scriptFor(await enrolAll(), (id) => played.push({ id, day }));
+  for (const [sceneDay, play] of STORY) {
+    day = sceneDay;
+    await play(script);
+    await backdateTrend(sql, programId(), played);
+  }
+  await backdateTimes(sql, programId(), played);
+  for (const { client } of Object.values(script.actors)) {
     succeeded(await client.from('notifications').update({ read_at: new Date().toISOString() }).is('read_at', null));
   }
 
-  // After the ratings, so that the one on training shows as changed since rated.
+  // Today's news, by which the rating on training shows as changed since rated.
   const changes = { working_status: 'AtRisk', target_date: inDays(9), result: 'The day shift is trained.' } as const;
-  await run('HR lead', { type: 'deliverable.update', target: deliverableId(TRAINING), version: 2, changes }, LAST_STEP);
+  await script.run(
+    'HR lead',
+    { type: 'deliverable.update', target: deliverableId(TRAINING), version: 2, changes },
+    LAST_STEP,
+  );
+}
+
+/** Builds the sample program in the local Supabase through the real commands, once. */
+export async function loadSample(): Promise<void> {
+  const sql = postgres(local().databaseUrl, { max: 1 });
+  try {
+    // Release 0.1.0 gave the program its command's id. Its sample stays as it is, whole or not.
+    const loaded = await sql`
+      select from command_receipts where id = ${stableId(LAST_STEP)} union all select from programs where id = ${stableId('program')}`;
+    if (loaded.length > 0) return;
+    console.log('Loading the sample program…');
+    await tell(sql);
+  } finally {
+    await sql.end();
+  }
 }

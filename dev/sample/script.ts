@@ -39,13 +39,20 @@ export type Script = {
   comment(who: Who, parent: 'assertion' | 'deliverable' | 'decision', id: Id, body: string): Promise<void>;
 };
 
-export function scriptFor(actors: Record<Who, Actor>): Script {
+/** Something that happens, so many days from today. The story is played in the order of its days. */
+export type Scene = [day: number, play: (script: Script) => Promise<unknown>];
+
+/** `onStep` is told the id of each command and comment. */
+export function scriptFor(actors: Record<Who, Actor>, onStep: (id: Id) => void): Script {
   let step = 0;
-  const nextId = (): Id => stableId(`step ${step++}`);
+  function nextId(name = `step ${step++}`): Id {
+    onStep(stableId(name));
+    return stableId(name);
+  }
   return {
     actors,
     async run(who, intent, name) {
-      const result = await actors[who].insist(intent, intent.reason, name ? stableId(name) : nextId());
+      const result = await actors[who].insist(intent, intent.reason, nextId(name));
       if (name) made.set(name, result.id);
       return result;
     },
