@@ -1,7 +1,14 @@
 import type { DetailType, Id } from '@domain/model';
 
 /** The deliverable list's filters, as they stand in the address. */
-export type DeliverableFilters = { status?: string; mine?: string; soon?: string; overdue?: string; q?: string };
+export type DeliverableFilters = {
+  status?: string;
+  mine?: string;
+  soon?: string;
+  overdue?: string;
+  milestone?: string;
+  q?: string;
+};
 
 export type Routes = {
   Programs: undefined;
