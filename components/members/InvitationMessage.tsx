@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { Platform, Share } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -6,6 +5,7 @@ import { Callout } from '@/components/common/Callout';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
 import { useAction } from '@/hooks/useAction';
+import { copied } from '@/lib/clipboard';
 import type { ProgramFrame } from '@/lib/reads/parts';
 import { toast } from '@/lib/toast';
 
@@ -16,8 +16,7 @@ export function InvitationMessage({ program, email }: { program: ProgramFrame; e
   const message = `${program.me.name} invited you to “${program.name}” on Readymile. Open ${isWeb ? window.location.origin : 'the app'}, sign in with a code sent to ${email}, and accept the invitation.`;
 
   async function copy(): Promise<void> {
-    if (await setStringAsync(message)) toast('Copied');
-    else toast('Copying is blocked here. Select the message instead.', 'bad');
+    if (await copied(message)) toast('Copied');
   }
 
   return (
