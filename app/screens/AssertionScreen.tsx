@@ -9,6 +9,7 @@ import { Statement } from '@/components/assertion/Statement';
 import { Columns } from '@/components/common/Columns';
 import { IconButton } from '@/components/common/IconButton';
 import { AssertionEditor, NewAssertion } from '@/components/editors/AssertionEditor';
+import { FollowUpHost } from '@/components/editors/FollowUpHost';
 import { Body } from '@/components/shared/Body';
 import { Comments } from '@/components/shared/Comments';
 import { History } from '@/components/shared/history/History';
@@ -104,5 +105,9 @@ export function AssertionScreen(props: ScreenProps<'Assertion'>): ReactNode {
   const { data } = read;
   const top = data?.assertions.find(({ id }) => id === data.top_id);
   if (!data || !top) return <Unloaded read={read} title="Assertion" />;
-  return <Family key={top.id} {...props} read={read} data={data} top={top} />;
+  return (
+    <FollowUpHost key={top.id} data={data}>
+      <Family {...props} read={read} data={data} top={top} />
+    </FollowUpHost>
+  );
 }

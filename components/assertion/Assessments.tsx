@@ -11,6 +11,7 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
+import { FollowUps } from '@/components/shared/FollowUps';
 import { RatingLine } from '@/components/shared/RatingLine';
 import { holderOf } from '@/lib/format';
 import { mySeat } from '@/lib/reads/assertion';
@@ -43,6 +44,7 @@ function OtherRatings({ data, assertion }: Props): ReactNode {
             unconfirmed={seat.asked_again !== null}
           >
             {seat.value && <BasisChanges data={data} seat={seat} />}
+            <FollowUps data={data} seat={seat} />
           </RatingLine>
         )}
       </Capped>

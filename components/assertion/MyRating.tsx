@@ -9,6 +9,7 @@ import { Labelled } from '@/components/common/Labelled';
 import { Select } from '@/components/common/Select';
 import { Text } from '@/components/common/Text';
 import { TextBox } from '@/components/common/TextBox';
+import { FollowUps } from '@/components/shared/FollowUps';
 import { RatingLine } from '@/components/shared/RatingLine';
 import { RATING_CHOICES } from '@/constants/states';
 import { useAction } from '@/hooks/useAction';
@@ -122,6 +123,7 @@ export function MyRating(props: RatingProps & { inFront: boolean }): ReactNode {
       {input && (
         <Button kind="quiet" icon="undo" label="Not saved yet. Undo" onPress={() => ratings.enter(assertion, null)} />
       )}
+      <FollowUps data={data} seat={seat} />
     </>
   );
 }
