@@ -45,6 +45,7 @@ test('G8: the calendar starts on the weekday of the region, and opens offline on
     ['en-GB', /Mo.*Su/],
   ]) {
     const app = await open(program.lead, `/milestones/${program.gate}`, { locale, serviceWorkers: 'allow' });
+    await app.tap('More');
     await app.tap('Edit milestone');
     await app.page.waitForFunction(() => navigator.serviceWorker.controller);
     await app.goOffline();

@@ -117,7 +117,16 @@ export async function tour(open, words, look) {
     ],
     [`${home}/members`, ['Invite member'], [/^invitee/], ['Leave program']],
     ...lists(program.id),
-    [`/milestones/${program.gate}`, ['Mark as Passed'], ['Ratings when passed'], ['Edit milestone']],
+    [
+      `/milestones/${program.gate}`,
+      ['Mark as Passed'],
+      ['Ratings when passed'],
+      ['More'],
+      ['More', 'Edit milestone'],
+      ['Remind'],
+      ['Record a review'],
+      ['Add follow-up'],
+    ],
     [`/milestones/${passed}`, ['Reopen gate']],
     [
       `/assertions/${assertion}`,

@@ -176,7 +176,8 @@ test('H4: a push or a link opens its item from a cold start, and from under a sh
   const program = await newProgram({}, await newLogin('Program lead'));
   const pilot = await program.milestone({ name: 'Pilot' });
   Notifications.getLastNotificationResponse.mockReturnValueOnce(pushAbout('milestone', program.gate));
-  const open = await launch(program.lead, 'Edit milestone');
+  const open = await launch(program.lead, 'More');
+  await tap('More');
   await tap('Edit milestone');
   await fill('Name', 'Half typed');
   await tap('Cancel');
@@ -184,12 +185,14 @@ test('H4: a push or a link opens its item from a cold start, and from under a sh
   await tapPush(pushAbout('milestone', pilot));
   await closesSheets();
   await control('Pilot', 'heading');
+  await tap('More');
   await tap('Edit milestone');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pilot');
 
   await open('notifications');
   await closesSheets();
   await open(`milestones/${program.gate}`);
+  await tap('More');
   await tap('Edit milestone');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Half typed');
 

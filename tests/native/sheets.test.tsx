@@ -43,6 +43,7 @@ test('H1: sheets that stack, replace each other or close together share one Moda
   await closesSheets();
 
   await open(`milestones/${program.gate}`);
+  await tap('More');
   await tap('Edit milestone');
   await tap('Delete milestone');
   await tap('Delete');
