@@ -5,7 +5,9 @@ begin
   return to_jsonb(array(
     select jsonb_build_object('milestone_id', m.id, 'revision', m.seats_revision, 'actor', m.seats_changed_by, 'seats', array(
       select coalesce(jsonb_agg(s.value) filter (where s.id is not null), '[]')
-      from public.assertions a left join public.assessments s on s.assertion_id = a.id and s.milestone_id = m.id
+      from public.assertions a
+      -- "offset 0" keeps this a lookup. Just after a large import, a join is planned as one pass over the gate per assertion.
+      left join lateral (select id, value from public.assessments where assertion_id = a.id offset 0) s on true
       where a.milestone_id = m.id group by coalesce(a.parent_assertion_id, a.id)))
     from public.milestones m where m.program_id = program and m.scored_revision < m.seats_revision order by m.id));
 end $$;
