@@ -13,7 +13,7 @@ import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import { counted, listed } from '@/lib/format';
 import { type Awaited, obstaclesOf, readyInWords } from '@/lib/obstacles';
-import type { Gate } from '@/lib/reads/milestone';
+import { addressIn, type Gate } from '@/lib/reads/milestone';
 import { canManage } from '@/lib/reads/parts';
 import { TroubledItems } from './DueList';
 import { Fold } from './Fold';
@@ -55,8 +55,7 @@ export function InTheWay({ gate }: { gate: Gate }): ReactNode {
   const today = useToday(gate.program);
   const obstacles = useMemo(() => obstaclesOf(gate, today), [gate, today]);
   const { setAside, troubled } = obstacles;
-  const onOpen = ({ id, parent_assertion_id }: Assertion): void =>
-    go.navigate('Assertion', { id: parent_assertion_id ?? id, focus: id });
+  const onOpen = (assertion: Assertion): void => go.navigate('Assertion', addressIn(gate, assertion));
   const parts = { gate, obstacles, onOpen };
   return (
     <Section title="What stands in the way" icon="map-signs">

@@ -36,6 +36,9 @@ export function PassSheet({ gate, onClose }: GateSheetProps): ReactNode {
         // A draft can name a follow-up that has been finished or deleted since.
         condition_ids: condition_ids.filter((named) => offered.some(({ id }) => id === named)),
       })}
+      check={({ reason }) =>
+        needsReason && !reason ? { kind: 'invalid', field: 'reason', message: needsReason } : null
+      }
       submit={{ label: 'Pass the gate' }}
       done="Gate passed"
       onClose={onClose}

@@ -6,7 +6,7 @@ import { Callout } from '@/components/common/Callout';
 import { Row } from '@/components/common/Row';
 import { CommandSheet } from '@/components/shared/form/CommandSheet';
 import { ScoreAndState } from '@/components/shared/ReadinessBar';
-import { answersInWords, joined } from '@/lib/format';
+import { answersInWords } from '@/lib/format';
 import { confirmationOf } from '@/lib/obstacles';
 import type { Gate } from '@/lib/reads/milestone';
 
@@ -42,7 +42,7 @@ export function RecordingSheet<Fields extends z.AnyZodObject>({
       {firstSeen === null && <Callout tone="warn" lead="Reloaded." text="This is how the gate stands now." />}
       <Row
         title={milestone.name}
-        detail={joined(answersInWords(milestone.breakdown), confirmationOf(gate))}
+        detail={[answersInWords(milestone.breakdown), confirmationOf(gate)].join('\n').trim()}
         trailing={<ScoreAndState score={milestone} />}
       />
       {children}

@@ -15,7 +15,7 @@ import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { isolate } from '@/lib/bidi';
 import { answersInWords, formatNumber, formatPct, holderOf, joined, listed } from '@/lib/format';
-import type { Gate, GateFamily } from '@/lib/reads/milestone';
+import { addressIn, type Gate, type GateFamily } from '@/lib/reads/milestone';
 import { addressOf } from '@/lib/reads/seats';
 
 const WORST_FIRST = ['NotReady', 'Concerns', 'Unassigned', 'Unrated', 'Ready'] as const;
@@ -36,7 +36,7 @@ const holdersAndMarks = ({ people, program }: Gate, assertion: Seated): string =
     hasChanged(assertion) && STATES.ChangedSinceRated.label,
   );
 
-function AssertionRow({ gate, assertion }: { gate: Gate; assertion: Seated }): ReactNode {
+function AssertionLine({ gate, assertion }: { gate: Gate; assertion: Seated }): ReactNode {
   const go = useGo();
   const { seats, statement, parent_assertion_id } = assertion;
   const state = stateOf(assertion);
@@ -48,7 +48,7 @@ function AssertionRow({ gate, assertion }: { gate: Gate; assertion: Seated }): R
       detail={joined(holdersAndMarks(gate, assertion), answers)}
       spoken={STATES[state].label}
       trailing={<StateChip state={state} />}
-      onPress={() => go.navigate('Assertion', addressOf(assertion))}
+      onPress={() => go.navigate('Assertion', addressIn(gate, assertion))}
       className="ml-1 border-l-2 border-line pl-3"
     />
   );
@@ -67,10 +67,10 @@ function Assertions({ gate, family }: Props): ReactNode {
   const troubled = all.filter(isTroubled).sort((a, b) => rank(a) - rank(b));
   const ready = all.filter((assertion) => !isTroubled(assertion));
   const showsReady = wantsReady || troubled.length === 0;
-  const row = (assertion: Seated): ReactNode => <AssertionRow key={assertion.id} gate={gate} assertion={assertion} />;
+  const row = (assertion: Seated): ReactNode => <AssertionLine key={assertion.id} gate={gate} assertion={assertion} />;
   return (
     <View className="gap-2 pt-1">
-      <Capped items={troubled} first={4} noun="sub-assertions">
+      <Capped items={troubled} first={3} noun="sub-assertions">
         {row}
       </Capped>
       {showsReady && (

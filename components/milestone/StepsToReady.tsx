@@ -4,6 +4,7 @@ import type { Assertion } from '@domain/model';
 import { hasLeft } from '@domain/seats';
 import type { Step } from '@domain/steps';
 import { Capped } from '@/components/common/Capped';
+import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { TINT } from '@/components/common/tones';
@@ -27,7 +28,7 @@ type Props = { gate: Gate; steps: Step<AssertionRow, SeatRow>[]; onOpen(assertio
 
 export function StepsToReady({ gate, steps, onOpen }: Props): ReactNode {
   return (
-    <View role="group" aria-label="Steps to Ready" className="gap-2">
+    <View role="group" aria-label="Steps to Ready" className="gap-3">
       <View className="gap-0.5">
         <Text kind="caption">Steps to Ready</Text>
         <Text kind="small">
@@ -38,6 +39,7 @@ export function StepsToReady({ gate, steps, onOpen }: Props): ReactNode {
         {({ assertion, seats, pct }, index) => (
           <Row
             key={assertion.id}
+            light
             leading={
               <View
                 aria-hidden
@@ -51,7 +53,14 @@ export function StepsToReady({ gate, steps, onOpen }: Props): ReactNode {
             title={assertion.statement}
             detail={whoTakes(seats, gate)}
             spoken={`step ${index + 1}, to ${formatPct(pct)}`}
-            trailing={<Text kind="strong">{formatPct(pct)}</Text>}
+            trailing={
+              <>
+                <Text kind="strong" className="pr-1">
+                  {formatPct(pct)}
+                </Text>
+                <Icon name="chevron-right" size={13} />
+              </>
+            }
             onPress={() => onOpen(assertion)}
           />
         )}

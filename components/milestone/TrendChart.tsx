@@ -24,7 +24,8 @@ export function TrendChart({ trend, until, gate, today }: Props): ReactNode {
   if (!shape || !first) return null;
 
   const gateLabel = `Gate ${formatDay(gate, today)}`;
-  const [middle, last] = gate < until.day ? [gateLabel, until.label] : [until.label, gateLabel];
+  const inOrder = gate < until.day ? [gateLabel, until.label] : [until.label, gateLabel];
+  const [middle, last] = gate === until.day ? [gateLabel] : inOrder;
   const middleX = Math.min(shape.today.x, shape.gateX);
   const stroke = { fill: 'none', vectorEffect: 'non-scaling-stroke' } as const;
   const from = `${formatPct(first.readiness_pct)} on ${formatDay(first.day, today)}`;
@@ -52,7 +53,7 @@ export function TrendChart({ trend, until, gate, today }: Props): ReactNode {
         <View className="absolute left-0" style={{ bottom: HEIGHT - shape.readyY }}>
           <Text kind="label">{READY_FROM_PCT}%</Text>
         </View>
-        <View className="absolute inset-y-0 -ml-px w-0.5 bg-ink" style={{ left: `${shape.gateX}%` }} />
+        <View className="absolute inset-y-0 -ml-[1px] w-0.5 bg-ink" style={{ left: `${shape.gateX}%` }} />
         <View
           className="absolute -ml-1.5 -mt-1.5 h-3 w-3 rounded-full border-2 border-card bg-accent-bar"
           style={{ left: `${shape.today.x}%`, top: shape.today.y }}
@@ -60,17 +61,19 @@ export function TrendChart({ trend, until, gate, today }: Props): ReactNode {
       </View>
       {/* The outer labels share the room as the days do, which puts the middle one under its place. */}
       <View className="flex-row gap-2">
-        <View className={`basis-0 ${middleX > 0 ? 'min-w-12' : ''}`} style={{ flexGrow: middleX }}>
+        <View className={`basis-0 ${middleX > 0 ? 'min-w-16' : ''}`} style={{ flexGrow: middleX }}>
           {middleX > 0 && <Text kind="label">{formatDay(shape.start, today)}</Text>}
         </View>
         <Text kind="label" className="shrink text-center">
           {middle}
         </Text>
-        <View className="min-w-[28%] basis-0" style={{ flexGrow: WIDTH - middleX }}>
-          <Text kind="label" className="text-right">
-            {last}
-          </Text>
-        </View>
+        {last && (
+          <View className="min-w-[80px] basis-0" style={{ flexGrow: WIDTH - middleX }}>
+            <Text kind="label" className="text-right">
+              {last}
+            </Text>
+          </View>
+        )}
       </View>
     </View>
   );

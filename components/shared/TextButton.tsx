@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from '@/components/common/Button';
 /** A quiet button in line with the text above it. Its target reaches into the space around it. */
 export function TextButton(props: Omit<ButtonProps, 'kind'>): ReactNode {
   return (
-    <View className="-my-2 -ml-2 max-w-full items-start">
+    <View className="-m-2 max-w-full items-start">
       <Button kind="quiet" {...props} />
     </View>
   );

@@ -2,12 +2,21 @@ import { z } from 'zod/v3';
 import { changedSinceRated } from '@domain/basis';
 import { isFinished } from '@domain/deliverable';
 import { familiesOf, type Family, isOpen, pooledSeats } from '@domain/gate';
-import { type Id, trendSchema } from '@domain/model';
+import { type Assertion, type Id, trendSchema } from '@domain/model';
 import { recordDetailsSchema, recordedAssertionSchema, recordSummarySchema } from '@domain/record';
+import type { Routes } from '@/constants/routes';
 import { type Overlay, withoutDeleted } from './overlay';
 import { packedSeatsSchema, unpacked } from './packedSeats';
 import { canManage, programFrameSchema } from './parts';
-import { type AssertionRow, overlaySeating, rescored, type Seating, seatingSchema, type SeatRow } from './seats';
+import {
+  addressOf,
+  type AssertionRow,
+  overlaySeating,
+  rescored,
+  type Seating,
+  seatingSchema,
+  type SeatRow,
+} from './seats';
 import {
   decisionSummarySchema,
   deliverableSummarySchema,
@@ -60,6 +69,12 @@ export const maySteer = ({ program, milestone }: Seating): boolean => canManage(
 
 /** Whether the viewer may add, move and assign a gate's assertions now. */
 export const mayRestructure = ({ program, milestone }: Seating): boolean => canManage(program) && isOpen(milestone);
+
+/** An assertion that has seats opens in front, so that its answers are in view. */
+export const addressIn = ({ seats }: Gate, assertion: Assertion): Routes['Assertion'] => ({
+  ...addressOf(assertion),
+  ...(seats.some((seat) => seat.assertion_id === assertion.id) && { focus: assertion.id }),
+});
 
 function withSeatsAsRows(data: MilestoneRead, assertion: Id): MilestoneRead {
   const { packed, seats } = data;

@@ -1,15 +1,21 @@
-// In a large gate, other people's seats travel and are kept as short lists, at an eighth of their size as rows.
+// In a large gate, other people's seats travel and are kept as short lists, at a seventh of their size as rows.
 import { z } from 'zod/v3';
-import { type Id, type Seat, seatSchema } from '@domain/model';
+import type { Id, Seat } from '@domain/model';
 
-const seat = seatSchema.shape;
+/** `holder` is a place in `members`. When it was answered is left out. */
+type PackedSeat = [
+  holder: number,
+  Seat['value'],
+  Seat['comment'],
+  basis_revision: number,
+  Seat['asked_again'],
+  version: number,
+];
 
-/** `seats` is by assertion. Each begins with its holder's place in `members`, and leaves out when it was answered. */
 export const packedSeatsSchema = z.object({
   members: z.array(z.string()),
-  seats: z.record(
-    z.array(z.tuple([z.number(), seat.value, seat.comment, seat.basis_revision, seat.asked_again, seat.version])),
-  ),
+  /** By assertion. Checking each of 25,000 seats would take longer than drawing the screen. */
+  seats: z.record(z.custom<PackedSeat[]>(Array.isArray)),
 });
 
 export const unpacked = ({ members, seats }: z.output<typeof packedSeatsSchema>, assertion_id: Id): Seat[] =>

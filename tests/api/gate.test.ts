@@ -176,5 +176,5 @@ test('“Nothing blocks this gate” is said of no Ready gate with anything to w
   expect(await standsInTheWay()).toEqual(['concerns', 'troubled']);
   await lead.insist(edit('assertion', fifth, { assignee_ids: [], linked_deliverable_ids: [] }));
   await lead.run(edit('assertion', rated[0], { statement: 'All users are trained' }));
-  expect(await standsInTheWay()).toEqual(['setAside', 'unassigned', 'changed']);
+  expect(await standsInTheWay()).toEqual(['setAside', 'unassigned', 'changed', 'awaited']);
 });

@@ -89,8 +89,10 @@ test('after a review a rater confirms offline, and the lead passes once with the
   await app.tap('Confirm and finish');
   await app.sees('1 queued');
   await app.goOnline();
-  await app.seesNo('1 queued');
+  await expect.poll(async () => (await rater.read('my_work')).assessments.total).toBe(0);
 
+  await lead.tap('Refresh');
+  await lead.sees('1 of 3 answers confirmed');
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await lead.page.route(COMMANDS, (route) => held.then(() => route.continue()));

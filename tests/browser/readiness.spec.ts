@@ -166,7 +166,8 @@ test('a lead is told before rating, dropping an objection and deleting', async (
 
   await app.tap('Edit assertion');
   await pick(app, 'Assignees', ['Data lead']);
-  await app.sees('Saving drops 1 objection');
+  await app.sees('Saving sets aside 1 objection');
+  await app.fill('Reason (required)', 'Out of scope.');
   await save(app);
   await expect(app.button(/0%, Open$/)).toBeVisible();
 
@@ -183,7 +184,15 @@ test('a lead is told before rating, dropping an objection and deleting', async (
     if (noun === 'milestone') await app.tap('More');
     await app.tap(`Edit ${noun}`);
     await app.tap(`Delete ${noun}`);
+    if (noun === 'milestone') await app.fill('Reason (required)', 'The plan changed.');
     await app.tap('Delete');
   }
   await app.sees('No milestones yet');
+
+  await app.tap('Deleted gates (1)');
+  await app.tap(/^Go-live/);
+  await expect(app.card('What changed')).toContainText('The plan changed.');
+  await expect(app.button(/^(More|Add assertion|Record a review|Mark as Passed|Reopen gate)$/)).toHaveCount(0);
+  await app.tap('Ratings when deleted');
+  await expect(app.page.getByRole('dialog')).toContainText(/Balances differ.*Out of scope/);
 });
