@@ -3,10 +3,10 @@ import type { DetailType, Id } from '@domain/model';
 /** The deliverable list's filters, as they stand in the address. */
 export type DeliverableFilters = {
   status?: string;
+  milestone?: Id;
   mine?: string;
   soon?: string;
   overdue?: string;
-  milestone?: string;
   q?: string;
 };
 
@@ -23,9 +23,10 @@ export type Routes = {
   OpenApprovals: { id: Id };
   Unassigned: { id: Id };
   Milestone: { id: Id };
-  /** `focus` is the sub-assertion to show first. */
-  Assertion: { id: Id; focus?: Id };
-  Deliverable: { id: Id };
+  /** `focus` is the sub-assertion to show first, and `rater` the member whose answer to bring into view. */
+  Assertion: { id: Id; focus?: Id; rater?: Id };
+  /** `focus` is the activity to bring into view. */
+  Deliverable: { id: Id; focus?: Id };
   Decision: { id: Id };
   NotFound: undefined;
 };

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { visible } from '@domain/input/characters';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/states';
 import { Icon } from './Icon';
@@ -7,7 +8,9 @@ import { Text } from './Text';
 import { TINT } from './tones';
 
 function initialsOf(name: string): string {
-  const [first = [], second] = name
+  const [first = [], second] = visible(name)
+    // A namesake's address.
+    .replace(/ \(.*\)$/, '')
     .trim()
     .split(/\s+/)
     .map((word) => [...word]);

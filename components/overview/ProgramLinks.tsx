@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { CardTitle, LinkCard } from '@/components/common/Card';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
 import type { IconName } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { formatNumber } from '@/lib/format';
@@ -34,7 +34,7 @@ export function ProgramLinks({ data, onSettings }: { data: OverviewRead; onSetti
       {canManage(data.program) && <Link title="Program settings" icon="cog" onPress={onSettings} />}
       {description !== '' && (
         <Section title="About" icon="info-circle" secondary>
-          <Text selectable>{description}</Text>
+          <LinkedText selectable>{description}</LinkedText>
         </Section>
       )}
     </>

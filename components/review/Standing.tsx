@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { Callout } from '@/components/common/Callout';
 import { Chip, StateChip } from '@/components/common/Chip';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Text } from '@/components/common/Text';
 import { FieldChanges } from '@/components/shared/FieldChanges';
 import { SetAsideList } from '@/components/shared/SetAsideList';
@@ -30,9 +31,9 @@ export function Rejections({ subject: { approvals, people, set_aside } }: { subj
           tone="bad"
           heading={{ title: `Rejected by ${nameOf(people, approver_id)}`, icon: 'times-circle' }}
         >
-          <Text color="ink" selectable>
-            {comment}
-          </Text>
+          <LinkedText color="ink" selectable>
+            {comment ?? ''}
+          </LinkedText>
           {decided_at && <Text kind="small">{formatTime(decided_at)}</Text>}
         </Callout>
       ))}
@@ -56,14 +57,14 @@ export function ChangedSinceVerdict({ subject }: { subject: Subject }): ReactNod
     <Callout tone="warn" heading={{ title: 'Changed since your verdict', icon: 'history' }}>
       {last.verdict === 'Rejected' && last.comment && (
         <Text selectable>
-          <Text kind="strong">You rejected it:</Text> {last.comment}
+          <Text kind="strong">You rejected it:</Text> <LinkedText>{last.comment}</LinkedText>
         </Text>
       )}
       <FieldChanges
         fields={fields}
         before={last.values}
         after={values}
-        names={milestone ? { ...people, [milestone.id]: milestone } : people}
+        names={{ ...people, ...subject.earlier_gates, ...(milestone && { [milestone.id]: milestone }) }}
       />
       <Text kind="small">
         {verdict}{' '}

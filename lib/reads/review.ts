@@ -21,6 +21,8 @@ export const reviewSchema = z.object({
   milestone: milestoneRowSchema.nullable(),
   approvals: z.array(approvalSchema),
   people: peopleSchema,
+  /** The gates that the item belonged to when its verdicts were given. */
+  earlier_gates: z.record(z.object({ name: z.string() })).default({}),
   set_aside: z.array(setAsideSchema).default([]),
   evidence_for: z.array(
     assertionSchema
