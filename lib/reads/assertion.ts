@@ -52,9 +52,12 @@ export function awaited({ pools, seats, program, assertions, moved_on }: Asserti
   return pools.flatMap(({ id, held }) => held.filter((focus) => open.has(focus)).map((focus) => ({ id, focus })));
 }
 
-/** What the screen opens on: the sub-assertion asked for, or else the first in the family that waits for the viewer. */
+/** What the screen opens on: the sub-assertion asked for, the first that waits for the viewer, or a parent with seats. */
 export const firstInFront = (data: AssertionRead, asked: Id): Id | undefined =>
-  asked === data.top_id ? awaited(data).find(({ id }) => id === asked)?.focus : asked;
+  asked === data.top_id
+    ? (awaited(data).find(({ id }) => id === asked)?.focus ??
+      data.seats.find((seat) => seat.assertion_id === asked)?.assertion_id)
+    : asked;
 
 export const overlayAssertion: Overlay<AssertionRead> = (data, change) => {
   const { work, about } = change;

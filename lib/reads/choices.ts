@@ -12,4 +12,5 @@ export const choicesSchema = z.object({
 export const linkChoicesSchema = z.object({
   program: programFrameSchema,
   rows: z.array(z.object({ id: z.string(), title: z.string() })),
+  next: z.string().nullable().default(null),
 });

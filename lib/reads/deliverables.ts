@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { choicesSchema } from './choices';
 import { type Overlay, withoutDeleted, withRows } from './overlay';
 import { PAGE, programFrameSchema } from './parts';
 import { deliverableSummarySchema, overlayDeliverableSummary } from './summaries';
@@ -6,6 +7,7 @@ import { deliverableSummarySchema, overlayDeliverableSummary } from './summaries
 export const deliverablesSchema = z.object({
   ...PAGE,
   program: programFrameSchema,
+  milestones: choicesSchema.shape.milestones.default([]),
   rows: z.array(deliverableSummarySchema),
 });
 

@@ -1,18 +1,18 @@
 import { z } from 'zod/v3';
 import { programSchema, ROLES } from '@domain/model';
+import { invitationsSchema } from './envelope';
 import { edited, type Overlay, overlayMilestoneRow } from './overlay';
 import { milestoneRowSchema, QUEUEABLE } from './parts';
 
-const role = z.enum(ROLES);
-
 export const programsSchema = z.object({
-  programs: z.array(programSchema.extend({ role, next_milestone: milestoneRowSchema.nullable(), ...QUEUEABLE })),
-  invitations: z.array(z.object({ id: z.string(), program_name: z.string(), invited_by: z.string(), role })),
+  programs: z.array(
+    programSchema.extend({ role: z.enum(ROLES), next_milestone: milestoneRowSchema.nullable(), ...QUEUEABLE }),
+  ),
+  invitations: invitationsSchema,
 });
 
 export type ProgramsRead = z.output<typeof programsSchema>;
 export type ProgramSummary = ProgramsRead['programs'][number];
-export type Invitation = ProgramsRead['invitations'][number];
 
 export const overlayPrograms: Overlay<ProgramsRead> = ({ programs, invitations }, change) => ({
   programs: programs.map((program) => ({

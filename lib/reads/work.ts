@@ -5,7 +5,10 @@ import {
   ACTIVITY_STATUSES,
   DECISION_STATUSES,
   DELIVERABLE_STATUSES,
+  milestoneSchema,
   programSchema,
+  RATINGS,
+  seatSchema,
   WORKING_STATUSES,
 } from '@domain/model';
 import { type Change, edited, edits, type Overlay, withoutDeleted, withRows } from './overlay';
@@ -13,7 +16,7 @@ import { PAGE, type Page, programFrameSchema, QUEUEABLE, votesSchema } from './p
 import { verdictOn } from './review';
 import { overlayDecisionSummary, overlayDeliverableSummary } from './summaries';
 
-const nothing = z.null().default(null);
+const optionalText = z.string().nullable().default(null);
 
 const anyRow = z.object({
   id: z.string(),
@@ -22,12 +25,10 @@ const anyRow = z.object({
   program_id: z.string(),
   title: z.string(),
   person_id: z.string().nullable(),
+  /** Its own date, or else its gate's. */
   date: z.string().nullable(),
-  status: nothing,
-  working_status: nothing,
-  pct_complete: nothing,
-  chosen_option: nothing,
-  votes: votesSchema,
+  /** An assertion's or a decision's. */
+  gate: milestoneSchema.pick({ name: true, gate_date: true }).nullable().default(null),
   version: z.number(),
   ...QUEUEABLE,
 });
@@ -38,33 +39,53 @@ const workRowSchema = z.discriminatedUnion('kind', [
     status: z.enum(DELIVERABLE_STATUSES),
     working_status: z.enum(WORKING_STATUSES).default('InProgress'),
     pct_complete: z.number().default(0),
+    votes: votesSchema,
+    /** The name of the gate that was passed on this condition. */
+    condition_of: optionalText,
   }),
   anyRow.extend({
     kind: z.literal('decision'),
     status: z.enum(DECISION_STATUSES),
     chosen_option: z.string().nullable().default(''),
+    decision_date: optionalText,
+    votes: votesSchema,
   }),
   anyRow.extend({ kind: z.literal('activity'), status: z.enum(ACTIVITY_STATUSES) }),
-  anyRow.extend({ kind: z.literal('assertion') }),
+  anyRow.extend({
+    kind: z.literal('assertion'),
+    status: z.null(),
+    /** The statement above a sub-assertion. */
+    section: optionalText,
+    /** The viewer's rating, in their own lists. */
+    answer: seatSchema
+      .pick({ asked_again: true })
+      .extend({ value: z.enum(RATINGS), changed: z.boolean() })
+      .nullable()
+      .default(null),
+  }),
 ]);
 
+/** What waits for the viewer, and so counts. */
 export const MY_LISTS = ['commitments', 'assessments', 'approvals'] as const;
+/** `raised` has the viewer's own open objections and concerns, which wait for others. */
+const ALL_MY_LISTS = [...MY_LISTS, 'raised'] as const;
 
 const workPageSchema = z.object({ ...PAGE, rows: z.array(workRowSchema) });
 
 export const worklistSchema = workPageSchema.extend({ program: programFrameSchema });
 
-export const myListSchema = workPageSchema.extend({ list: z.enum(MY_LISTS) });
+export const myListSchema = workPageSchema.extend({ list: z.enum(ALL_MY_LISTS) });
 
 export const myWorkSchema = z.object({
   programs: z.record(programSchema.pick({ name: true, time_zone: true }).optional()),
   commitments: workPageSchema,
   assessments: workPageSchema,
   approvals: workPageSchema,
+  raised: workPageSchema.default({ rows: [], total: 0, people: {}, next: null }),
 });
 
 export type WorkRow = z.output<typeof workRowSchema>;
-export type MyList = (typeof MY_LISTS)[number];
+export type MyList = (typeof ALL_MY_LISTS)[number];
 export type ProgramList = 'overdue' | 'approvals' | 'unassigned' | 'decisions';
 export type MyWorkRead = z.output<typeof myWorkSchema>;
 
@@ -83,7 +104,10 @@ const SHOWN_AS: Partial<Record<string, keyof WorkRow>> = {
 };
 
 function overlayRow(row: WorkRow, change: Change): WorkRow {
-  const changes = 'changes' in change.work && edits(change, row) ? Object.entries(change.work.changes) : [];
+  const { work, version } = change;
+  if (row.kind === 'assertion' && work.type === 'assertion.rate' && work.target === row.id)
+    return { ...row, answer: { value: work.value, asked_again: null, changed: false }, queued: version === null };
+  const changes = 'changes' in work && edits(change, row) ? Object.entries(work.changes) : [];
   const renamed = Object.fromEntries(
     changes.flatMap(([field, value]) => (field in SHOWN_AS ? [[SHOWN_AS[field], value]] : [])),
   );
@@ -101,6 +125,7 @@ export const overlayWorkPage = <Data extends Page<WorkRow>>(page: Data, change: 
 const SETTLES: Record<MyList, (row: WorkRow, change: Change) => boolean> = {
   commitments: isFinished,
   assessments: ({ id }, { work }) => work.type === 'assertion.rate' && work.target === id,
+  raised: ({ id }, { work }) => work.type === 'assertion.rate' && work.target === id && work.value === 'Ready',
   approvals: (row, change) => verdictOn(row, change) !== null,
 };
 
@@ -119,5 +144,5 @@ export const overlayMyList: Overlay<z.output<typeof myListSchema>> = (page, chan
 
 export const overlayMyWork: Overlay<MyWorkRead> = (data, change) => ({
   ...data,
-  ...Object.fromEntries(MY_LISTS.map((list) => [list, overlayMine(list, data[list], change)])),
+  ...Object.fromEntries(ALL_MY_LISTS.map((list) => [list, overlayMine(list, data[list], change)])),
 });

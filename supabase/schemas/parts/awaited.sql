@@ -17,7 +17,7 @@ where verdict = 'Pending' and (decision_id is null or decision_id not in (select
 
 -- Seats that are unanswered, or whose answer is to be confirmed.
 create view private.awaited_ratings with (security_invoker = true) as
-select s.program_id, s.milestone_id, s.assertion_id, s.membership_id
+select s.program_id, s.milestone_id, s.assertion_id, s.membership_id, s.value
 from public.assessments s join public.milestones m on m.id = s.milestone_id
 where m.is_open and (s.value is null or s.asked_again is not null
   or s.basis_revision < (select a.basis_revision from public.assertions a where a.id = s.assertion_id));

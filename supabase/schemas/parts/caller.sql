@@ -18,13 +18,26 @@ declare
   caller constant uuid := auth.uid();
   address constant text := private.confirmed_email();
   mine constant uuid[] := array(
-    select m.id from public.memberships m where m.user_id = caller
-    union all select m.id from public.memberships m where m.user_id is null and m.email = address);
+    select m.id from public.memberships m where m.user_id = caller and m.status = 'invited'
+    union all select m.id from public.memberships m where m.user_id is null and m.email = address and m.status = 'invited');
 begin
+  if mine = '{}' then return; end if;
+  -- Not the inviter's name within the program, which would tell of a namesake there.
   return query
-  select m.id, p.name, inviter.name, m.role, m.invited_at, row_number() over (partition by inviter.user_id order by m.invited_at desc)
+  select m.id, p.name, coalesce(inviter.display_name, inviter.name), m.role, m.invited_at,
+    row_number() over (partition by inviter.user_id order by m.invited_at desc)
   from public.memberships m
   join public.programs p on p.id = m.program_id and not p.archived
   left join public.memberships inviter on inviter.id = m.invited_by
-  where m.status = 'invited' and m.id = any (mine);
+  where m.id = any (mine);
+end $$;
+
+-- At most 5 invitations from one account and 50 in all, each account's newest first, so that nobody can bury another's.
+-- The rest follow as those are answered.
+create function private.shown_invitations() returns json
+language plpgsql stable set search_path = '' as $$
+begin
+  return to_json(array(
+    select i from (
+      select id, program_name, invited_by, role from private.my_invitations() where n <= 5 order by n, invited_at desc limit 50) i));
 end $$;

@@ -19,6 +19,8 @@ begin
     'account', json_build_object(
       'profile', (select json_build_object('display_name', display_name, 'email', email, 'push_enabled', push_enabled)
                   from public.profiles where user_id = caller),
+      -- All of them, whatever was asked for, so that a reply does not tell which program an id belongs to.
+      'invitations', private.shown_invitations(),
       'unread', (select count(*) from public.notifications where user_id = caller and read_at is null),
       'work_count', (
         select coalesce(sum(
@@ -39,6 +41,12 @@ begin
     from public.programs p
     join public.memberships m on m.program_id = p.id and m.user_id = (select auth.uid()) and m.status = 'active'
     where p.id = program);
+end $$;
+
+create function private.today(program uuid) returns date
+language plpgsql stable set search_path = '' as $$
+begin
+  return (select (now() at time zone time_zone)::date from public.programs where id = program);
 end $$;
 
 create function private.people(ids uuid[]) returns json

@@ -12,6 +12,11 @@ begin
     'milestone', (select private.milestone_row(m) from public.milestones m where id = milestone),
     'approvals', array(select private.approval_row(a) from unnest(approvals) a),
     'people', private.people(also_named || approvers),
+    'earlier_gates', (
+      select coalesce(json_object_agg(gate, json_build_object('name', coalesce(
+        (select name from public.milestones where id = gate and program_id = program), 'A deleted milestone'))), '{}')
+      from (select distinct (last_verdict -> 'values' ->> 'milestone_id')::uuid as gate from unnest(approvals)) judged
+      where gate is not null and gate is distinct from milestone),
     'set_aside', private.set_aside(program, kind, item),
     'evidence_for', array(
       select a from (

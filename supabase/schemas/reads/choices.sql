@@ -1,3 +1,11 @@
+create function private.milestone_choices(program uuid) returns json
+language plpgsql stable set search_path = '' as $$
+begin
+  return to_json(array(
+    select m from (
+      select id, name from public.milestones where program_id = program and deleted_at is null order by gate_date, sort_order, created_at) m));
+end $$;
+
 -- What an editor offers to pick from.
 create function public.read_choices(target uuid) returns json
 language plpgsql stable set search_path = '' as $$
@@ -8,6 +16,5 @@ begin
   return private.envelope(json_build_object(
     'program', frame,
     'people', private.people(array(select id from public.memberships where program_id = target)),
-    'milestones', (select coalesce(json_agg(json_build_object('id', id, 'name', name) order by gate_date, sort_order, created_at), '[]')
-                   from public.milestones where program_id = target and deleted_at is null)));
+    'milestones', private.milestone_choices(target)));
 end $$;

@@ -7,5 +7,5 @@ begin
   if not found then return private.envelope(null); end if;
   return private.envelope((
     private.review_of('decision', target, item.program_id, item.milestone_id, '{}')
-    || jsonb_build_object('decision', to_jsonb(item) - '{program_id, created_at}'::text[]))::json);
+    || jsonb_build_object('decision', to_jsonb(item) - '{program_id, created_at, folded_title}'::text[]))::json);
 end $$;

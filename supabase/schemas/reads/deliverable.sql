@@ -11,6 +11,6 @@ begin
     private.review_of('deliverable', target, item.program_id, item.milestone_id,
       item.owner_id || array(select responsible_id from unnest(activities)))
     || jsonb_build_object(
-      'deliverable', to_jsonb(item) - 'program_id',
+      'deliverable', to_jsonb(item) - '{program_id, folded_title}'::text[],
       'activities', array(select to_jsonb(a) - 'program_id' from unnest(activities) a)))::json);
 end $$;

@@ -1,33 +1,51 @@
--- filters: { status, mine, soon, overdue, q }. They combine.
+-- The list's order. It stands here because it goes whenever its function is replaced.
+create index deliverables_in_order on public.deliverables (program_id, private.is_finished(status, pct_complete), target_date, title, id);
+
+-- Unfinished work first, each part by date and then title. filters: { status, milestone, mine, soon, overdue, q }.
+-- Each narrows the list, except that soon and overdue together give both sets.
+-- It has no settings of its own, so that Postgres writes it out in place and a page reads no more rows than it shows.
+-- Each "(select …)" is worked out once, not for each row.
+create function private.filtered_deliverables(program uuid, filters jsonb) returns setof public.deliverables
+language sql stable as $$
+  select d.* from public.deliverables d
+  where program_id = program
+    and private.is_finished(status, pct_complete) <= (select not filters ?| '{soon, overdue}')
+    and target_date >= (select case when filters ? 'soon' and not filters ? 'overdue' then private.today(program) else '-infinity' end)
+    and target_date <= (select case
+      when filters ? 'soon' then private.today(program) + 14 when filters ? 'overdue' then private.today(program) - 1 else 'infinity' end)
+    and ((select not filters ? 'status') or status = (select filters ->> 'status'))
+    and ((select not filters ? 'milestone') or milestone_id = (select (filters ->> 'milestone')::uuid))
+    and ((select not filters ? 'mine') or owner_id = (select (private.program_frame(program) -> 'me' ->> 'id')::uuid))
+    and ((select not filters ? 'q') or folded_title like all ((select private.search_patterns(filters ->> 'q'))::text[]))
+  order by private.is_finished(status, pct_complete), target_date, title, id
+$$;
+
 create function public.read_deliverables(target uuid, filters jsonb default '{}', after text default null) returns json
 language plpgsql stable set search_path = '' as $$
 declare
   frame constant json := private.program_frame(target);
-  today constant date := (now() at time zone (frame ->> 'time_zone'))::date;
   size constant integer := case when after is null then 25 else 200 end;
-  wanted_status constant text := filters ->> 'status';
-  wanted_owner constant uuid := case when filters ? 'mine' then frame -> 'me' ->> 'id' end;
-  due_from constant date := case when filters ? 'soon' then today else '-infinity' end;
-  due_until constant date := case when filters ? 'overdue' then today - 1 when filters ? 'soon' then today + 14 else 'infinity' end;
-  patterns constant text[] := private.search_patterns(filters ->> 'q');
-  from_date constant date := coalesce(left(after, 10), '-infinity');
-  from_id constant uuid := coalesce(substr(after, 11), '00000000-0000-0000-0000-000000000000');
+  start constant jsonb := coalesce(private.sort_key(after), '[false, "-infinity", "", "00000000-0000-0000-0000-000000000000"]');
+  from_finished constant boolean := start ->> 0;
+  from_date constant date := start ->> 1;
+  from_title constant text := start ->> 2;
+  from_id constant uuid := start ->> 3;
+  page public.deliverables[];
 begin
   if frame is null then return private.envelope(null); end if;
-  return private.envelope((
-    with matching as not materialized (
-      select id, owner_id, target_date, d as item from public.deliverables d
-      where program_id = target and target_date between due_from and due_until
-        and (wanted_status is null or status = wanted_status)
-        and (wanted_owner is null or owner_id = wanted_owner)
-        and (due_until = 'infinity' or not private.is_finished(status, pct_complete))
-        and (patterns = '{}' or lower(title) like all (patterns)))
-    select json_build_object(
-      'program', frame,
-      'rows', coalesce(json_agg(private.deliverable_summary(item) order by n) filter (where n <= size), '[]'),
-      'total', (select count(*) from matching),
-      'people', private.people(array_agg(owner_id)),
-      'next', min(to_char(target_date, 'YYYY-MM-DD') || id) filter (where n > size))
-    from (select *, row_number() over (order by target_date, id) as n from matching
-          where (target_date, id) >= (from_date, from_id) order by target_date, id limit size + 1) d));
+  page := array(
+    select d from private.filtered_deliverables(target, filters) d
+    where (private.is_finished(status, pct_complete), target_date, title, id) >= (from_finished, from_date, from_title, from_id)
+    limit size + 1);
+  return private.envelope(json_build_object(
+    'program', frame,
+    'milestones', private.milestone_choices(target),
+    'rows', array(select private.deliverable_summary(d) from unnest(page[:size]) d),
+    'total', case
+      when after is null and cardinality(page) <= size then cardinality(page)
+      -- An index alone can answer this.
+      when filters = '{}' then (select count(*) from public.deliverables where program_id = target)
+      else (select count(*) from private.filtered_deliverables(target, filters)) end,
+    'people', private.people(array(select owner_id from unnest(page))),
+    'next', (select jsonb_build_array(private.is_finished(status, pct_complete), target_date, title, id)::text from unnest(page[size + 1:]))));
 end $$;

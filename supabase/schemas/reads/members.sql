@@ -8,5 +8,5 @@ begin
     select m from (
       select id, email, name, role, status from public.memberships
       where program_id = target and status <> 'removed'
-      order by status, role, lower(name)) m)));
+      order by status, role, name) m)));
 end $$;

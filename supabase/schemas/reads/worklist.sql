@@ -41,8 +41,12 @@ language plpgsql stable set search_path = '' as $$
 declare
   frame constant json := private.program_frame(target);
   today constant date := (now() at time zone (frame ->> 'time_zone'))::date;
+  page jsonb;
 begin
   if frame is null then return private.envelope(null); end if;
-  return private.envelope((
-    private.work_page(private.listed(target, list, today), list, after) || jsonb_build_object('program', frame))::json);
+  page := private.work_page(private.listed(target, list, today), list, after);
+  return private.envelope((page || jsonb_build_object(
+    'program', frame,
+    'people', private.people(private.ids_in(
+      jsonb_path_query_array(page, '$.rows[*].person_id') || jsonb_path_query_array(page, '$.rows[*].votes[*].approver_id')))))::json);
 end $$;
