@@ -10,6 +10,7 @@ import { answeredIn } from '@domain/readiness';
 import { hasLeft, needsSuccessor } from '@domain/seats';
 import { type FieldName, FIELDS } from '@/constants/fields';
 import { isState, STATES } from '@/constants/states';
+import { isolate } from './bidi';
 
 const numbers = new Intl.NumberFormat('en');
 
@@ -66,7 +67,11 @@ export function slipInWords(baseline: Day, target: Day): string {
   return days === 0 ? 'On baseline' : `${counted(Math.abs(days), 'day')} ${days > 0 ? 'behind' : 'ahead of'} baseline`;
 }
 
-export const nameOf = (people: People, id: Id): string => people[id]?.name ?? 'A member';
+/** What the ids in some values stand for. */
+export type Names = Partial<Record<Id, { name: string }>>;
+
+/** For a line on the screen, where it keeps its place in any script. */
+export const nameOf = (people: Names, id: Id): string => isolate(people[id]?.name ?? 'A member');
 
 /** Who holds a seat or owns an item. */
 export function holderOf(
@@ -81,22 +86,19 @@ export function holderOf(
   return hasLeft(people[id]) ? `${nameOf(people, id)} (has left)` : nameOf(people, id);
 }
 
-/** What the ids in some values stand for. */
-export type Names = Partial<Record<Id, { name: string }>>;
-
 export function formatField(field: FieldName, value: FieldValue | undefined, names: Names): string {
   const { kind } = FIELDS[field];
   if (value === null || value === undefined || String(value) === '')
     return kind === 'person' ? STATES.Unassigned.label : 'None';
   if (typeof value === 'object') {
     if (kind === 'links') return counted(value.length, 'link');
-    return value.map((item) => (kind === 'people' ? (names[item]?.name ?? 'A member') : item)).join(', ');
+    return value.map((item) => (kind === 'people' ? nameOf(names, item) : isolate(item))).join(', ');
   }
   const text = String(value);
   // A draft may hold a date or a number that is only half typed.
   if (kind === 'day' && isMatch(text, 'yyyy-MM-dd') && text.length === 10) return formatDay(text);
   if (kind === 'hours' && Number.isFinite(Number(value))) return formatHours(Number(value));
-  if (kind === 'person') return names[text]?.name ?? 'A member';
-  if (kind === 'milestone') return names[text]?.name ?? 'Another milestone';
-  return kind === 'state' && isState(text) ? STATES[text].label : text;
+  if (kind === 'person') return nameOf(names, text);
+  if (kind === 'milestone') return isolate(names[text]?.name ?? 'A milestone');
+  return kind === 'state' && isState(text) ? STATES[text].label : isolate(text);
 }

@@ -1,5 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ReactNode, useState } from 'react';
 import type { Id } from '@domain/model';
 import { mayRate } from '@domain/seats';
 import { FamilyList, FrontCard } from '@/components/assertion/Assessments';
@@ -29,7 +28,6 @@ type Props = ScreenProps<'Assertion'> & { read: Read<AssertionRead>; data: Asser
 
 function Family({ route, navigation, read, data, top }: Props): ReactNode {
   const { program, milestone, assertions } = data;
-  const body = useRef<ScrollView>(null);
   const [usualFront] = useState(() => firstInFront(data, route.params.id));
   const [editing, setEditing] = useState<Id | 'new' | null>(null);
 
@@ -48,10 +46,7 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
     assertions.some((assertion) => assertion.id === id) &&
     (key.startsWith('comment:') || (!frozen && (key !== ratingDraftKey(id) || mayRate(program.me, mySeat(data, id)))));
 
-  function bringToFront(focus: Id): void {
-    navigation.setParams({ focus });
-    body.current?.scrollTo({ y: 0, animated: false });
-  }
+  const bringToFront = (focus: Id): void => navigation.setParams({ focus, rater: undefined });
 
   return (
     <Screen
@@ -62,13 +57,23 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
       actions={editTop && <IconButton label="Edit assertion" icon="pencil" onPress={editTop} />}
     >
       <ProgramStrip program={program} milestone={rescored(milestone, gateSeats(data))} />
-      <Body ref={body} read={read} wide>
+      <Body read={read} subject={front?.id} wide>
         <Columns
           main={
             <>
-              <Statement top={top} milestone={milestone} />
+              <Statement top={top} milestone={milestone} isSection={!!front?.parent_assertion_id} />
               <StrandedDrafts itemId={top.id} isReachable={hasForm} />
-              {front && <FrontCard data={data} assertion={front} ratings={ratings} onEdit={editor(front.id)} />}
+              {front ? (
+                <FrontCard
+                  data={data}
+                  assertion={front}
+                  ratings={ratings}
+                  rater={route.params.rater}
+                  onEdit={editor(front.id)}
+                />
+              ) : (
+                <Evidence data={data} of={[top]} />
+              )}
               <FamilyList
                 data={data}
                 ratings={ratings}
@@ -81,7 +86,6 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
           }
           side={
             <>
-              <Evidence data={data} />
               <Comments
                 program={program}
                 type="assertion"

@@ -28,7 +28,7 @@ export function DecisionScreen({ route }: ScreenProps<'Decision'>): ReactNode {
     <>
       <Rejections subject={subject} />
       <ChangedSinceVerdict subject={subject} />
-      <Proposal decision={decision} />
+      <Proposal data={data} />
       <Approvals subject={subject} />
     </>
   );

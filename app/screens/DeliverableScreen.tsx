@@ -80,7 +80,12 @@ export function DeliverableScreen({ route }: ScreenProps<'Deliverable'>): ReactN
           }
           side={
             <>
-              <Activities data={data} onEdit={setSheet} onAdd={() => setSheet('new-activity')} />
+              <Activities
+                data={data}
+                focus={route.params.focus}
+                onEdit={setSheet}
+                onAdd={() => setSheet('new-activity')}
+              />
               <Trail subject={subject} />
             </>
           }

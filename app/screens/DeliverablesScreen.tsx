@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { isFinished } from '@domain/deliverable';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { DeliverableCard } from '@/components/deliverable/DeliverableCard';
@@ -6,7 +7,7 @@ import { Filters, filtersIn } from '@/components/deliverable/Filters';
 import { NewDeliverable } from '@/components/editors/DeliverableEditor';
 import { PagedBody } from '@/components/shared/PagedBody';
 import { Screen } from '@/components/shared/Screen';
-import { NoData } from '@/components/shared/Unloaded';
+import { NoData, Unloaded } from '@/components/shared/Unloaded';
 import { useRead } from '@/hooks/useRead';
 import { rowsOf } from '@/hooks/useRows';
 import { useToday } from '@/hooks/useToday';
@@ -24,8 +25,9 @@ export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverab
   const program = read.data?.program;
   const today = useToday(program ?? { time_zone: 'UTC' });
   const [adding, setAdding] = useState(false);
-  const list = rowsOf(read);
+  if (read.data === null) return <Unloaded read={read} title="Deliverables" />;
 
+  const list = rowsOf(read);
   return (
     <Screen
       read={read}
@@ -40,7 +42,14 @@ export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverab
       <PagedBody
         read={read}
         list={list}
-        above={<Filters filters={filters} onChange={(changed) => navigation.setParams(changed)} />}
+        later={{ title: 'Finished', has: isFinished }}
+        above={
+          <Filters
+            filters={filters}
+            milestones={read.data?.milestones}
+            onChange={(changed) => navigation.setParams(changed)}
+          />
+        }
         empty={
           read.data ? (
             <EmptyState icon="cubes" {...(Object.values(filters).some(Boolean) ? NONE_MATCH : NONE_YET)} />

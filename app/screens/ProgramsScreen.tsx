@@ -4,9 +4,9 @@ import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
 import { EmptyState } from '@/components/common/EmptyState';
 import { NewProgram } from '@/components/editors/ProgramEditor';
-import { InvitationCard } from '@/components/programs/InvitationCard';
 import { ProgramCard } from '@/components/programs/ProgramCard';
 import { Body } from '@/components/shared/Body';
+import { Invitations } from '@/components/shared/Invitations';
 import { Screen } from '@/components/shared/Screen';
 import { Unloaded } from '@/components/shared/Unloaded';
 import { useRead } from '@/hooks/useRead';
@@ -28,9 +28,7 @@ export function ProgramsScreen(): ReactNode {
   return (
     <Screen read={read} title="Programs" actions={<Bell />}>
       <Body read={read}>
-        <Capped items={invitations} first={2} noun="invitations">
-          {(invitation, place) => <InvitationCard key={invitation.id} invitation={invitation} place={place} />}
-        </Capped>
+        <Invitations invitations={invitations} />
         <Capped items={programs} first={12} noun="programs">
           {(program) => <ProgramCard key={program.id} program={program} />}
         </Capped>

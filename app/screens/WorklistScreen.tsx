@@ -8,9 +8,9 @@ import { Unloaded } from '@/components/shared/Unloaded';
 import { WorkCard } from '@/components/work/WorkCard';
 import { useRead } from '@/hooks/useRead';
 import { rowsOf } from '@/hooks/useRows';
-import { formatNumber, holderOf } from '@/lib/format';
+import { formatNumber } from '@/lib/format';
 import { canManage } from '@/lib/reads/parts';
-import { detailTypeOf } from '@/lib/reads/work';
+import { awaitsVerdictOf, waitsInWords } from '@/lib/workWords';
 import type { ScreenProps } from './props';
 
 const LISTS = {
@@ -74,7 +74,8 @@ export function WorklistScreen({ route }: Pick<ScreenProps<keyof typeof LISTS>, 
           <WorkCard
             row={row}
             program={program}
-            context={detailTypeOf(row) === 'deliverable' && holderOf(rows.people, row.person_id, program.me.id)}
+            context={waitsInWords(row, list, rows.people, program.me.id)}
+            isMine={awaitsVerdictOf(row, program.me.id)}
           />
         )}
       </PagedBody>

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { changedSinceRated } from '@domain/basis';
-import type { Assertion } from '@domain/model';
+import type { Assertion, Id, Seat } from '@domain/model';
 import { mayRate } from '@domain/seats';
+import { inWordOrder } from '@domain/words';
 import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
 import { StateChip } from '@/components/common/Chip';
@@ -12,20 +13,28 @@ import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { Wrap } from '@/components/common/Wrap';
 import { FollowUps } from '@/components/shared/FollowUps';
+import { InView } from '@/components/shared/InView';
 import { RatingLine } from '@/components/shared/RatingLine';
-import { holderOf } from '@/lib/format';
+import { holderOf, nameOf } from '@/lib/format';
 import { mySeat } from '@/lib/reads/assertion';
 import type { AssertionRow } from '@/lib/reads/seats';
 import { BasisChanges } from './BasisChanges';
+import { Evidence } from './Evidence';
+import { Folded } from './Folded';
 import { MyRating, type RatingProps } from './MyRating';
 
-type Props = RatingProps & { assertion: AssertionRow };
+/** `rater` is the member whose answer the screen was opened for. */
+type Props = RatingProps & { assertion: AssertionRow; rater?: Id };
 
-function OtherRatings({ data, assertion }: Props): ReactNode {
+const weight = ({ value }: Seat): number => (value === 'NotReady' ? 2 : Number(value === 'Concerns'));
+
+function OtherRatings({ data, assertion, rater }: Props): ReactNode {
+  const name = (seat: Seat): string => nameOf(data.people, seat.membership_id);
   const seats = data.seats.filter((seat) => seat.assertion_id === assertion.id);
   const others = seats
     .filter((seat) => seat.membership_id !== data.program.me.id)
-    .sort((a, b) => Number(b.value === 'NotReady') - Number(a.value === 'NotReady'));
+    .sort((a, b) => weight(b) - weight(a) || inWordOrder(name(a), name(b)));
+  const wanted = others.findIndex((seat) => seat.membership_id === rater);
   return (
     <>
       {(seats.length === 0 || assertion.queued) && (
@@ -34,18 +43,19 @@ function OtherRatings({ data, assertion }: Props): ReactNode {
           {assertion.queued && <StateChip state="Queued" />}
         </Wrap>
       )}
-      <Capped items={others} first={4} noun="ratings">
-        {(seat) => (
-          <RatingLine
-            key={seat.membership_id}
-            holder={holderOf(data.people, seat.membership_id, undefined, seat)}
-            seat={seat}
-            changed={changedSinceRated(seat, assertion)}
-            unconfirmed={seat.asked_again !== null}
-          >
-            {seat.value && <BasisChanges data={data} seat={seat} />}
-            <FollowUps data={data} seat={seat} />
-          </RatingLine>
+      <Capped items={others} first={Math.max(4, wanted + 1)} noun="ratings">
+        {(seat, index) => (
+          <InView key={seat.membership_id} when={index === wanted}>
+            <RatingLine
+              holder={holderOf(data.people, seat.membership_id, undefined, seat)}
+              seat={seat}
+              changed={changedSinceRated(seat, assertion)}
+              unconfirmed={seat.asked_again !== null}
+            >
+              {seat.value && <BasisChanges data={data} seat={seat} />}
+              <FollowUps data={data} seat={seat} />
+            </RatingLine>
+          </InView>
         )}
       </Capped>
     </>
@@ -54,7 +64,8 @@ function OtherRatings({ data, assertion }: Props): ReactNode {
 
 /** The one assertion that the viewer is dealing with now. */
 export function FrontCard({ onEdit, ...props }: Props & { onEdit?(): void }): ReactNode {
-  const { data, assertion } = props;
+  const { data, assertion, ratings, rater } = props;
+  const basis = data.assertions.filter(({ id }) => id === assertion.id || id === data.top_id);
   const rates = mayRate(data.program.me, mySeat(data, assertion.id));
   const title = rates ? 'Your assessment' : 'Ratings';
   return (
@@ -64,17 +75,24 @@ export function FrontCard({ onEdit, ...props }: Props & { onEdit?(): void }): Re
       </Text>
       {assertion.id !== data.top_id && (
         <View className="flex-row gap-1">
-          <View aria-live="polite" className="flex-1 gap-1">
+          <View aria-live="polite" className="flex-1">
             <Text kind="heading" level={3}>
               {assertion.statement}
             </Text>
-            {assertion.guidance !== '' && <Text color="muted">{assertion.guidance}</Text>}
           </View>
           {onEdit && <IconButton label="Edit sub-assertion" icon="pencil" onPress={onEdit} />}
         </View>
       )}
-      {rates && <MyRating {...props} inFront />}
-      <OtherRatings {...props} />
+      <Fragment key={assertion.id}>
+        {assertion.id !== data.top_id && <Folded text={assertion.guidance} color="muted" />}
+        <Evidence data={data} of={basis} />
+        {rates && (
+          <InView when={rater ? rater === data.program.me.id : ratings.due !== null}>
+            <MyRating {...props} inFront />
+          </InView>
+        )}
+        <OtherRatings {...props} />
+      </Fragment>
     </View>
   );
 }
@@ -94,7 +112,7 @@ export function FamilyList({ data, ratings, front, onPick, onAdd }: ListProps): 
   if (rest.length === 0) return add;
   return (
     <Section
-      title={`${front?.parent_assertion_id ? 'Also in this assertion' : 'Sub-assertions'} (${rest.length})`}
+      title={`${front?.parent_assertion_id || rest[0]?.id === data.top_id ? 'Also in this assertion' : 'Sub-assertions'} (${rest.length})`}
       icon="list-ul"
     >
       <Capped
@@ -112,11 +130,13 @@ export function FamilyList({ data, ratings, front, onPick, onAdd }: ListProps): 
               aria-label={assertion.statement}
               className="gap-2 border-t border-line pt-2"
             >
-              <Row
-                title={assertion.statement}
-                detail={seat && !seat.value ? assertion.guidance : undefined}
-                onPress={() => onPick(assertion)}
-              />
+              <Row title={assertion.statement} onPress={() => onPick(assertion)} />
+              {assertion.id !== data.top_id && (
+                <>
+                  {seat && !seat.value && <Folded text={assertion.guidance} color="muted" />}
+                  <Evidence data={data} of={[assertion]} />
+                </>
+              )}
               {seat && <MyRating {...props} inFront={false} />}
               <OtherRatings {...props} />
             </View>

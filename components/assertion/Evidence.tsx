@@ -1,48 +1,38 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Assertion } from '@domain/model';
 import { Capped } from '@/components/common/Capped';
+import { CardTitle } from '@/components/common/Card';
 import { StateChip } from '@/components/common/Chip';
 import { Row } from '@/components/common/Row';
-import { Section } from '@/components/common/Section';
+import { DETAIL_ROUTES } from '@/constants/routes';
 import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
-import { formatDay, joined, slipInWords } from '@/lib/format';
+import { evidenceOf } from '@/lib/evidence';
 import type { AssertionRead } from '@/lib/reads/assertion';
-import { shownStatus } from '@/lib/schedule';
 
-/** The deliverables and decisions that an assertion and its sub-assertions rest on. */
-export function Evidence({ data: { program, deliverables, decisions } }: { data: AssertionRead }): ReactNode {
+/** Stands above the controls of the assertions that it is `of`, so that nobody rates without passing it. */
+export function Evidence({ data, of }: { data: AssertionRead; of: readonly Assertion[] }): ReactNode {
   const go = useGo();
-  const today = useToday(program);
-  const rows = [
-    ...deliverables.map((item) => ({
-      ...item,
-      status: shownStatus(item),
-      screen: 'Deliverable' as const,
-      detail: joined(`Due ${formatDay(item.target_date, today)}`, slipInWords(item.baseline_date, item.target_date)),
-    })),
-    ...decisions.map((item) => ({
-      ...item,
-      screen: 'Decision' as const,
-      title: item.question,
-      detail: joined('Decision', item.chosen_option),
-    })),
-  ];
+  const rows = evidenceOf(data, of, useToday(data.program));
   if (rows.length === 0) return null;
+  const heading = `Evidence (${rows.length})`;
   return (
-    <Section title={`Evidence (${rows.length})`} icon="link">
-      <Capped items={rows} first={8} noun="evidence">
-        {({ id, screen, title, detail, status, queued }) => (
+    <View role="group" aria-label={heading} className="gap-2 rounded-xl border border-line bg-card p-3">
+      <CardTitle title={heading} icon="link" />
+      <Capped items={rows} first={2} noun="evidence">
+        {({ id, type, title, detail, status }) => (
           <Row
-            key={id}
+            key={type + id}
             title={title}
-            detail={joined(detail, queued && STATES.Queued.label)}
+            detail={detail}
             spoken={STATES[status].label}
             trailing={<StateChip state={status} />}
-            onPress={() => go.navigate(screen, { id })}
+            onPress={() => go.navigate(DETAIL_ROUTES[type], { id })}
           />
         )}
       </Capped>
-    </Section>
+    </View>
   );
 }

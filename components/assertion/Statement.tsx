@@ -4,17 +4,19 @@ import type { Assertion, Milestone } from '@domain/model';
 import { Callout } from '@/components/common/Callout';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { Folded } from './Folded';
 
 // A longer statement in title type would push the controls off a phone's screen.
 const TITLE_CHARACTERS = 90;
 
-export function Statement({
-  top: { statement, guidance },
-  milestone,
-}: {
+type Props = {
   top: Assertion;
   milestone: Milestone;
-}): ReactNode {
+  /** One of its sub-assertions is in front, and gets the room. */
+  isSection: boolean;
+};
+
+export function Statement({ top: { statement, guidance }, milestone, isSection }: Props): ReactNode {
   return (
     <>
       <Text kind={statement.length > TITLE_CHARACTERS ? 'heading' : 'title'} level={2} selectable>
@@ -28,8 +30,13 @@ export function Statement({
         />
       )}
       {guidance !== '' && (
-        <Section title="Guidance" icon="compass">
-          <Text selectable>{guidance}</Text>
+        <Section
+          key={String(isSection)}
+          title="Guidance"
+          icon="compass"
+          secondary={isSection && guidance.length > TITLE_CHARACTERS}
+        >
+          <Folded text={guidance} />
         </Section>
       )}
     </>

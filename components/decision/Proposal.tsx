@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
-import type { Decision } from '@domain/model';
 import { Chip } from '@/components/common/Chip';
 import { Divided } from '@/components/common/Divided';
 import { Fact } from '@/components/common/Fact';
 import { FullTitle } from '@/components/common/Header';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { formatDay } from '@/lib/format';
+import type { DecisionRead } from '@/lib/reads/decision';
 
-export function Proposal({ decision }: { decision: Decision }): ReactNode {
+export function Proposal({ data: { decision, approvals } }: { data: DecisionRead }): ReactNode {
   const { question, options, chosen_option, rationale, decision_date } = decision;
+  const undated = approvals.length > 0 ? 'Set on approval' : 'Not set';
   return (
     <Section title={`Options (${options.length})`} icon="balance-scale">
       <FullTitle ownLine title={question} />
@@ -26,12 +28,12 @@ export function Proposal({ decision }: { decision: Decision }): ReactNode {
       {chosen_option === null && <Text color="muted">No option is chosen yet.</Text>}
       <Divided>
         <Text kind="caption">Rationale</Text>
-        <Text selectable color={rationale ? 'body' : 'muted'}>
+        <LinkedText selectable color={rationale ? 'body' : 'muted'}>
           {rationale || 'None given yet.'}
-        </Text>
+        </LinkedText>
       </Divided>
       <Divided>
-        <Fact label="Decision date">{decision_date ? formatDay(decision_date) : 'Set on approval'}</Fact>
+        <Fact label="Decision date">{decision_date ? formatDay(decision_date) : undated}</Fact>
       </Divided>
     </Section>
   );

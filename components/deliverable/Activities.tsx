@@ -11,6 +11,7 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Select } from '@/components/common/Select';
 import { Text } from '@/components/common/Text';
+import { InView } from '@/components/shared/InView';
 import { stateOptions } from '@/constants/states';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
@@ -70,20 +71,26 @@ function ActivityRow({
   );
 }
 
-export function Activities({ data, onEdit, onAdd }: Props & { onAdd(): void }): ReactNode {
+/** `focus` is the activity that the screen was opened for. */
+export function Activities({ data, focus, onEdit, onAdd }: Props & { focus?: Id; onAdd(): void }): ReactNode {
   const { activities, program } = data;
   const open = activities.filter((activity) => activity.status !== 'Done');
+  const focused = activities.findIndex(({ id }) => id === focus);
+  const isWanted = focused >= 0 || open.some((activity) => activity.responsible_id === program.me.id);
   const title =
     activities.length > 0
       ? `Activities (${activities.length - open.length} of ${activities.length} done)`
       : 'Activities (0)';
   return (
-    <Section title={title} icon="tasks" secondary={!open.some((activity) => activity.responsible_id === program.me.id)}>
+    // A copy from the cache may not have that activity yet.
+    <Section key={String(focused >= 0)} title={title} icon="tasks" secondary={!isWanted}>
       {activities.length === 0 && <Text color="muted">No activities yet. A lead can break the work into steps.</Text>}
-      <Capped items={activities} first={10} noun="activities">
+      <Capped items={activities} first={Math.max(10, focused + 1)} noun="activities">
         {(activity, index) => (
           <Divided key={activity.id} first={index === 0}>
-            <ActivityRow data={data} activity={activity} onEdit={onEdit} />
+            <InView when={index === focused}>
+              <ActivityRow data={data} activity={activity} onEdit={onEdit} />
+            </InView>
           </Divided>
         )}
       </Capped>

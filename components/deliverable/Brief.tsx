@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import type { Deliverable } from '@domain/model';
 import { Divided } from '@/components/common/Divided';
 import { FullTitle } from '@/components/common/Header';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
 
 /** What was promised, and what was delivered. */
 export function Brief({ deliverable: { title, description, result } }: { deliverable: Deliverable }): ReactNode {
   return (
     <Section title="Description and result" icon="file-text-o">
       <FullTitle ownLine title={title} />
-      <Text selectable color={description ? 'body' : 'muted'}>
+      <LinkedText selectable color={description ? 'body' : 'muted'}>
         {description || 'No description.'}
-      </Text>
+      </LinkedText>
       <Divided>
-        <Text selectable kind={result ? 'strong' : 'body'} color={result ? 'ink' : 'muted'}>
+        <LinkedText selectable kind={result ? 'strong' : 'body'} color={result ? 'ink' : 'muted'}>
           {result || 'No result reported yet.'}
-        </Text>
+        </LinkedText>
       </Divided>
     </Section>
   );

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
-import { DELIVERABLE_STATUSES } from '@domain/model';
+import { id as idRule } from '@domain/fields';
+import { DELIVERABLE_STATUSES, type Milestone } from '@domain/model';
 import { Icon } from '@/components/common/Icon';
 import { Pair } from '@/components/common/Pair';
 import { SearchBox } from '@/components/common/SearchBox';
@@ -23,13 +24,40 @@ const SWITCHES = [
 /** The filters in an address, without whatever else was typed there. */
 export const filtersIn = (params: DeliverableFilters): DeliverableFilters => ({
   status: DELIVERABLE_STATUSES.find((status) => status.toLowerCase() === String(params.status).toLowerCase()),
+  milestone: idRule.safeParse(params.milestone).data,
   q: params.q ? String(params.q) : undefined,
   ...Object.fromEntries(SWITCHES.map(({ filter }) => [filter, params[filter] === '1' ? '1' : undefined])),
 });
 
-type Props = { filters: DeliverableFilters; onChange(filters: DeliverableFilters): void };
+type Props = {
+  filters: DeliverableFilters;
+  /** Undefined until the list is loaded. */
+  milestones: Pick<Milestone, 'id' | 'name'>[] | undefined;
+  onChange(filters: DeliverableFilters): void;
+};
 
-export function Filters({ filters, onChange }: Props): ReactNode {
+function MilestoneFilter({ filters: { milestone = '' }, milestones, onChange }: Props): ReactNode {
+  const options = [{ id: '', name: 'Any milestone' }, ...(milestones ?? [])].map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
+  const isOffered = options.some(({ value }) => value === milestone);
+  return (
+    <Select
+      label="Milestone"
+      value={milestone}
+      options={
+        isOffered
+          ? options
+          : [...options, { value: milestone, label: milestones ? 'A deleted milestone' : 'One milestone' }]
+      }
+      onChange={(picked) => onChange({ milestone: picked || undefined })}
+    />
+  );
+}
+
+export function Filters(props: Props): ReactNode {
+  const { filters, onChange } = props;
   const [typed, setTyped] = useState(filters.q ?? '');
   const search = useDebounced(typed.trim());
   const onSearch = useEffectEvent((q: string) => q !== (filters.q ?? '') && onChange({ q: q || undefined }));
@@ -37,14 +65,15 @@ export function Filters({ filters, onChange }: Props): ReactNode {
 
   return (
     <View className="gap-3">
+      <SearchBox placeholder="Search titles" value={typed} onChangeText={setTyped} />
       <Pair>
-        <SearchBox placeholder="Search titles" value={typed} onChangeText={setTyped} />
         <Select
           label="Status"
           value={filters.status ?? ''}
           options={STATUSES}
           onChange={(status) => onChange({ status: status || undefined })}
         />
+        <MilestoneFilter {...props} />
       </Pair>
       <Wrap>
         {SWITCHES.map(({ filter, label }) => {

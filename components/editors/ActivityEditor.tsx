@@ -11,11 +11,13 @@ import { CommandSheet } from '@/components/shared/form/CommandSheet';
 import { DateField } from '@/components/shared/form/DateField';
 import { EditSheet } from '@/components/shared/form/EditSheet';
 import { SelectField } from '@/components/shared/form/SelectField';
+import { MoreButton } from '@/components/shared/PagedBody';
 import { NoData } from '@/components/shared/Unloaded';
 import { stateOptions } from '@/constants/states';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
+import { isolate } from '@/lib/bidi';
 import type { DeliverableRead } from '@/lib/reads/deliverable';
 import { aboutItem, isLead, type ProgramFrame } from '@/lib/reads/parts';
 import { PersonField } from './ChoiceFields';
@@ -46,9 +48,12 @@ function ParentPicker({ program, onPick, onClose }: NewProps & { onPick(parent: 
       {read.data?.rows.length === 0 && (
         <Text color="muted">No deliverable found. An activity is a step of a deliverable.</Text>
       )}
-      {read.data?.rows.map((row) => (
-        <Row key={row.id} title={row.title} onPress={() => onPick(row)} />
-      ))}
+      {read.pages
+        .flatMap((page) => page.rows)
+        .map((row) => (
+          <Row key={row.id} title={row.title} onPress={() => onPick(row)} />
+        ))}
+      <MoreButton list={read} label="Show more deliverables" />
     </Sheet>
   );
 }
@@ -71,7 +76,7 @@ export function NewActivity(props: NewProps): ReactNode {
       done="Activity added"
       onClose={onClose}
     >
-      <Text color="muted">For {parent.title}</Text>
+      <Text color="muted">For {isolate(parent.title)}</Text>
       <TextField name="name" />
       <PersonField name="responsible_id" around={props} />
       {progressInputs}

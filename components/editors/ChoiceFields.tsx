@@ -2,6 +2,7 @@
 import { type ReactNode, useState } from 'react';
 import type { Id, People } from '@domain/model';
 import { hasLeft } from '@domain/seats';
+import { inWordOrder, matchesSearch } from '@domain/words';
 import { Labelled } from '@/components/common/Labelled';
 import { Opener } from '@/components/common/Opener';
 import type { Option } from '@/components/common/Select';
@@ -25,7 +26,7 @@ const candidates = (people: People, holders: readonly (Id | null)[]): Option[] =
       value: id,
       label: `${holderOf(people, id)}${person?.status === 'invited' ? ' (invited)' : ''}`,
     }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => inWordOrder(a.label, b.label));
 
 export function PersonField({
   name,
@@ -72,7 +73,7 @@ export function PeopleField({
           title={label}
           read={read}
           rows={candidates(people, holders)
-            .filter((option) => option.label.toLowerCase().includes(search.trim().toLowerCase()))
+            .filter((option) => matchesSearch(option.label, search))
             .map((option) => ({ id: option.value, title: option.label }))}
           picked={value}
           onChange={set}

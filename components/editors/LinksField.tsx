@@ -20,7 +20,7 @@ export function LinksField({ kind, programId, linked }: Props): ReactNode {
   const args = { target: programId, kind, search: useDebounced(search ?? '') };
   const read = useRead('link_choices', args, { enabled: search !== null, keepPrevious: true });
   const rows = new Map(
-    [...(search ? [] : linked), ...(read.data?.rows ?? [])].map(({ id, title }) => [id, { id, title }]),
+    [...(search ? [] : linked), ...read.pages.flatMap((page) => page.rows)].map(({ id, title }) => [id, { id, title }]),
   );
   return (
     <Labelled label={label} error={error}>
@@ -34,6 +34,7 @@ export function LinksField({ kind, programId, linked }: Props): ReactNode {
           title={label}
           read={read}
           rows={[...rows.values()]}
+          paged
           picked={value}
           onChange={set}
           search={search}

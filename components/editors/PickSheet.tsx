@@ -6,6 +6,7 @@ import { Choice } from '@/components/common/Choice';
 import { SearchBox } from '@/components/common/SearchBox';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { MoreButton } from '@/components/shared/PagedBody';
 import { NoData } from '@/components/shared/Unloaded';
 import type { Read } from '@/hooks/useRead';
 
@@ -13,6 +14,8 @@ type Props = {
   title: string;
   read: Read<unknown>;
   rows: { id: Id; title: string }[];
+  /** The read brings the rows a page at a time. */
+  paged?: boolean;
   picked: readonly Id[];
   onChange(picked: Id[]): void;
   search: string;
@@ -21,18 +24,19 @@ type Props = {
 };
 
 /** Picks any number of rows from a list that can be searched. */
-export function PickSheet({ title, read, rows, picked, onChange, search, onSearch, onClose }: Props): ReactNode {
+export function PickSheet({ title, read, rows, paged, picked, onChange, search, onSearch, onClose }: Props): ReactNode {
   const toggle = (id: Id): void =>
     onChange(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id].sort());
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <SearchBox value={search} onChangeText={onSearch} />
       {!read.data ? <NoData read={read} /> : rows.length === 0 && <Text color="muted">Nothing found.</Text>}
-      <Capped items={rows} first={30} noun="choices">
+      <Capped items={rows} first={paged ? Infinity : 30} noun="choices">
         {({ id, ...row }) => (
           <Choice key={id} role="checkbox" {...row} checked={picked.includes(id)} onPress={() => toggle(id)} />
         )}
       </Capped>
+      <MoreButton list={read} label="Show more choices" />
     </Sheet>
   );
 }

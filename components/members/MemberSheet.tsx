@@ -1,17 +1,20 @@
-import type { ReactNode } from 'react';
-import { ROLES } from '@domain/model';
+import { type ReactNode, useState } from 'react';
+import { type Role, ROLES } from '@domain/model';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { StateChip } from '@/components/common/Chip';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Labelled } from '@/components/common/Labelled';
 import { Row } from '@/components/common/Row';
 import { Select } from '@/components/common/Select';
 import { Sheet } from '@/components/common/Sheet';
 import { ConfirmedCommand } from '@/components/shared/ConfirmedCommand';
+import { sayStillSending } from '@/components/shared/form/FormSheet';
 import { stateOptions } from '@/constants/states';
 import { useCommand } from '@/hooks/useCommand';
 import { useGo } from '@/hooks/useGo';
 import { useOnline } from '@/hooks/useOnline';
+import { isolate } from '@/lib/bidi';
 import type { Member } from '@/lib/reads/members';
 import type { ProgramFrame } from '@/lib/reads/parts';
 import { InvitationMessage } from './InvitationMessage';
@@ -48,39 +51,65 @@ export function LeaveButton({ program }: { program: ProgramFrame }): ReactNode {
   );
 }
 
+type Props = { program: ProgramFrame; member: Member };
+
+/** Giving up one's own lead asks first, because only another lead can undo it. */
+function RoleField({ program, member: { id: target, name, role } }: Props): ReactNode {
+  const { busy, run } = useCommand(`Role of ${isolate(name)}`);
+  const [asking, setAsking] = useState(false);
+  const offline = !useOnline();
+  const change = (next: Role): Promise<void> =>
+    run({ type: 'member.set_role', target, role: next }, 'Role changed').then(() => setAsking(false));
+
+  function stopAsking(): void {
+    if (busy) sayStillSending();
+    setAsking(false);
+  }
+
+  return (
+    <Labelled label="Role">
+      <Select
+        label="Role"
+        value={role}
+        options={stateOptions(ROLES)}
+        disabled={offline || busy}
+        onChange={(next) => (target === program.me.id ? setAsking(true) : change(next))}
+      />
+      {asking && (
+        <ConfirmSheet
+          title="Stop being a lead?"
+          text="You can then no longer edit the program, pass its gates or manage its members. Only another lead can make you one again."
+          confirm={{
+            kind: 'danger',
+            label: 'Become a stakeholder',
+            busy,
+            disabled: offline,
+            onPress: () => change('stakeholder'),
+          }}
+          onClose={stopAsking}
+        />
+      )}
+    </Labelled>
+  );
+}
+
 /** What a lead can do about one member. */
-export function MemberSheet({
-  program,
-  member,
-  onClose,
-}: {
-  program: ProgramFrame;
-  member: Member;
-  onClose(): void;
-}): ReactNode {
+export function MemberSheet({ program, member, onClose }: Props & { onClose(): void }): ReactNode {
   const { id: target, name, email, role, status } = member;
-  const { busy, run } = useCommand(`Change to ${name}`);
+  const { busy, run } = useCommand(`Invite ${isolate(name)} again`);
   const disabled = !useOnline() || busy;
   return (
     <Sheet title={status === 'active' ? 'Member' : 'Invitation'} onClose={onClose}>
       <Row
         leading={<Avatar name={name} />}
         title={name}
-        detail={name === email ? undefined : email}
+        detail={name.includes(email) ? undefined : email}
         trailing={<StateChip state={status} />}
       />
       {status === 'invited' && !program.archived && <InvitationMessage program={program} email={email} />}
       {status === 'invited' || status === 'active' ? (
         <>
-          <Labelled label="Role">
-            <Select
-              label="Role"
-              value={role}
-              options={stateOptions(ROLES)}
-              disabled={disabled}
-              onChange={(next) => run({ type: 'member.set_role', target, role: next }, 'Role changed')}
-            />
-          </Labelled>
+          <RoleField program={program} member={member} />
           {target !== program.me.id && (
             <ConfirmedCommand
               {...REMOVALS[status]}

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Approval } from '@domain/model';
+import { inWordOrder } from '@domain/words';
 import { Avatar } from '@/components/common/Avatar';
 import { Callout } from '@/components/common/Callout';
 import { Capped } from '@/components/common/Capped';
 import { StateChip } from '@/components/common/Chip';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
@@ -19,12 +21,21 @@ function whyInWords({ decided_at, reset_at, reset_cause }: Approval): string {
 }
 
 export function Guidance({ subject: { item } }: { subject: Subject }): ReactNode {
-  return item.approval_guidance !== '' && <Callout tone="accent" lead="Guidance." text={item.approval_guidance} />;
+  return (
+    item.approval_guidance !== '' && (
+      <Callout tone="accent" heading={{ title: 'Guidance', icon: 'compass' }}>
+        <LinkedText selectable>{item.approval_guidance}</LinkedText>
+      </Callout>
+    )
+  );
 }
 
 export function Approvals({ subject }: { subject: Subject }): ReactNode {
   const { item, approvals, people, program, set_aside } = subject;
   const approved = approvals.filter((seat) => seat.verdict === 'Approved').length;
+  const byName = [...approvals].sort((a, b) =>
+    inWordOrder(nameOf(people, a.approver_id), nameOf(people, b.approver_id)),
+  );
   return (
     <Section title={approvals.length > 0 ? `Approvals (${approved} of ${approvals.length})` : 'Approvals'} icon="gavel">
       {approvals.length > 0 ? (
@@ -32,7 +43,7 @@ export function Approvals({ subject }: { subject: Subject }): ReactNode {
       ) : (
         <Text>{set_aside.length > 0 ? 'No approver is left.' : 'No approval required'}</Text>
       )}
-      <Capped items={approvals} first={8} noun="approvers">
+      <Capped items={byName} first={8} noun="approvers">
         {(seat) => (
           <View key={seat.approver_id} className="gap-1">
             <Row
@@ -45,9 +56,9 @@ export function Approvals({ subject }: { subject: Subject }): ReactNode {
               trailing={<StateChip state={seat.verdict} />}
             />
             {seat.comment && (
-              <Text selectable className="pl-11">
+              <LinkedText selectable className="pl-11">
                 {seat.comment}
-              </Text>
+              </LinkedText>
             )}
           </View>
         )}

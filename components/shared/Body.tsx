@@ -1,8 +1,12 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { FlatList, Platform, RefreshControl, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { Text } from '@/components/common/Text';
 import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
 import type { Read } from '@/hooks/useRead';
+import { Reveal } from './InView';
+
+const PADDING = 16;
 
 type Refreshable = Pick<Read<unknown>, 'refresh'>;
 
@@ -11,7 +15,7 @@ function useScrolling(read: Refreshable, wide = false): ScrollViewProps {
   const { accent } = usePalette();
   return {
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: { width: '100%', maxWidth: wide ? 1152 : 768, alignSelf: 'center', padding: 16 },
+    contentContainerStyle: { width: '100%', maxWidth: wide ? 1152 : 768, alignSelf: 'center', padding: PADDING },
     // The web has a button in the header instead.
     refreshControl:
       Platform.OS === 'web' ? undefined : (
@@ -20,14 +24,44 @@ function useScrolling(read: Refreshable, wide = false): ScrollViewProps {
   };
 }
 
-type BodyProps = { read: Refreshable; wide?: boolean; ref?: Ref<ScrollView>; children: ReactNode };
+type BodyProps = {
+  read: Refreshable;
+  wide?: boolean;
+  /** What the screen is about. With another, it starts again from the top. */
+  subject?: string;
+  children: ReactNode;
+};
 
 /** The scrolling part of a screen. */
-export function Body({ read, wide, ref, children }: BodyProps): ReactNode {
+export function Body({ read, wide, subject, children }: BodyProps): ReactNode {
+  const frame = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const shownSubject = useRef(subject);
+
+  useLayoutEffect(() => {
+    if (shownSubject.current !== subject) scroller.current?.scrollTo({ y: 0, animated: false });
+    shownSubject.current = subject;
+  }, [subject]);
+
+  function reveal(view: View): void {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_left, top, _width, height) =>
+      frame.current?.measure((_x, _y, _frameWidth, room) => {
+        const y = Math.min(top, top + height + 2 * PADDING - room);
+        if (y > 0) scroller.current?.scrollTo({ y, animated: false });
+      }),
+    );
+  }
+
   return (
-    <ScrollView ref={ref} {...useScrolling(read, wide)}>
-      <View className="gap-3">{children}</View>
-    </ScrollView>
+    <View ref={frame} collapsable={false} className="flex-1">
+      <ScrollView ref={scroller} {...useScrolling(read, wide)}>
+        <View ref={content} collapsable={false} className="gap-3">
+          <Reveal value={reveal}>{children}</Reveal>
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -37,6 +71,8 @@ type ListProps<Row> = {
   above?: ReactElement;
   empty?: ReactElement;
   below?: ReactElement;
+  /** The rows that stand after the others, under a heading. */
+  later?: { title: string; has(row: NoInfer<Row>): boolean };
   onEnd?(): void;
   children(row: Row): ReactElement;
 };
@@ -48,15 +84,26 @@ export function ListBody<Row extends { id: string }>({
   above,
   empty,
   below,
+  later,
   onEnd,
   children,
 }: ListProps<Row>): ReactNode {
+  const last = rows.filter((row) => later?.has(row));
   return (
     <FlatList
       {...useScrolling(read)}
-      data={rows}
+      data={[...rows.filter((row) => !later?.has(row)), ...last]}
       // Inside the cell, because the list does not count a gap between cells when it places them.
-      renderItem={({ item }) => <View className="pb-3">{children(item)}</View>}
+      renderItem={({ item }) => (
+        <View className="pb-3">
+          {item === last[0] && (
+            <Text kind="caption" level={2} className="px-1 pb-3 pt-2">
+              {later?.title}
+            </Text>
+          )}
+          {children(item)}
+        </View>
+      )}
       windowSize={5}
       ListHeaderComponent={above}
       ListHeaderComponentStyle={{ paddingBottom: 12 }}

@@ -5,9 +5,9 @@ import { commentFields } from '@domain/fields';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { StateChip } from '@/components/common/Chip';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
@@ -63,9 +63,9 @@ function Thread({ program: { me }, type, about, comments }: Props): ReactNode {
               detail={formatTime(created_at)}
               trailing={queued && <StateChip state="Queued" />}
             />
-            <Text selectable className="pl-11">
+            <LinkedText selectable className="pl-11">
               {body}
-            </Text>
+            </LinkedText>
           </View>
         );
       })}

@@ -11,6 +11,8 @@ import type { Look } from '@/constants/states';
 const STYLE = `flex-row items-center gap-3 px-4 py-3 ${CARD}`;
 
 type Props = {
+  /** What the item is a part of, on one line above its title. */
+  section?: string | null;
   title: string;
   detail: string;
   chips: (Look | false | null | undefined)[];
@@ -21,13 +23,18 @@ type Props = {
 };
 
 /** One item of a screen that is a list. Its chips stand beside the text on a wide screen, and under it on a phone. */
-export function ItemCard({ title, detail, chips, leading, compact, onPress }: Props): ReactNode {
+export function ItemCard({ section, title, detail, chips, leading, compact, onPress }: Props): ReactNode {
   const shown = chips.filter((chip) => !!chip);
   const content = (
     <>
       {leading}
       <Wrap className="flex-1">
         <View className={`shrink grow gap-0.5 ${compact ? 'basis-[8rem]' : 'basis-[20rem]'}`}>
+          {!!section && (
+            <Text kind="label" numberOfLines={1}>
+              {section}
+            </Text>
+          )}
           <Text kind="strong">{title}</Text>
           {detail !== '' && <Text kind="small">{detail}</Text>}
         </View>
@@ -40,7 +47,7 @@ export function ItemCard({ title, detail, chips, leading, compact, onPress }: Pr
   if (!onPress) return <View className={STYLE}>{content}</View>;
   return (
     <Touchable
-      label={[title, detail, ...shown.map((chip) => chip.label)].filter(Boolean).join(', ')}
+      label={[title, section, detail, ...shown.map((chip) => chip.label)].filter(Boolean).join(', ')}
       onPress={onPress}
       className={STYLE}
     >

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { GONE } from '@domain/refusal';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Skeleton } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
+import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
 import type { Read } from '@/hooks/useRead';
 import { failedWith, messageFor } from '@/lib/failure';
 import { Body } from './Body';
+import { Invitations } from './Invitations';
 import { Screen } from './Screen';
 import { StrandedDrafts } from './sync/DraftList';
 
@@ -19,9 +23,27 @@ export function NotAvailable(): ReactNode {
   );
 }
 
+/** The server does not say whether the item is gone or lies behind an invitation. Accepting one reads it again. */
+function OutOfReach({ read }: { read: Read<unknown> }): ReactNode {
+  const invitations = useAccount()?.invitations ?? [];
+  if (invitations.length === 0) return read.fetching ? <Skeleton /> : <NotAvailable />;
+  return (
+    <View className="gap-3">
+      <Text kind="title" level={2}>
+        You are invited
+      </Text>
+      <Invitations invitations={invitations} />
+      <Text color="muted">
+        If your link leads into {invitations.length > 1 ? 'one of these programs' : 'this program'}, it opens as soon as
+        you accept. If not, its item no longer exists, or you have no access to it.
+      </Text>
+    </View>
+  );
+}
+
 /** Says why a read has no data: it is loading, it failed, or the item is gone. */
 export function NoData({ read }: { read: Read<unknown> }): ReactNode {
-  if (read.data === null) return <NotAvailable />;
+  if (read.data === null) return <OutOfReach read={read} />;
   if (!read.error) return <Skeleton />;
   const retry = <Button label="Retry" onPress={read.refresh} />;
   return failedWith(read.error, 'offline') ? (

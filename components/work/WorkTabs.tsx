@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Covered } from '@/components/common/Covered';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -9,13 +9,16 @@ import { PagedBody } from '@/components/shared/PagedBody';
 import type { IconName } from '@/constants/states';
 import type { Read } from '@/hooks/useRead';
 import { useRows } from '@/hooks/useRows';
+import { isolate } from '@/lib/bidi';
 import { formatNumber } from '@/lib/format';
-import { MY_LISTS, type MyList, type MyWorkRead } from '@/lib/reads/work';
+import { MY_LISTS, type MyWorkRead, type WorkRow } from '@/lib/reads/work';
 import { WorkCard } from './WorkCard';
 
-const Tabs = createBottomTabNavigator<Record<MyList, undefined>>();
+type TabName = (typeof MY_LISTS)[number];
 
-const TABS: Record<MyList, { title: string; icon: IconName; empty: string }> = {
+const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+
+const TABS: Record<TabName, { title: string; icon: IconName; empty: string }> = {
   commitments: {
     title: 'Commitments',
     icon: 'cubes',
@@ -35,7 +38,28 @@ const TABS: Record<MyList, { title: string; icon: IconName; empty: string }> = {
 
 type Props = { read: Read<MyWorkRead>; data: MyWorkRead };
 
-function TabBar({ data, state, navigation }: BottomTabBarProps & Pick<Props, 'data'>): ReactNode {
+const firstWithWork = (data: MyWorkRead): TabName | undefined =>
+  MY_LISTS.find((list) => data[list].total > 0) ?? (data.raised.total > 0 ? 'assessments' : undefined);
+
+function TabBar({ read, data, state, navigation }: BottomTabBarProps & Props): ReactNode {
+  const current = MY_LISTS[state.index] ?? MY_LISTS[0];
+  const opening = firstWithWork(data);
+  // The screen opens from the cache, so it looks for work until the server has answered or a tab is picked. An address
+  // that names a later tab is such a pick.
+  const looking = useRef(state.index === 0 || current === opening);
+  const better = data[current].total === 0 && opening !== current ? opening : undefined;
+  const { isFresh } = read;
+
+  useEffect(() => {
+    if (looking.current && better) navigation.navigate(better);
+    if (isFresh) looking.current = false;
+  }, [better, isFresh, navigation]);
+
+  function pick(list: TabName): void {
+    looking.current = false;
+    navigation.navigate(list);
+  }
+
   return (
     <View role="tablist" className="flex-row flex-wrap border-b border-line bg-card px-2">
       {MY_LISTS.map((list, index) => {
@@ -47,7 +71,7 @@ function TabBar({ data, state, navigation }: BottomTabBarProps & Pick<Props, 'da
             role="tab"
             label={`${TABS[list].title} (${count})`}
             aria-selected={selected}
-            onPress={() => navigation.navigate(list)}
+            onPress={() => pick(list)}
             className={`grow items-center border-b-2 px-2 py-2 ${selected ? 'border-accent' : 'border-transparent'}`}
           >
             <Text kind="heading" color={selected ? 'accent' : 'ink'}>
@@ -63,18 +87,48 @@ function TabBar({ data, state, navigation }: BottomTabBarProps & Pick<Props, 'da
   );
 }
 
-function Tab({ read, data, list }: Props & { list: MyList }): ReactNode {
+function NothingIn({ list }: { list: TabName }): ReactNode {
+  return <EmptyState icon={TABS[list].icon} title="Nothing assigned to you" text={TABS[list].empty} />;
+}
+
+function MyCard({ data, row }: { data: MyWorkRead; row: WorkRow }): ReactNode {
+  const program = data.programs[row.program_id] ?? { name: '', time_zone: 'UTC' };
+  return <WorkCard row={row} program={program} context={isolate(program.name)} />;
+}
+
+const NOT_COMPLETE = {
+  title: 'Not complete yet',
+  has: ({ kind, status }: WorkRow): boolean => kind === 'deliverable' && status !== 'Complete',
+};
+
+function Tab({ read, data, list }: Props & { list: TabName }): ReactNode {
   const rows = useRows('my_list', { list }, data[list]);
   return (
     <PagedBody
       read={read}
       list={rows}
-      empty={<EmptyState icon={TABS[list].icon} title="Nothing assigned to you" text={TABS[list].empty} />}
+      later={list === 'approvals' ? NOT_COMPLETE : undefined}
+      empty={<NothingIn list={list} />}
     >
-      {(row) => {
-        const program = data.programs[row.program_id] ?? { name: '', time_zone: 'UTC' };
-        return <WorkCard row={row} program={program} context={program.name} />;
-      }}
+      {(row) => <MyCard data={data} row={row} />}
+    </PagedBody>
+  );
+}
+
+/** What waits for a rating, and after all of it what the viewer has raised. */
+function AssessmentsTab({ read, data }: Props): ReactNode {
+  const awaited = useRows('my_list', { list: 'assessments' }, data.assessments);
+  const raised = useRows('my_list', { list: 'raised' }, data.raised);
+  const awaitedIds = new Set(awaited.rows.map(({ id }) => id));
+  const isRaised = ({ id }: WorkRow): boolean => !awaitedIds.has(id);
+  return (
+    <PagedBody
+      read={read}
+      list={awaited.hasMore ? awaited : { ...raised, rows: [...awaited.rows, ...raised.rows.filter(isRaised)] }}
+      later={{ title: 'Your open objections and concerns', has: isRaised }}
+      empty={<NothingIn list="assessments" />}
+    >
+      {(row) => <MyCard data={data} row={row} />}
     </PagedBody>
   );
 }
@@ -83,14 +137,15 @@ function Tab({ read, data, list }: Props & { list: MyList }): ReactNode {
 export function WorkTabs(props: Props): ReactNode {
   return (
     <Tabs.Navigator
+      initialRouteName={firstWithWork(props.data)}
       backBehavior="none"
       screenLayout={({ children }) => <Covered>{children}</Covered>}
-      tabBar={(bar) => <TabBar {...bar} data={props.data} />}
+      tabBar={(bar) => <TabBar {...bar} {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
     >
       {MY_LISTS.map((list) => (
         <Tabs.Screen key={list} name={list} options={{ title: TABS[list].title }}>
-          {() => <Tab {...props} list={list} />}
+          {() => (list === 'assessments' ? <AssessmentsTab {...props} /> : <Tab {...props} list={list} />)}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

@@ -37,7 +37,7 @@ test('removing a member flags their items to the lead and clears their device', 
   const program = await newProgram();
   const leaver = await program.join();
   const deliverable = await program.deliverable({ owner_id: leaver.seat });
-  await leaver.run(rating(await program.assertion({ assignee_ids: [leaver.seat] })));
+  await leaver.run(rating(await program.assertion({ assignee_ids: [leaver.seat] }), 'NotReady'));
   const device = await open(leaver);
   await device.sees('ERP Rollout');
   await expect.poll(async () => Object.keys(await device.storage()).join()).toContain(deliverable);
@@ -48,7 +48,8 @@ test('removing a member flags their items to the lead and clears their device', 
   await lead.tap('Remove');
   await lead.tap('Back');
   await lead.tap('Unassigned, 2 items need a person');
-  await lead.tap(/^Users are trained/);
+  await expect(lead.button(/^Mock conversion, Needs an owner/)).toBeVisible();
+  await lead.tap(/^Users are trained, Needs an assignee/);
   await lead.sees('Unassigned (was Data lead)');
 
   await device.tap('Profile', 'tab');
@@ -59,13 +60,25 @@ test('removing a member flags their items to the lead and clears their device', 
   await device.seesNo('ERP Rollout');
 });
 
-test('invitations are declined and withdrawn, and the last lead leaves only after naming another', async ({ open }) => {
+test('F4: declining and stepping down ask first, and the last lead goes only after naming another', async ({
+  open,
+}) => {
   const program = await newProgram();
   await program.join('Deputy');
   const invitee = await program.invite(await newPerson());
-  const app = await open(invitee);
+  const target = await program.deliverable({ owner_id: invitee.seat });
+  const owner = async () => (await program.lead.read('deliverable', { target })).deliverable.owner_id;
+  const app = await open(invitee, `/deliverables/${target}`);
   await app.tap('Decline');
+  await app.sees('becomes Unassigned');
+  await app.tap('Cancel');
+  expect(await owner()).toBe(invitee.seat);
+  await app.tap('Decline');
+  await app.tap('Decline');
+  await app.tap('Go to Programs');
+  await app.sees('No programs yet');
   await app.seesNo('ERP Rollout');
+  expect(await owner()).toBeNull();
 
   const lead = await open(program.lead, `/programs/${program.id}/members`, {
     permissions: ['clipboard-read', 'clipboard-write'],
@@ -88,6 +101,13 @@ test('invitations are declined and withdrawn, and the last lead leaves only afte
   await lead.select('Role', 'Lead');
   await lead.sees('Role changed');
   await lead.tap('Close');
+  await lead.tap(/^Program lead/);
+  await lead.select('Role', 'Stakeholder');
+  await lead.tap('Cancel');
+  await expect(lead.control('combobox', 'Role')).toHaveValue('lead');
+  await lead.select('Role', 'Stakeholder');
+  await lead.tap('Become a stakeholder');
+  await lead.closesSheets();
   await lead.tap('Leave program');
   await lead.tap('Leave');
   await lead.sees('No programs yet');

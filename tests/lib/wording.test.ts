@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { answersInWords, holderOf, listed } from '@/lib/format';
+import { answersInWords, formatField, holderOf, listed } from '@/lib/format';
 import { lateness, margin, overrun, slip } from '@/lib/schedule';
 
 test('a gate’s reason leads with its objections', () => {
@@ -11,6 +11,14 @@ test('a gate’s reason leads with its objections', () => {
 test('people are named briefly, and a seat remembers who left it', () => {
   expect([['A'], ['A', 'B', 'C'], ['A', 'B', 'C', 'D']].map(listed)).toEqual(['A', 'A, B and C', 'A, B and 2 others']);
   expect(holderOf({ gone: { name: 'Controller', status: 'removed' } }, 'gone')).toBe('Unassigned (was Controller)');
+});
+
+test('G6: a Hebrew name or option keeps its place in an English line', () => {
+  const kept = (text) => `\u200e\u2068${text}\u2069`;
+  const people = { dana: { name: 'דנה', status: 'removed' }, sam: { name: 'Sam', status: 'active' } };
+  expect(holderOf(people, 'dana')).toBe(`Unassigned (was ${kept('דנה')})`);
+  expect(formatField('approver_ids', ['dana', 'sam'], people)).toBe(`${kept('דנה')}, Sam`);
+  expect(formatField('options', ['כן', 'לא'], {})).toBe(`${kept('כן')}, ${kept('לא')}`);
 });
 
 test.each([
