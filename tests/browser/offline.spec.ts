@@ -248,7 +248,7 @@ test('within Android’s storage limits the cache evicts, and the queue and the 
   const { program, me, deliverable, stored, path } = await traveller();
   await program.manyDeliverables(5000);
   const heavy =
-    await sql`select id, title from deliverables where program_id = ${program.id} order by target_date, id limit 25`;
+    await sql`select id, title from deliverables where program_id = ${program.id} order by target_date, title limit 25`;
   await sql`
     insert into comments (id, program_id, deliverable_id, user_id, membership_id, body)
     select gen_random_uuid(), ${program.id}, item, ${me.session.user.id}, ${me.seat}, repeat('😀', 2000)
