@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { changedSinceRated } from '@domain/basis';
 import type { Assertion, Id, Seat } from '@domain/model';
@@ -44,8 +44,8 @@ function OtherRatings({ data, assertion, rater }: Props): ReactNode {
         </Wrap>
       )}
       <Capped items={others} first={Math.max(4, wanted + 1)} noun="ratings">
-        {(seat, index) => (
-          <InView key={seat.membership_id} when={index === wanted}>
+        {(seat) => (
+          <InView key={seat.membership_id} wanted={seat.membership_id === rater && rater}>
             <RatingLine
               holder={holderOf(data.people, seat.membership_id, undefined, seat)}
               seat={seat}
@@ -65,34 +65,33 @@ function OtherRatings({ data, assertion, rater }: Props): ReactNode {
 /** The one assertion that the viewer is dealing with now. */
 export function FrontCard({ onEdit, ...props }: Props & { onEdit?(): void }): ReactNode {
   const { data, assertion, ratings, rater } = props;
-  const basis = data.assertions.filter(({ id }) => id === assertion.id || id === data.top_id);
-  const rates = mayRate(data.program.me, mySeat(data, assertion.id));
+  const { id, statement, guidance } = assertion;
+  const isSub = id !== data.top_id;
+  const rates = mayRate(data.program.me, mySeat(data, id));
   const title = rates ? 'Your assessment' : 'Ratings';
+  // A parent's statement stands above the card, and must not be scrolled away from someone about to answer it.
+  const isWanted = rater ? rater === data.program.me.id : isSub && ratings.due !== null;
   return (
     <View role="group" aria-label={title} className="gap-3 rounded-2xl border border-accent bg-card p-4">
-      <Text kind="caption" color="accent">
-        {title}
-      </Text>
-      {assertion.id !== data.top_id && (
-        <View className="flex-row gap-1">
-          <View aria-live="polite" className="flex-1">
-            <Text kind="heading" level={3}>
-              {assertion.statement}
-            </Text>
+      <InView wanted={isWanted && id} className="gap-3">
+        <Text kind="caption" color="accent">
+          {title}
+        </Text>
+        {isSub && (
+          <View className="flex-row gap-1">
+            <View aria-live="polite" className="flex-1 gap-1">
+              <Text kind="heading" level={3}>
+                {statement}
+              </Text>
+              <Folded key={id} text={guidance} color="muted" />
+            </View>
+            {onEdit && <IconButton label="Edit sub-assertion" icon="pencil" onPress={onEdit} />}
           </View>
-          {onEdit && <IconButton label="Edit sub-assertion" icon="pencil" onPress={onEdit} />}
-        </View>
-      )}
-      <Fragment key={assertion.id}>
-        {assertion.id !== data.top_id && <Folded text={assertion.guidance} color="muted" />}
-        <Evidence data={data} of={basis} />
-        {rates && (
-          <InView when={rater ? rater === data.program.me.id : ratings.due !== null}>
-            <MyRating {...props} inFront />
-          </InView>
         )}
-        <OtherRatings {...props} />
-      </Fragment>
+        <Evidence key={id} data={data} of={data.assertions.filter((one) => one.id === id || one.id === data.top_id)} />
+        {rates && <MyRating {...props} inFront />}
+      </InView>
+      <OtherRatings key={id} {...props} />
     </View>
   );
 }

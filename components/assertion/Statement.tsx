@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { isOpen } from '@domain/gate';
 import type { Assertion, Milestone } from '@domain/model';
 import { Callout } from '@/components/common/Callout';
@@ -8,6 +9,8 @@ import { Folded } from './Folded';
 
 // A longer statement in title type would push the controls off a phone's screen.
 const TITLE_CHARACTERS = 90;
+// A lower window has no room for guidance, evidence and the controls together.
+const ROOMY_HEIGHT = 780;
 
 type Props = {
   top: Assertion;
@@ -16,7 +19,10 @@ type Props = {
   isSection: boolean;
 };
 
-export function Statement({ top: { statement, guidance }, milestone, isSection }: Props): ReactNode {
+export function Statement({ top, milestone, isSection }: Props): ReactNode {
+  const { statement, guidance, linked_deliverable_ids, linked_decision_ids } = top;
+  const isLow = useWindowDimensions().height < ROOMY_HEIGHT;
+  const isTight = isSection || (isLow && linked_deliverable_ids.length + linked_decision_ids.length > 0);
   return (
     <>
       <Text kind={statement.length > TITLE_CHARACTERS ? 'heading' : 'title'} level={2} selectable>
@@ -34,7 +40,7 @@ export function Statement({ top: { statement, guidance }, milestone, isSection }
           key={String(isSection)}
           title="Guidance"
           icon="compass"
-          secondary={isSection && guidance.length > TITLE_CHARACTERS}
+          secondary={isTight && guidance.length > TITLE_CHARACTERS}
         >
           <Folded text={guidance} />
         </Section>

@@ -88,7 +88,10 @@ export function Activities({ data, focus, onEdit, onAdd }: Props & { focus?: Id;
       <Capped items={activities} first={Math.max(10, focused + 1)} noun="activities">
         {(activity, index) => (
           <Divided key={activity.id} first={index === 0}>
-            <InView when={index === focused}>
+            <InView
+              wanted={index === focused && activity.id}
+              className={index === focused ? 'border-l-2 border-accent pl-2' : ''}
+            >
               <ActivityRow data={data} activity={activity} onEdit={onEdit} />
             </InView>
           </Divided>

@@ -90,7 +90,9 @@ test('F1, F5: what a tap leads to is in view, and so is Rejected evidence', asyn
   const program = await newProgram();
   const { lead } = program;
   const me = await program.join();
-  const app = await open(me, '/my-work');
+  // What a phone's browser leaves of its screen.
+  const low = { viewport: { width: 390, height: 664 } };
+  const app = await open(me, '/my-work', low);
   await app.sees('Nothing assigned to you');
   await app.tap('Programs', 'tab');
 
@@ -120,7 +122,7 @@ test('F1, F5: what a tap leads to is in view, and so is Rejected evidence', asyn
   await expect(app.control('radio', 'Ready')).toBeInViewport(WHOLE);
 
   await expect.poll(() => program.standing()).toMatchObject({ breakdown: { NotReady: 2 } });
-  const reader = await open(lead, `/assertions/${top}?focus=${sub}&rater=${me.seat}`);
+  const reader = await open(lead, `/assertions/${top}?focus=${sub}&rater=${me.seat}`, low);
   await expect(reader.text('Not so: The night shift')).toBeInViewport(WHOLE);
   await test.step('F11: a parent with an assignee is not its own sub-assertion', async () => {
     await reader.page.goto(`/assertions/${top}`);

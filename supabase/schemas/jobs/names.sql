@@ -4,7 +4,7 @@
 create function private.member_name(member public.memberships) returns text
 language plpgsql stable set search_path = '' as $$
 begin
-  if member.folded_name is null or member.folded_name = member.email then return coalesce(member.email, 'Deleted account'); end if;
+  if coalesce(member.folded_name, '') in ('', member.email) then return coalesce(member.email, 'Deleted account'); end if;
   if member.folded_name ~ '\S@\S' or exists (
     select from public.memberships m
     where m.program_id = member.program_id and m.folded_name = member.folded_name and m.id <> member.id
@@ -15,10 +15,14 @@ begin
   return member.display_name;
 end $$;
 
+-- Catches up with rows that were written without the triggers below, or folded another way.
+update public.memberships set folded_name = private.folded(display_name) where folded_name is distinct from private.folded(display_name);
+update public.memberships m set name = private.member_name(m) where name <> private.member_name(m);
+
 create function private.name_member() returns trigger
 language plpgsql set search_path = '' as $$
 begin
-  new.folded_name := nullif(private.folded(new.display_name), '');
+  new.folded_name := private.folded(new.display_name);
   new.name := private.member_name(new);
   return new;
 end $$;
@@ -59,6 +63,3 @@ end $$;
 
 create trigger stamp_profile before insert or update on public.profiles
 for each row execute function private.stamp_profile();
-
--- Catches up with rows that were written without these triggers, or folded another way.
-update public.memberships set name = name where folded_name is distinct from nullif(private.folded(display_name), '');

@@ -40,13 +40,12 @@ create function public.read_worklist(target uuid, list text, after text default 
 language plpgsql stable set search_path = '' as $$
 declare
   frame constant json := private.program_frame(target);
-  today constant date := (now() at time zone (frame ->> 'time_zone'))::date;
   page jsonb;
 begin
   if frame is null then return private.envelope(null); end if;
-  page := private.work_page(private.listed(target, list, today), list, after);
+  page := private.work_page(private.listed(target, list, private.today(target)), list, after);
   return private.envelope((page || jsonb_build_object(
     'program', frame,
-    'people', private.people(private.ids_in(
-      jsonb_path_query_array(page, '$.rows[*].person_id') || jsonb_path_query_array(page, '$.rows[*].votes[*].approver_id')))))::json);
+    'people', private.people(array(select jsonb_array_elements_text(
+      jsonb_path_query_array(page, '$.rows[*].person_id') || jsonb_path_query_array(page, '$.rows[*].votes[*].approver_id'))::uuid))))::json);
 end $$;
