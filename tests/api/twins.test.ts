@@ -134,7 +134,8 @@ function withoutSideEffects(row, place, { target }) {
   const { basis_revision, state, readiness_pct, breakdown, date, ...rest } = row;
   if (!place.includes(target))
     return { version: row.version, status: row.status, value: row.value, verdict: row.verdict };
-  return row.kind === 'decision' ? { ...row, date: null } : 'gate_date' in row ? { ...rest, state } : row;
+  if (row.answer) return { ...row, answer: row.answer.value };
+  return row.kind === 'decision' ? { ...row, date: null, gate: null } : 'gate_date' in row ? { ...rest, state } : row;
 }
 
 test('each overlay gives the rows of the server’s next read, and names what the server takes away', async () => {
