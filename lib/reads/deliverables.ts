@@ -11,8 +11,14 @@ export const deliverablesSchema = z.object({
   rows: z.array(deliverableSummarySchema),
 });
 
-export const overlayDeliverables: Overlay<z.output<typeof deliverablesSchema>> = (data, change) =>
-  withRows(
-    data,
+export const overlayDeliverables: Overlay<z.output<typeof deliverablesSchema>> = (data, change) => {
+  const { work } = change;
+  const milestones = withoutDeleted(data.milestones, change).map(({ id, name }) => ({
+    id,
+    name: (work.type === 'milestone.update' && work.target === id && work.changes.name) || name,
+  }));
+  return withRows(
+    { ...data, milestones },
     withoutDeleted(data.rows, change).map((row) => overlayDeliverableSummary(row, change)),
   );
+};

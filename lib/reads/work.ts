@@ -106,11 +106,17 @@ const SHOWN_AS: Partial<Record<string, keyof WorkRow>> = {
 function overlayRow(row: WorkRow, change: Change): WorkRow {
   const { work, version } = change;
   if (row.kind === 'assertion' && work.type === 'assertion.rate' && work.target === row.id)
-    return { ...row, answer: { value: work.value, asked_again: null, changed: false }, queued: version === null };
+    return {
+      ...row,
+      answer: { value: work.value, asked_again: null, changed: false },
+      ...(version === null && { queued: true }),
+    };
   const changes = 'changes' in work && edits(change, row) ? Object.entries(work.changes) : [];
   const renamed = Object.fromEntries(
     changes.flatMap(([field, value]) => (field in SHOWN_AS ? [[SHOWN_AS[field], value]] : [])),
   );
+  // The row does not know the gate that a decision moves to.
+  if (changes.some(([field]) => field === 'milestone_id')) renamed.gate = null;
   if (row.kind === 'deliverable') return { ...overlayDeliverableSummary(row, change), ...renamed };
   return { ...(row.kind === 'decision' ? overlayDecisionSummary(row, change) : edited(row, change)), ...renamed };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { awaited } from '@/lib/reads/assertion';
 import { overlaid } from '@/lib/reads/catalog';
 import { awaitsVerdictOf, chipsOf, dateInWords, waitsInWords } from '@/lib/workWords';
 import { allRows, titles } from '../support/paging';
@@ -98,7 +99,8 @@ test('F2: Assessments go by gate and in the checklist’s order, across pages, a
   const later = await program.milestone({ name: 'Hypercare', sort_order: 1 });
   await program.assertion(asked('Rota'), later);
   const users = await program.assertion(asked('Users'));
-  await program.sub(await program.assertion({ statement: 'Data' }), asked('Balances'));
+  const data = await program.assertion({ statement: 'Data' });
+  const balances = await program.sub(data, asked('Balances'));
   const sites = times(24, (n) => `Site ${24 - n}`);
   for (const site of sites) await program.sub(users, asked(site));
   await program.assertion(asked('Scope'), await program.milestone({ name: 'Design', gate_date: inDays(2) }));
@@ -111,6 +113,15 @@ test('F2: Assessments go by gate and in the checklist’s order, across pages, a
     'Go-live | Data | Balances',
     'Hypercare | Rota',
   ]);
+
+  // My Work, the gate and "Save and next" all follow a new order.
+  const last = await program.assertion(asked('Last'));
+  await lead.run({ type: 'milestone.reorder', target: program.gate, assertion_ids: [last, data, users] });
+  const inGate = (await allRows(lead, 'my_list', { list: 'assessments' })).slice(1, -1).map(({ id }) => id);
+  expect(inGate.slice(0, 3)).toEqual([last, balances, users]);
+  expect(awaited(await lead.read('assertion', { target: users })).map(({ focus }) => focus)).toEqual(inGate);
+  const { assertions } = await lead.read('milestone', { target: program.gate });
+  expect(assertions.map(({ id }) => id).filter((id) => id !== data)).toEqual(inGate);
 });
 
 test('My Work tells why an answer is back, lists what I raised outside its count, and marks conditions', async () => {

@@ -1,6 +1,6 @@
 // A stakeholder's three minutes, on a phone's screen.
 import { mailedCode } from '@/dev/mailbox';
-import { edit, newEmail, newProgram, rating, times, verdict } from '../support/world';
+import { edit, newEmail, newProgram, times, verdict } from '../support/world';
 import { addComment, expect, save, test } from './app';
 
 const DOCUMENT = 'https://files.example.com/sites/rollout/plans/cutover.xlsx';

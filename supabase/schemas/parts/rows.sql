@@ -24,7 +24,7 @@ begin
       where f.milestone_id = m.id and f.condition is not null and not private.is_finished(d.status, d.pct_complete)) end);
 end $$;
 
--- In the gate's order.
+-- Whole families in the gate's order, each parent before its sub-assertions.
 create function private.assertion_rows(ids uuid[]) returns json
 language plpgsql stable set search_path = '' as $$
 begin
@@ -36,7 +36,8 @@ begin
         select array_remove(array_agg(deliverable_id order by deliverable_id), null) as deliverables,
           array_remove(array_agg(decision_id order by decision_id), null) as decisions
         from public.assertion_links where assertion_id = a.id) l
-      where a.id = any (ids) order by a.position) r));
+      where a.id = any (ids)
+      order by min(a.position) filter (where a.is_top) over (partition by coalesce(a.parent_assertion_id, a.id)), not a.is_top, a.position) r));
 end $$;
 
 -- As much of an item's approvals as decides its status.

@@ -45,12 +45,12 @@ begin
     'pools', array(
       select p from (
         select pool as id,
-          coalesce(json_agg(assertion order by position) filter (where mine), '[]') as held,
+          coalesce(json_agg(assertion order by assertion <> pool, position) filter (where mine), '[]') as held,
           coalesce(json_agg(value) filter (where not mine and pool <> top), '[]') as others
         from (select coalesce(a.parent_assertion_id, a.id) as pool, a.id as assertion, a.position, s.value, s.membership_id = me as mine
               from public.assertions a left join public.assessments s on s.assertion_id = a.id and s.milestone_id = gate
               where a.milestone_id = gate) seat
-        group by pool order by min(position)) p),
+        group by pool order by min(position) filter (where assertion = pool)) p),
     'deliverables', array(
       select private.deliverable_summary(d) from public.deliverables d
       where id = any (array(select deliverable_id from public.assertion_links where assertion_id = any (family)))
