@@ -19,7 +19,7 @@ export function Evidence({ data, of }: { data: AssertionRead; of: readonly Asser
   if (rows.length === 0) return null;
   const heading = `Evidence (${rows.length})`;
   return (
-    <View role="group" aria-label={heading} className="gap-2 rounded-xl border border-line bg-card p-3">
+    <View role="group" aria-label={heading} className="gap-1 rounded-xl border border-line bg-card px-3 pb-1.5 pt-3">
       <CardTitle title={heading} icon="link" />
       <Capped items={rows} first={2} noun="evidence">
         {({ id, type, title, detail, status }) => (
