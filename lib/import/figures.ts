@@ -46,10 +46,11 @@ function readFigure(
 
 /** Only `items` have a say in how a column is written, so a total or a row that is left out raises no question. */
 export function figureReader(
-  { columns }: Table,
+  { columns, isExport }: Table,
   items: SheetRow[],
-  answers: Choices['answers'],
+  given: Choices['answers'],
 ): { questions: Question[]; figuresIn: (row: SheetRow) => Findings[] } {
+  const answers: Choices['answers'] = isExport ? { [`scale:${columns.pct_complete}`]: 'outOf100', ...given } : given;
   const figures = FIGURES.flatMap((figure) => {
     const index = columns[figure.field];
     if (index === undefined) return [];

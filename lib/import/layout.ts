@@ -7,6 +7,7 @@ import {
   type Field,
   fieldsOf,
   type ImportKind,
+  labelOf,
   SHEET_NAMES,
 } from './columns';
 import { FIRST_COLUMNS, TOP_ROWS } from './limits';
@@ -112,7 +113,7 @@ function proposeColumns(kind: ImportKind, headings: Cell[], samples: Sample[]): 
   // “Item” or “Step” often heads a column of numbers.
   const titles = columnsNamed('title', headings);
   const numbered =
-    samples.length > 1
+    samples.length > 1 && !fieldsOf(kind).every((field) => headings.includes(labelOf(kind, field)))
       ? titles.filter((column) => mostly(samples[column]?.texts ?? [], (text) => /^[\d.]+$/.test(text)))
       : [];
   take(
