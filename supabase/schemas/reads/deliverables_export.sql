@@ -1,0 +1,27 @@
+-- A program's people, with the addresses of those who have not left.
+create function private.contacts(program uuid) returns json
+language plpgsql stable set search_path = '' as $$
+begin
+  return (
+    select json_object_agg(id, json_build_object(
+      'name', name, 'status', status, 'email', case when status in ('active', 'invited') then email end))
+    from public.memberships where program_id = program);
+end $$;
+
+create function public.read_deliverables_export(target uuid, filters jsonb default '{}') returns json
+language plpgsql stable set search_path = '' as $$
+declare
+  frame constant json := private.program_frame(target);
+begin
+  if frame is null then return private.envelope(null); end if;
+  return private.envelope(json_build_object(
+    'program', frame,
+    'now', now(),
+    'rows', array(
+      select json_build_object(
+        'item', private.deliverable_row(d),
+        'milestone', (select name from public.milestones where id = d.milestone_id),
+        'votes', private.votes('deliverable', d.id))
+      from private.filtered_deliverables(target, filters) d),
+    'people', private.contacts(target)));
+end $$;
