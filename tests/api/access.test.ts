@@ -183,6 +183,10 @@ const READS = {
   decision: on('decision'),
   comments: on('deliverable'),
   history: on('deliverable'),
+  gate_report: on('milestone'),
+  record_report: on('record'),
+  gate_export: on('milestone'),
+  deliverables_export: on('program'),
 };
 
 const OWN_READS = {

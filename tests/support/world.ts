@@ -7,6 +7,7 @@ import { FIELDS, inDays } from '@/dev/fields';
 import { local } from '@/dev/localSupabase';
 import { READS } from '@/lib/reads/catalog';
 import { envelopeSchema } from '@/lib/reads/envelope';
+import { OUTPUT_READS } from '@/lib/reads/outputs';
 
 export { FIELDS, inDays };
 export { followUp, rating, verdict } from '@/dev/intents';
@@ -26,7 +27,7 @@ export const strict = (actor) => ({
   async read(name, args) {
     const { data, ...envelope } = succeeded(await actor.client.rpc(`read_${name}`, args)).data;
     assert.deepEqual(plain(envelopeSchema.parse(envelope)), plain(envelope));
-    if (data) assert.deepEqual(plain(READS[name].schema.parse(data)), plain(data));
+    if (data) assert.deepEqual(plain((OUTPUT_READS[name] ?? READS[name].schema).parse(data)), plain(data));
     return data;
   },
 });
