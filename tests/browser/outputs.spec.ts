@@ -3,7 +3,7 @@ import { HEIGHT } from '@/lib/output/report/styles';
 import { contestedGate, HOSTILE } from '../support/contestedGate';
 import { fillWithLongChecks, longest } from '../support/longGate';
 import { edit } from '../support/world';
-import { COMMANDS, expect, test, updateCommitment } from './app';
+import { addComment, expect, test } from './app';
 
 const REPORT = 'Print or save the gate report';
 /** What A4 holds across when an iPhone prints it, which is the least of any paper and device. */
@@ -14,7 +14,9 @@ const withPrinter = {
   prepare: (context) =>
     context.addInitScript(() => {
       const keep = ({ target: { contentWindow: frame } }) => {
-        if (frame) frame.print = () => (window.printed = [document.title, frame.document.documentElement.outerHTML]);
+        frame?.addEventListener('beforeprint', () => {
+          window.printed = [document.title, frame.document.documentElement.outerHTML];
+        });
       };
       document.addEventListener('load', keep, true);
     }),
@@ -54,6 +56,7 @@ test('a stakeholder prints and exports with one tap and one request each, and is
   const checklist = await downloaded(app, 'Export to Excel');
   expect(checklist.sheets.map(({ sheet }) => sheet)).toEqual(['Checklist', 'Answers', 'History']);
   await expect(app.page.locator('iframe')).toHaveCount(0);
+  await expect(app.page).toHaveTitle(/Readymile/);
 
   await app.page.goto(`/programs/${id}/deliverables?status=Rejected`);
   const list = await downloaded(app, 'Export this list to Excel');
@@ -62,9 +65,9 @@ test('a stakeholder prints and exports with one tap and one request each, and is
   expect(requests).toEqual(['read_gate_report', 'read_gate_export', 'read_deliverables_export']);
   expect(Object.keys(await app.storage()).join()).not.toMatch(/_report|_export/);
 
-  await app.page.route(COMMANDS, (route) => route.fulfill({ status: 500 }));
+  await app.page.route('**/rest/v1/comments*', (route) => route.fulfill({ status: 500 }));
   await app.page.goto(`/deliverables/${conversion}`);
-  await updateCommitment(app, 'Result', 'Credit notes are in.');
+  await addComment(app, 'Credit notes are in.');
   await app.page.goto(`/milestones/${gate}`);
   await expect((await printed(app, REPORT)).first).toContainText('Not in this report: 1 change that Data lead');
   await downloaded(app, 'Export to Excel');

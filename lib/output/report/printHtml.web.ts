@@ -12,8 +12,12 @@ export async function printHtml(name: string, html: string): Promise<void> {
   const { title } = document;
   document.title = name;
   frame.contentWindow?.print();
-  document.title = title;
 
-  // A phone's browser goes on reading the frame after `print` returns, so it stays until the app is used again.
-  document.addEventListener('click', () => frame.remove(), { once: true, capture: true });
+  // A browser may read the frame and the title after `print` returns, so both stay until the app is used again.
+  function tidy(): void {
+    frame.remove();
+    if (document.title === name) document.title = title;
+  }
+  document.addEventListener('click', tidy, { once: true, capture: true });
+  document.addEventListener('keydown', tidy, { once: true, capture: true });
 }
