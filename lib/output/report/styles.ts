@@ -81,6 +81,7 @@ td:last-child { padding-right: 0; text-align: right }
 .state { width: 100px }
 .day { width: 100px; white-space: nowrap }
 .time, .status { width: 112px }
+.time .brief { margin-left: auto }
 .name { width: 140px }
 
 .first { display: flex; flex-direction: column; min-height: ${HEIGHT.page}px }
