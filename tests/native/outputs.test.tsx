@@ -5,6 +5,9 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { openFile } from '@/lib/import/open';
+// Compiled now, because Jest would otherwise do it while a request is waiting.
+import '@/lib/output/excel/saveExport';
+import '@/lib/output/report/printReport';
 import { newLogin, newProgram, rating, sql } from '../support/world';
 import { goOffline, launch, sees, tap } from './phone';
 
