@@ -9,18 +9,18 @@ const REPORT = 'Print or save the gate report';
 /** What A4 holds across when an iPhone prints it, which is the least of any paper and device. */
 const NARROWEST_PAGE = 638;
 
-/** Keeps what a frame prints, as a browser without a screen opens no dialog. */
-const withPrinter = {
+/** Keeps what a frame prints, as a browser without a screen opens no dialog. A dry run spares it making the pages. */
+const withPrinter = (options = {}) => ({
   prepare: (context) =>
-    context.addInitScript(() => {
-      const keep = ({ target: { contentWindow: frame } }) => {
-        frame?.addEventListener('beforeprint', () => {
-          window.printed = [document.title, frame.document.documentElement.outerHTML];
-        });
-      };
-      document.addEventListener('load', keep, true);
-    }),
-};
+    context.addInitScript(({ dryRun }) => {
+      function watch({ target: { contentWindow: frame } }) {
+        const keep = () => (window.printed = [document.title, frame.document.documentElement.outerHTML]);
+        if (frame && dryRun) frame.print = keep;
+        else frame?.addEventListener('beforeprint', keep);
+      }
+      document.addEventListener('load', watch, true);
+    }, options),
+});
 
 /** Taps a button, and lays out what it printed on a page of its own. */
 async function printed(app, button) {
@@ -42,7 +42,7 @@ test('a stakeholder prints and exports with one tap and one request each, and is
   open,
 }) => {
   const { id, gate, data, conversion } = await contestedGate();
-  const app = await open(data, `/milestones/${gate}`, withPrinter);
+  const app = await open(data, `/milestones/${gate}`, withPrinter());
   const requests = [];
   app.page.on('request', (request) => requests.push(...(request.url().match(/read_\w+_(report|export)/g) ?? [])));
 
@@ -89,7 +89,7 @@ test('a record of 500 checks with the longest texts keeps to its first page, and
   await lead.run({ ...(await program.passing(gate, longest(4000, 'reason0000'))), condition_ids: [reconcile] });
   const [{ readiness_pct, breakdown }] = (await lead.read('milestone', { target: gate })).records;
 
-  const app = await open(program.hr, `/milestones/${gate}`, withPrinter);
+  const app = await open(program.hr, `/milestones/${gate}`, withPrinter({ dryRun: true }));
   await app.tap('Ratings when passed');
   const { paper, first } = await printed(app, 'Print or save as PDF');
 
