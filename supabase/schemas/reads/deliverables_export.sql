@@ -1,5 +1,5 @@
 -- A program's people, with the addresses of those who have not left.
-create function private.contacts(program uuid) returns json
+create function private.address_book(program uuid) returns json
 language plpgsql stable set search_path = '' as $$
 begin
   return (
@@ -23,5 +23,5 @@ begin
         'milestone', (select name from public.milestones where id = d.milestone_id),
         'votes', private.votes('deliverable', d.id))
       from private.filtered_deliverables(target, filters) d),
-    'people', private.contacts(target)));
+    'people', private.address_book(target)));
 end $$;

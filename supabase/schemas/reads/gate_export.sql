@@ -24,7 +24,7 @@ begin
       'program', private.program_frame(m.program_id),
       'now', now(),
       'gate', private.whole_gate(m),
-      'people', private.contacts(m.program_id),
+      'people', private.address_book(m.program_id),
       'history', private.whole_history(m))
     from public.milestones m where id = target));
 end $$;
