@@ -1,5 +1,5 @@
 create function private.deliverable_row(d public.deliverables) returns jsonb
-language sql stable return to_jsonb(d) - 'program_id';
+language sql stable return to_jsonb(d) - '{program_id, folded_title}'::text[];
 
 -- A WholeGate, as domain/record.ts describes it, with the gate's records.
 create function private.whole_gate(gate public.milestones) returns json
@@ -29,7 +29,7 @@ begin
         select id, 'deliverable' as kind, private.deliverable_row(d) as item
         from public.deliverables d where id = any (array(select deliverable_id from unnest(links)))
         union all
-        select id, 'decision', to_jsonb(d) - '{program_id, created_at}'::text[]
+        select id, 'decision', to_jsonb(d) - '{program_id, created_at, folded_title}'::text[]
         from public.decisions d where id = any (array(select decision_id from unnest(links)))) e),
     'follow_ups', array(
       select r from (
