@@ -71,11 +71,23 @@ begin
   end case;
 end $$;
 
+create function private.is_met(program uuid, condition jsonb) returns boolean
+language plpgsql set search_path = '' as $$
+declare
+  gate constant uuid := condition ->> 'gate';
+  held bigint;
+begin
+  if condition ? 'digest' then return private.import_digest(program, gate) = condition ->> 'digest'; end if;
+  execute format('select count(*) from public.%I where milestone_id = $1 and program_id = $2', condition ->> 'table')
+  into held using gate, program;
+  return held <= (condition ->> 'most')::integer;
+end $$;
+
 -- Committing a command and voiding its id exclude each other.
 create function private.lock_command(account uuid, command uuid) returns void
 language sql return pg_advisory_xact_lock(hashtextextended(account::text || command::text, 0));
 
--- Commits a plan whole, or answers { stale: true } and changes nothing.
+-- Commits a plan whole, or answers { stale: true } or { refusal } and changes nothing.
 create function public.commit_plan(plan jsonb) returns jsonb
 language plpgsql set search_path = '' as $$
 declare
@@ -86,6 +98,7 @@ declare
   entries jsonb := plan -> 'log';
   current_revision integer;
   work text;
+  condition jsonb;
 begin
   perform private.lock_command(account, command);
   if exists (select from public.command_receipts where user_id = account and id = command) then return '{"stale": true}'; end if;
@@ -100,7 +113,11 @@ begin
   end if;
 
   foreach work in array '{guards, inserts, updates, deletes}'::text[] loop
-    if work = 'deletes' then
+    if work = 'inserts' then
+      for condition in select jsonb_array_elements(plan -> 'conditions') loop
+        if not private.is_met(program, condition) then raise exception 'unmet condition' using errcode = 'RM003'; end if;
+      end loop;
+    elsif work = 'deletes' then
       entries := entries || to_jsonb(array(
         select jsonb_array_elements(private.unlink(program, u.item_type, u.field, u.id))
         from jsonb_to_recordset(plan -> 'unlinks') u (item_type text, field text, id uuid)));
@@ -116,4 +133,5 @@ begin
   return jsonb_build_object('pushes', private.notify(program, actor, plan -> 'notices'), 'gates', private.stale_gates(program));
 exception
   when sqlstate 'RM001' or unique_violation then return '{"stale": true}';
+  when sqlstate 'RM003' then return jsonb_build_object('refusal', condition -> 'refusal');
 end $$;

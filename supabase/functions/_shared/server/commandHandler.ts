@@ -1,10 +1,9 @@
 import { corsHeaders } from '@supabase/supabase-js/cors';
 import { parseCommand } from '../domain/commands.ts';
+import { MAX_REQUEST_BYTES } from '../domain/limits.ts';
 import type { Refusal } from '../domain/refusal.ts';
 import { runCommand, type Services } from './runCommand.ts';
 
-// Room for an import, or for naming every answer of the largest gate.
-const MAX_BYTES = 5_000_000;
 const STATUS: Record<Refusal['kind'], number> = { invalid: 422, forbidden: 403, gone: 410, frozen: 423, conflict: 409 };
 
 const respond = (status: number, body: object): Response => Response.json(body, { status, headers: corsHeaders });
@@ -20,11 +19,11 @@ async function readBody(request: Request): Promise<string | null> {
     new WritableStream({
       write(chunk): void {
         size += chunk.byteLength;
-        if (size <= MAX_BYTES) chunks.push(chunk);
+        if (size <= MAX_REQUEST_BYTES) chunks.push(chunk);
       },
     }),
   );
-  return size > MAX_BYTES ? null : new Blob(chunks).text();
+  return size > MAX_REQUEST_BYTES ? null : new Blob(chunks).text();
 }
 
 function readCommand(body: string): ReturnType<typeof parseCommand> {

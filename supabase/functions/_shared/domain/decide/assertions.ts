@@ -16,7 +16,7 @@ import { about, logChanges, logCreation, logDeletion, notify } from './trail.ts'
 type Assertion = Rows['assertions'];
 type Lists = Pick<AssertionValues, 'assignee_ids' | 'linked_deliverable_ids' | 'linked_decision_ids'>;
 
-const NO_LISTS: Lists = { assignee_ids: [], linked_deliverable_ids: [], linked_decision_ids: [] };
+export const NO_LISTS: Lists = { assignee_ids: [], linked_deliverable_ids: [], linked_decision_ids: [] };
 
 export function currentValues(plan: Planner, assertion: Assertion): AssertionValues {
   const links = plan.assertion_links.where('assertion_id', assertion.id);
@@ -54,11 +54,16 @@ function saveLists(plan: Planner, assertion: Assertion, before: Lists, values: L
   notify(plan, 'assignment', seated, about.assertion(assertion));
 }
 
-export function createAssertion(plan: Planner, gate: Id, parent: Assertion | null, fields: AssertionValues): Assertion {
+export function createAssertion(
+  plan: Planner,
+  gate: Id,
+  parent: Assertion | null,
+  { reference = '', ...fields }: AssertionValues & { reference?: string },
+): Assertion {
   openMilestone(plan, gate);
   if (parent?.parent_assertion_id) refuse('invalid', 'A sub-assertion cannot have sub-assertions of its own.');
   const wording = { statement: fields.statement, guidance: fields.guidance };
-  const place = { milestone_id: gate, parent_assertion_id: parent?.id ?? null };
+  const place = { milestone_id: gate, parent_assertion_id: parent?.id ?? null, reference };
   const assertion = plan.assertions.insert({ ...wording, ...place, basis_revision: 1, version: 1 });
   logCreation(plan, about.assertion(assertion), wording);
   saveLists(plan, assertion, NO_LISTS, fields);

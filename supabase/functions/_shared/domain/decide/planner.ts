@@ -44,6 +44,8 @@ export type Planner = RowSets &
     unlinks: Unlink[];
     /** Gates whose standing changed although none of their rows did. */
     unsettled: Set<Id>;
+    /** Set by an import: the digest that the items of its gate or program must still have. */
+    previewed: { gate: Id | null; digest: string } | null;
   };
 
 export function plannerOn(snapshot: Snapshot, newId: () => Id): Planner {
@@ -64,5 +66,6 @@ export function plannerOn(snapshot: Snapshot, newId: () => Id): Planner {
     notices: [],
     unlinks: [],
     unsettled: new Set(),
+    previewed: null,
   };
 }
