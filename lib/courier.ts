@@ -46,6 +46,10 @@ function remainder(saved: NonNullable<Draft['saved']>, intent: Intent): Intent |
 const rivals = (a: Intent, b: Intent): boolean =>
   'target' in a && 'target' in b && a.target === b.target && !('fields' in a);
 
+/** An import's rows may be more than a phone can store under one key, and its outcome is found by its id alone. */
+const storable = <Whole extends Intent>(whole: Whole): Whole =>
+  'digest' in whole ? { ...whole, rows: [], shown: [] } : whole;
+
 export function createCourier(drafts: Drafts, ports: Ports, onLateSave: () => void): Courier {
   const state = createStore<CourierState>(() => ({ sending: [], done: null }));
   // The version of the latest verdict from this device, by item. A screen may not have heard of it yet.
@@ -125,7 +129,7 @@ export function createCourier(drafts: Drafts, ports: Ports, onLateSave: () => vo
     const command = { ...(rest ?? intent), id: ports.newId() };
     if (command.type === 'approval.decide')
       command.replaces = Math.max(command.replaces ?? 0, ownVerdicts.get(command.target) ?? 0);
-    const sent = { command, by, intent, values };
+    const sent = { command: storable(command), by, intent: storable(intent), values };
     await drafts.change(key, { ...about, sent, saved }).catch((error: unknown) => {
       drafts.type(key, { sent: undefined });
       throw error;

@@ -63,7 +63,7 @@ export function createReader(
       queries.removeQueries({ type: 'inactive' });
       void queries.invalidateQueries(undefined, { cancelRefetch: false });
     }
-    void cache.put(cacheKey(name, args), { at, programs, json: JSON.stringify(data) });
+    if (name !== 'import') void cache.put(cacheKey(name, args), { at, programs, json: JSON.stringify(data) });
     keepAccount(envelope.account);
     onPrograms(program_ids);
     envelope.stale_milestone_ids.forEach(onStaleScore);

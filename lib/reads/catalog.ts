@@ -2,6 +2,7 @@
 import { z } from 'zod/v3';
 import type { ApprovableType, DetailType, Id, SeatedType } from '@domain/model';
 import type { DeliverableFilters } from '@/constants/routes';
+import type { ImportKind } from '../import/columns';
 import { assertionReadSchema, overlayAssertion } from './assertion';
 import { choicesSchema, linkChoicesSchema } from './choices';
 import { commentsSchema } from './comments';
@@ -9,6 +10,7 @@ import { decisionReadSchema, overlayDecision } from './decision';
 import { deliverableReadSchema, overlayDeliverable } from './deliverable';
 import { deliverablesSchema, overlayDeliverables } from './deliverables';
 import { historySchema } from './history';
+import { importReadSchema } from './import';
 import { holdingsSchema, membersSchema, overlayMembers } from './members';
 import { gateRecordSchema, milestoneReadSchema, overlayMilestone } from './milestone';
 import { notificationsSchema } from './notifications';
@@ -58,6 +60,7 @@ const CATALOG = {
   decision: taking<Target>()(decisionReadSchema, overlayDecision),
   comments: taking<Target & { kind: SeatedType } & Paged>()(commentsSchema),
   history: taking<Target & { kind: DetailType } & Paged>()(historySchema),
+  import: taking<Target & { kind: ImportKind }>()(importReadSchema),
 };
 
 export type ReadName = keyof typeof CATALOG;

@@ -56,6 +56,12 @@ const on =
   (entity, rest = {}) =>
   (ids) => ({ target: ids[entity], ...rest });
 
+const importing = (entity) => async (ids) => {
+  const gate = entity === 'milestone' ? ids.milestone : null;
+  const [{ digest }] = await sql`select private.import_digest(${ids.program}, ${gate}) as digest`;
+  return { target: ids[entity], digest, invite: [], rows: [] };
+};
+
 const COMMANDS = [
   ['program.create', SIGNED_IN, () => ({ fields: FIELDS.program })],
   ['program.update', LEAD, change('program', { description: 'Changed' })],
@@ -92,6 +98,8 @@ const COMMANDS = [
   ['deliverable.update', LEAD, change('deliverable', { title: 'Changed' })],
   ['deliverable.update', LEAD, change('deliverable', { approver_ids: [] })],
   ['deliverable.delete', LEAD, on('deliverable')],
+  ['checklist.import', LEAD, importing('milestone')],
+  ['plan.import', LEAD, importing('program')],
   ['activity.create', LEAD, create('activity', 'deliverable')],
   ['activity.update', HOLDER_OR_LEAD, change('activity', { status: 'Done' })],
   ['activity.update', LEAD, change('activity', { name: 'Changed' })],
@@ -115,14 +123,15 @@ describe('commands', () => {
     const before = await commits();
     for (const caller of CALLERS.filter((name) => !allowed.includes(name))) {
       const isTold = MEMBERS.includes(caller) && type !== 'member.respond';
-      const { status } = await who[caller].attempt({ type, ...body(items) });
+      const { status } = await who[caller].attempt({ type, ...(await body(items)) });
       expect({ caller, status }).toEqual({ caller, status: caller === 'signedOut' ? 401 : isTold ? 403 : 410 });
     }
-    if (type !== 'program.create') expect((await who.lead.attempt({ type, ...body(foreign) })).status).toBe(410);
+    if (type !== 'program.create')
+      expect((await who.lead.attempt({ type, ...(await body(foreign)) })).status).toBe(410);
     expect(await commits()).toBe(before);
 
     for (const caller of allowed) {
-      expect(await who[caller].attempt({ type, ...body(await freshItems()) })).toMatchObject({ ok: true });
+      expect(await who[caller].attempt({ type, ...(await body(await freshItems())) })).toMatchObject({ ok: true });
     }
   });
 
@@ -161,7 +170,7 @@ describe('commands', () => {
       'milestone.rescore',
     ];
     for (const [type, , body] of COMMANDS.filter(([name]) => !exempt.includes(name))) {
-      expect((await other.lead.attempt({ type, ...body(foreign) })).refusal?.kind, type).toBe('frozen');
+      expect((await other.lead.attempt({ type, ...(await body(foreign)) })).refusal?.kind, type).toBe('frozen');
     }
     await expect(other.comment(other.lead, { deliverable_id: foreign.deliverable }, 'Late')).rejects.toThrow('42501');
     await other.lead.run({ type: 'program.archive', target: other.id, archived: false });
@@ -187,6 +196,7 @@ const READS = {
   record_report: on('record'),
   gate_export: on('milestone'),
   deliverables_export: on('program'),
+  import: on('milestone', { kind: 'checklist' }),
 };
 
 const OWN_READS = {

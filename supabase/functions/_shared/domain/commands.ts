@@ -7,6 +7,7 @@ import type { AnyDefinition } from './decide/define.ts';
 import { DELIVERABLE_COMMANDS } from './decide/deliverables.ts';
 import { FOLLOW_UP_COMMANDS } from './decide/followUps.ts';
 import { HAND_OVER_COMMANDS } from './decide/handOvers.ts';
+import { IMPORT_COMMANDS } from './decide/imports.ts';
 import { MEMBER_COMMANDS } from './decide/members.ts';
 import { MILESTONE_COMMANDS } from './decide/milestones.ts';
 import { PROGRAM_COMMANDS } from './decide/programs.ts';
@@ -30,6 +31,7 @@ export const COMMANDS = [
   ...ACTIVITY_COMMANDS,
   ...DECISION_COMMANDS,
   ...VERDICT_COMMANDS,
+  ...IMPORT_COMMANDS,
 ] as const;
 
 export type Command = z.output<(typeof COMMANDS)[number]['schema']>;

@@ -15,6 +15,8 @@ export type Refusal = {
   message: string;
   /** The input at fault. */
   field?: string;
+  /** The rows of an import that are at fault. */
+  rows?: { key: string; message: string }[];
   theirs?: Theirs;
   /** What the command would bring about, where its author has not agreed to all of it. */
   consequences?: Consequences;

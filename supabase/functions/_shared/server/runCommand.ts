@@ -39,6 +39,7 @@ export async function runCommand(
     const { plan } = decision;
     const commit = await store.commit(plan);
     if ('stale' in commit) continue;
+    if ('refusal' in commit) return { ok: false, refusal: commit.refusal };
 
     const scores = commit.gates.map(({ seats, ...revision }) => ({ ...revision, ...scoreOf(seats) }));
     const scored = scores.length > 0 ? await store.storeScores(plan.program.id, scores) : { pushes: [] };

@@ -3,12 +3,14 @@ import type { Plan } from '../domain/decide/plan.ts';
 import type { Snapshot, SnapshotRequest } from '../domain/decide/snapshot.ts';
 import type { Id } from '../domain/model.ts';
 import type { PooledSeats, Score } from '../domain/readiness.ts';
+import type { Refusal } from '../domain/refusal.ts';
 import type { Push } from './deliver.ts';
 
 type GateRevision = { milestone_id: Id; revision: number; actor: Id | null };
 
 /** `gates` are those of the program whose stored score is now behind their seats. */
-export type Commit = { stale: true } | { pushes: Push[]; gates: (GateRevision & { seats: PooledSeats })[] };
+export type Commit =
+  { stale: true } | { refusal: Refusal } | { pushes: Push[]; gates: (GateRevision & { seats: PooledSeats })[] };
 
 export interface Store {
   /** Null when the token is not that of an account that exists. */

@@ -29,7 +29,8 @@ export type Rows = {
   decisions: Decision;
   activities: Activity;
   /** They are loaded in the order of `position`, which a new one gets from the database. */
-  assertions: InGate & Omit<Assertion, 'linked_deliverable_ids' | 'linked_decision_ids'> & { position?: number };
+  assertions: InGate &
+    Omit<Assertion, 'linked_deliverable_ids' | 'linked_decision_ids'> & { reference: string; position?: number };
   assessments: InGate & Seat & { user_id: Id | null };
   assertion_links: OnItem & { assertion_id: Id };
   /** `counted` is set on the changes from before 0.2.0: each deliverable's count of setbacks after it. */
