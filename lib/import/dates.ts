@@ -7,11 +7,11 @@ import type { ImportRow } from './model';
 /** The lead's one choice for all rows without a usable date. */
 export type DateChoice = 'leaveOut' | { date: Day; keepOldAsBaseline: boolean };
 
-function dateProblem({ role, values, problems }: ImportRow, today: Day, stored: Day | undefined): string | null {
-  const date = values.target_date ?? stored;
+function dateProblem({ role, values, problems }: ImportRow, today: Day): string | null {
+  const date = values.target_date;
   if (role !== 'item' || problems.some(({ field }) => field === 'target_date')) return null;
   if (date === undefined) return 'This row has no target date.';
-  return date !== stored && targetDateProblem(date, today) ? `${formatDay(date)} is over a year ago.` : null;
+  return targetDateProblem(date, today) ? `${formatDay(date)} is over a year ago.` : null;
 }
 
 function afterChoice(row: ImportRow, choice: DateChoice): ImportRow {
@@ -21,9 +21,16 @@ function afterChoice(row: ImportRow, choice: DateChoice): ImportRow {
   return { ...row, values: { ...baseline, ...row.values, target_date: choice.date } };
 }
 
+/** A date that cannot be set leaves the stored one alone, so that the same file changes nothing the second time. */
+function besideStored(row: ImportRow, stored: Day, problem: string): ImportRow {
+  const { target_date = stored, ...values } = row.values;
+  if (target_date === stored) return row;
+  return { ...row, values, notes: [...row.notes, `${problem} The target date stays ${formatDay(stored)}.`] };
+}
+
 /**
  * Applies the choice to a plan's rows, or marks those that need one.
- * `storedDateOf` gives the target date of the deliverable that a row stands for: a row that leaves it alone needs none.
+ * `storedDateOf` gives the target date of the deliverable that a row stands for. Such a row needs no choice.
  */
 export const settleDates = (
   rows: readonly ImportRow[],
@@ -33,7 +40,10 @@ export const settleDates = (
 ): ImportRow[] =>
   rows.map((written) => {
     const stored = storedDateOf?.(written);
-    const row = choice && dateProblem(written, today, stored) ? afterChoice(written, choice) : written;
-    const message = dateProblem(row, today, stored);
+    const problem = dateProblem(written, today);
+    if (!problem) return written;
+    if (stored) return besideStored(written, stored, problem);
+    const row = choice ? afterChoice(written, choice) : written;
+    const message = dateProblem(row, today);
     return message ? { ...row, problems: [...row.problems, { field: 'target_date', message, fix: 'dates' }] } : row;
   });

@@ -31,7 +31,7 @@ export function directoryOf(members: readonly Member[]): Directory {
   const directory: Directory = { byAddress: new Map(), byName: new Map() };
   for (const member of members.filter(({ status }) => status === 'active' || status === 'invited')) {
     const key = nameKey(member.display_name ?? '');
-    directory.byAddress.set(member.email, member);
+    if (member.email) directory.byAddress.set(member.email, member);
     if (key) directory.byName.set(key, [...(directory.byName.get(key) ?? []), member]);
   }
   return directory;

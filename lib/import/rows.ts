@@ -4,7 +4,7 @@ import { folded } from '@domain/words';
 import type { ImportKind } from './columns';
 import { figureReader } from './figures';
 import type { Layout } from './layout';
-import type { Choices, Findings, ImportRow, PeopleField, Question } from './model';
+import type { Choices, Findings, ImportRow, PeopleField, Question, Table } from './model';
 import { type Entry, outlineOf } from './outline';
 import { type Directory, directoryOf, splitPeople } from './people';
 import { saysNothing, type Sheet, textAt } from './sheet';
@@ -57,7 +57,7 @@ export function readRows(
   layout: Layout,
   choices: Choices = {},
   directory: Directory = directoryOf([]),
-): Reading<{ rows: ImportRow[]; questions: Question[] }> {
+): Reading<{ table: Table; rows: ImportRow[]; questions: Question[] }> {
   const table = tableOf(kind, sheets[layout.sheet] ?? { name: '', rows: [] }, layout);
   const { columns } = table;
   const problem = tableProblem(table);
@@ -83,5 +83,5 @@ export function readRows(
     ];
     rows.set(entry.key, rowOf(entry, findings));
   }
-  return { value: { rows: withUniqueReferences([...rows.values()]), questions } };
+  return { value: { table, rows: withUniqueReferences([...rows.values()]), questions } };
 }

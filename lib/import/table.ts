@@ -1,14 +1,15 @@
 // The part of a sheet that a layout picks, and what is wrong with its shape.
+import { MAX_IMPORT_ROWS } from '@domain/limits';
 import { fieldsOf, type ImportKind, labelOf, SHEET_NAMES } from './columns';
 import { headingsIn, type Layout, rowsUnder } from './layout';
-import { MAX_ROWS, TOO_MANY_ROWS } from './limits';
+import { TOO_MANY_ROWS } from './limits';
 import type { Findings, Table } from './model';
 import { type Cell, isFilled, type Sheet, type SheetRow, textAt } from './sheet';
 
 // Terminal colours, control characters and halves of surrogate pairs.
 const UNPRINTABLE = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\p{Surrogate}]/gu;
 
-const tidied = (cell: Cell): Cell =>
+export const tidied = (cell: Cell): Cell =>
   typeof cell === 'number' || cell === ''
     ? cell
     : cell
@@ -41,7 +42,7 @@ export function tableProblem({ kind, columns, rows, isExport }: Table): string |
   if (columns.title === undefined) return `Pick the column that holds the ${label.toLowerCase()}.`;
   if (rows.length === 0) return 'There are no rows under the headings.';
   const names = rows.map((row) => textAt(row, columns.title) || textAt(row, columns.section)).filter(Boolean);
-  if (names.length > MAX_ROWS) return TOO_MANY_ROWS;
+  if (names.length > MAX_IMPORT_ROWS) return TOO_MANY_ROWS;
   // Assertions without sub-assertions may all stand in the section column.
   const allSections = kind === 'checklist' && (isExport || new Set(names).size === rows.length);
   return allSections || rows.some((row) => textAt(row, columns.title))

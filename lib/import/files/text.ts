@@ -2,8 +2,9 @@ import './textDecoder';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import type { Reading } from '@domain/input/reading';
+import { MAX_IMPORT_ROWS } from '@domain/limits';
 import { countHeadings } from '../columns';
-import { MAX_ROWS, TOO_MANY_ROWS, TOP_ROWS } from '../limits';
+import { TOO_MANY_ROWS, TOP_ROWS } from '../limits';
 import { isFilled, type Sheet, type SheetRow } from '../sheet';
 import { NOT_A_TABLE } from './format';
 import { isList, readList } from './list';
@@ -64,7 +65,7 @@ function separatorOf(text: string, isCsv: boolean): string {
 export function readText(written: string, isCsv: boolean): Reading<Sheet[]> {
   const text = written.replace(/\r\n?/g, '\n').replace(SEPARATOR_HINT, '').replace(CODE_FENCE, '');
   const delimiter = separatorOf(text, isCsv);
-  const limit = MAX_ROWS + TOP_ROWS + 1;
+  const limit = MAX_IMPORT_ROWS + TOP_ROWS + 1;
   const quoted = split(text, limit, { delimiter });
   if (quoted.strayQuoteRow && delimiter !== TAB) {
     return {
