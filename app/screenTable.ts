@@ -4,6 +4,7 @@ import { AssertionScreen } from './screens/AssertionScreen';
 import { DecisionScreen } from './screens/DecisionScreen';
 import { DeliverableScreen } from './screens/DeliverableScreen';
 import { DeliverablesScreen } from './screens/DeliverablesScreen';
+import { ImportScreen } from './screens/ImportScreen';
 import { MembersScreen } from './screens/MembersScreen';
 import { MilestoneScreen } from './screens/MilestoneScreen';
 import { MyWorkScreen } from './screens/MyWorkScreen';
@@ -41,7 +42,9 @@ export const SCREENS: { [Name in keyof Routes]: Entry<Name> } = {
   Overdue: { path: 'programs/:id/overdue', title: 'Overdue', component: WorklistScreen },
   OpenApprovals: { path: 'programs/:id/approvals', title: 'Open approvals', component: WorklistScreen },
   Unassigned: { path: 'programs/:id/unassigned', title: 'Unassigned', component: WorklistScreen },
+  ImportPlan: { path: 'programs/:id/import', title: 'Import a plan', component: ImportScreen },
   Milestone: { path: 'milestones/:id', title: 'Milestone', component: MilestoneScreen },
+  ImportChecklist: { path: 'milestones/:id/import', title: 'Import a checklist', component: ImportScreen },
   Assertion: { path: 'assertions/:id', title: 'Assertion', component: AssertionScreen },
   Deliverable: { path: 'deliverables/:id', title: 'Deliverable', component: DeliverableScreen },
   Decision: { path: 'decisions/:id', title: 'Decision', component: DecisionScreen },

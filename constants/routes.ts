@@ -22,7 +22,10 @@ export type Routes = {
   Overdue: { id: Id };
   OpenApprovals: { id: Id };
   Unassigned: { id: Id };
+  ImportPlan: { id: Id };
   Milestone: { id: Id };
+  /** `from` opens the list of gates to copy from. */
+  ImportChecklist: { id: Id; from?: 'gate' };
   /** `focus` is the sub-assertion to show first, and `rater` the member whose answer to bring into view. */
   Assertion: { id: Id; focus?: Id; rater?: Id };
   /** `focus` is the activity to bring into view. */

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { groupBy } from '@domain/lists';
+import { WORKING_STATUSES } from '@domain/model';
+import { hasLeft } from '@domain/seats';
+import { Button } from '@/components/common/Button';
+import { Capped } from '@/components/common/Capped';
+import { Pair } from '@/components/common/Pair';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { type Option, Select } from '@/components/common/Select';
+import { type IconName, ITEM_ICONS, STATES } from '@/constants/states';
+import { counted } from '@/lib/format';
+import type { Preview } from '@/lib/import/preview';
+import type { Term, TermKind } from '@/lib/import/terms';
+import type { ImportRead } from '@/lib/reads/import';
+import type { Picking } from './usePreview';
+
+const KINDS: Record<TermKind, { icon: IconName; one: string; many: string; none: string }> = {
+  person: { icon: 'users', one: 'name needs a person', many: 'names need a person', none: 'Leave unassigned' },
+  status: { icon: 'tasks', one: 'word needs a status', many: 'words need a status', none: 'Set no status' },
+  milestone: {
+    icon: ITEM_ICONS.milestone,
+    one: 'name needs a milestone',
+    many: 'names need a milestone',
+    none: 'Set none',
+  },
+  section: {
+    icon: ITEM_ICONS.milestone,
+    one: 'section can have a milestone',
+    many: 'sections can have a milestone',
+    none: 'Set none',
+  },
+};
+
+function optionsFor({ kind, email }: Term, { members, milestones }: ImportRead): Option[] {
+  if (kind === 'status') return WORKING_STATUSES.map((value) => ({ value, label: STATES[value].label }));
+  const named = kind === 'person' ? members.filter((member) => !hasLeft(member)) : milestones;
+  return [
+    ...(email ? [{ value: email, label: 'Invite as stakeholder' }] : []),
+    ...named.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+}
+
+/** The file's words that match no member, status or milestone. */
+export function Terms({
+  terms,
+  stored,
+  picks,
+  onPick,
+}: Picking & Pick<Preview, 'terms'> & { stored: ImportRead }): ReactNode {
+  const settle = (meanings: [id: string, meaning: string][]): void =>
+    onPick({ meanings: { ...picks.meanings, ...Object.fromEntries(meanings) } });
+
+  return [...groupBy(terms, ({ kind }) => kind)].map(([kind, all]) => {
+    const { icon, one, many, none } = KINDS[kind];
+    const addresses = all.filter(({ email, meaning }) => email && !meaning);
+    return (
+      <Section key={kind} title={counted(all.length, one, many)} icon={icon} secondary={kind === 'section'}>
+        <Capped items={all} first={3} noun={kind === 'section' ? 'sections' : 'names'}>
+          {(term) => (
+            <Pair key={term.id}>
+              <Row title={term.email ?? `“${term.text}”`} detail={counted(term.rows, 'row')} />
+              <Select
+                label={term.text}
+                value={term.meaning}
+                options={[{ value: '', label: none }, ...optionsFor(term, stored)]}
+                onChange={(meaning) => settle([[term.id, meaning]])}
+              />
+            </Pair>
+          )}
+        </Capped>
+        {addresses.length > 1 && (
+          <Button
+            kind="secondary"
+            label={`Invite all ${addresses.length} addresses`}
+            onPress={() => settle(addresses.map(({ id, text }) => [id, text]))}
+          />
+        )}
+      </Section>
+    );
+  });
+}
