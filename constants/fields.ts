@@ -7,6 +7,8 @@ export const FIELDS = {
   title: { label: 'Title', kind: 'text' },
   statement: { label: 'Statement', kind: 'text' },
   question: { label: 'Question', kind: 'text' },
+  reference: { label: 'Reference', kind: 'text' },
+  section: { label: 'Section', kind: 'text' },
   description: { label: 'Description', kind: 'text' },
   guidance: { label: 'Guidance', kind: 'text' },
   time_zone: { label: 'Time zone', kind: 'text' },

@@ -134,7 +134,15 @@ function edit(context: Context): Happening {
   const thing = things[first.item_type] ?? `this ${first.item_type}`;
   const about = first.item_type === 'assertion' ? first.title : null;
   const notes = [...seatNotes(context), ...quoted(find('verdict_comment')?.new_value)];
-  if (find('created')) return { headline: `${who} added ${thing}`, icon: 'plus', tone: 'muted', about, notes };
+  const imported = first.detail?.imported;
+  if (find('created'))
+    return {
+      headline: `${who} ${imported ? 'imported' : 'added'} ${thing}`,
+      icon: 'plus',
+      tone: 'muted',
+      about,
+      notes,
+    };
   if (find('deleted')) return { headline: `${who} deleted ${thing}`, icon: 'trash-o', tone: 'muted', about };
 
   // The item's status says the same as the working status, and also whether a verdict stood before.
@@ -158,7 +166,7 @@ function edit(context: Context): Happening {
     fields,
     notes,
     about: find('statement') ? null : about,
-    headline: `${who} changed ${thing}`,
+    headline: `${who} changed ${thing}${imported ? ' by import' : ''}`,
     icon: 'pencil',
     tone: 'accent',
   };

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import type { Deliverable } from '@domain/model';
 import { Divided } from '@/components/common/Divided';
+import { Fact } from '@/components/common/Fact';
 import { FullTitle } from '@/components/common/Header';
 import { LinkedText } from '@/components/common/LinkedText';
 import { Section } from '@/components/common/Section';
 
 /** What was promised, and what was delivered. */
-export function Brief({ deliverable: { title, description, result } }: { deliverable: Deliverable }): ReactNode {
+export function Brief({ deliverable }: { deliverable: Deliverable }): ReactNode {
+  const { reference, section, title, description, result } = deliverable;
   return (
     <Section title="Description and result" icon="file-text-o">
       <FullTitle ownLine title={title} />
+      {reference !== '' && <Fact label="Reference">{reference}</Fact>}
+      {section !== '' && <Fact label="Section">{section}</Fact>}
       <LinkedText selectable color={description ? 'body' : 'muted'}>
         {description || 'No description.'}
       </LinkedText>

@@ -21,6 +21,7 @@ const loggedChangeSchema = z.object({
       comment: z.string().nullable(),
       given_at: z.string(),
       record_id: z.string(),
+      imported: z.boolean(),
       readiness_pct: z.number().nullable(),
     })
     .partial()
