@@ -9,7 +9,7 @@ import { usePush } from '@/hooks/usePush';
 import { MainTabs } from './MainTabs';
 
 // On a phone these keep the bottom edge for their own actions.
-const WITHOUT_TABS = ['Assertion', 'Deliverable', 'Decision'];
+const WITHOUT_TABS = ['Assertion', 'Deliverable', 'Decision', 'ImportChecklist', 'ImportPlan'];
 
 type Props = { state: NavigationState; navigation: NavigationHelpers<ParamListBase>; children: ReactNode };
 

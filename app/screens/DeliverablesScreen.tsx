@@ -16,7 +16,7 @@ import { canManage } from '@/lib/reads/parts';
 import type { ScreenProps } from './props';
 
 const NONE_MATCH = { title: 'Nothing matches', text: 'Try other words, or turn a filter off.' };
-const NONE_YET = { title: 'No deliverables yet', text: 'A lead adds them with the + button.' };
+const NONE_YET = { title: 'No deliverables yet', text: 'A lead imports a plan, or adds them with the + button.' };
 
 export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverables'>): ReactNode {
   const { id } = route.params;
@@ -36,7 +36,12 @@ export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverab
       parent={{ name: 'Overview', params: { id } }}
       actions={
         program &&
-        canManage(program) && <IconButton label="Add deliverable" icon="plus" onPress={() => setAdding(true)} />
+        canManage(program) && (
+          <>
+            <IconButton label="Import a plan" icon="upload" onPress={() => navigation.navigate('ImportPlan', { id })} />
+            <IconButton label="Add deliverable" icon="plus" onPress={() => setAdding(true)} />
+          </>
+        )
       }
     >
       <PagedBody

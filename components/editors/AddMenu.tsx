@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Avatar } from '@/components/common/Avatar';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
+import { PlanImportLink } from '@/components/shared/ImportLinks';
 import { ITEM_ICONS } from '@/constants/states';
 import type { ProgramFrame } from '@/lib/reads/parts';
 import { NewActivity } from './ActivityEditor';
@@ -29,6 +30,7 @@ export function AddMenu(props: { program: ProgramFrame; onClose(): void }): Reac
           onPress={() => setChosen(choice)}
         />
       ))}
+      <PlanImportLink id={props.program.id} onOpen={props.onClose} />
     </Sheet>
   );
 }
