@@ -39,7 +39,12 @@ function readParts(typed: string, parts: string, spellings: string[]): Reading<D
   return value < '1970' || value >= '2200' ? { problem: 'Use a year from 1970 to 2199' } : { value };
 }
 
+/** Spares the parser, since an import has thousands of these. */
+const isAsStored = (typed: string): boolean =>
+  /^20\d\d-/.test(typed) && new Date(typed).toJSON()?.slice(0, 10) === typed;
+
 export function readDay(typed: string): Reading<Day> {
+  if (isAsStored(typed)) return { value: typed };
   if (isBlank(typed)) return { problem: 'Pick a date' };
   const parts = partsOf(typed);
   if (!/\d{4}/.test(parts)) return { problem: 'Write the date with its full year, like 12 Feb 2027' };
@@ -48,6 +53,7 @@ export function readDay(typed: string): Reading<Day> {
 
 /** A date in a column whose order of day and month is known. A two-digit year is this century's. */
 export function readDayIn(order: DayOrder, typed: string): Reading<Day> {
+  if (isAsStored(typed)) return { value: typed };
   const parts = partsOf(typed);
   return readParts(typed, /\d{4}/.test(parts) ? parts : parts.replace(/ '?(\d\d)$/, ' 20$1'), [SPELLING_IN[order]]);
 }
