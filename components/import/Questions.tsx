@@ -8,7 +8,7 @@ import { Choice } from '@/components/common/Choice';
 import { Text } from '@/components/common/Text';
 import { DateField } from '@/components/shared/form/DateField';
 import { useRuledForm } from '@/hooks/useRuledForm';
-import { counted, joined } from '@/lib/format';
+import { counted, listed } from '@/lib/format';
 import type { Question } from '@/lib/import/model';
 import type { Preview } from '@/lib/import/preview';
 import type { Picking, Picks } from './usePreview';
@@ -54,10 +54,13 @@ export function DatesQuestion({
     <Card>
       <CardTitle title={counted(blank + old, 'row needs a date', 'rows need a date')} icon="calendar" />
       <Text>
-        {joined(
-          blank > 0 && `${counted(blank, 'has', 'have')} no target date`,
-          old > 0 && `${counted(old, 'was', 'were')} due over a year ago`,
+        {listed(
+          [
+            blank > 0 && `${counted(blank, 'has', 'have')} no target date`,
+            old > 0 && `${counted(old, 'was', 'were')} due over a year ago`,
+          ].filter((part) => part !== false),
         )}
+        .
       </Text>
       {!leaveOut && (
         <FormProvider {...form}>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { groupBy } from '@domain/lists';
 import { WORKING_STATUSES } from '@domain/model';
 import { hasLeft } from '@domain/seats';
 import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
-import { Pair } from '@/components/common/Pair';
-import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { type Option, Select } from '@/components/common/Select';
+import { Text } from '@/components/common/Text';
 import { type IconName, ITEM_ICONS, STATES } from '@/constants/states';
 import { counted } from '@/lib/format';
 import type { Preview } from '@/lib/import/preview';
@@ -58,15 +58,20 @@ export function Terms({
       <Section key={kind} title={counted(all.length, one, many)} icon={icon} secondary={kind === 'section'}>
         <Capped items={all} first={3} noun={kind === 'section' ? 'sections' : 'names'}>
           {(term) => (
-            <Pair key={term.id}>
-              <Row title={term.email ?? `“${term.text}”`} detail={counted(term.rows, 'row')} />
-              <Select
-                label={term.text}
-                value={term.meaning}
-                options={[{ value: '', label: none }, ...optionsFor(term, stored)]}
-                onChange={(meaning) => settle([[term.id, meaning]])}
-              />
-            </Pair>
+            <View key={term.id} className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+              <View className="max-w-full grow">
+                <Text kind="strong">{term.email ?? `“${term.text}”`}</Text>
+                <Text kind="small">{counted(term.rows, 'row')}</Text>
+              </View>
+              <View className="ml-auto shrink basis-[12.5rem] md:basis-1/2">
+                <Select
+                  label={term.text}
+                  value={term.meaning}
+                  options={[{ value: '', label: none }, ...optionsFor(term, stored)]}
+                  onChange={(meaning) => settle([[term.id, meaning]])}
+                />
+              </View>
+            </View>
           )}
         </Capped>
         {addresses.length > 1 && (

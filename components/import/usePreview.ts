@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { readDay } from '@domain/input/day';
+import { day } from '@domain/input/day';
 import type { Reading } from '@domain/input/reading';
+import type { Day } from '@domain/model';
 import { useToday } from '@/hooks/useToday';
 import type { DateChoice } from '@/lib/import/dates';
 import { type Layout, proposeLayout } from '@/lib/import/layout';
@@ -23,10 +24,9 @@ export type Picks = Omit<Choices, 'roles'> &
 
 export type Picking = { picks: Picks; onPick(picked: Picks): void };
 
-function dateChoiceOf({ typed = '', leaveOut, dropsOld }: Picks['dating'] = {}): DateChoice | undefined {
+function dateChoiceOf(date: Day | undefined, { leaveOut, dropsOld }: Picks['dating'] = {}): DateChoice | undefined {
   if (leaveOut) return 'leaveOut';
-  const reading = readDay(typed);
-  return 'value' in reading ? { date: reading.value, keepOldAsBaseline: !dropsOld } : undefined;
+  return date ? { date, keepOldAsBaseline: !dropsOld } : undefined;
 }
 
 /** Each step is worked out again only when a choice bears on it. */
@@ -46,12 +46,14 @@ export function usePreview(
     return readRows(kind, sheets, layout, { roles, answers, moveRest }, directoryOf(stored.members));
   }, [kind, sheets, layout, madeItems, leftOut, answers, moveRest, stored.members]);
 
+  const { typed = '', leaveOut, dropsOld } = dating ?? {};
+  const date = day.safeParse(typed).data;
   const reading = useMemo(() => {
     if ('problem' in written) return written;
     const { table, rows, questions } = written.value;
-    const decisions = { meanings, identities, takesFile, dates: dateChoiceOf(dating) };
+    const decisions = { meanings, identities, takesFile, dates: dateChoiceOf(date, { leaveOut, dropsOld }) };
     return { value: { ...previewOf(table, rows, stored, decisions, today), questions } };
-  }, [written, stored, meanings, identities, takesFile, dating, today]);
+  }, [written, stored, meanings, identities, takesFile, date, leaveOut, dropsOld, today]);
 
   return { layout, reading };
 }

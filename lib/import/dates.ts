@@ -15,7 +15,7 @@ function dateProblem({ role, values, problems }: ImportRow, today: Day): string 
 }
 
 function afterChoice(row: ImportRow, choice: DateChoice): ImportRow {
-  if (choice === 'leaveOut') return { ...row, role: 'leftOut', problems: [], notes: [] };
+  if (choice === 'leaveOut') return { ...row, role: 'leftOut', problems: [], notes: ['It needs a date.'] };
   const old = row.values.target_date;
   const baseline = choice.keepOldAsBaseline && old ? { baseline_date: old } : {};
   return { ...row, values: { ...baseline, ...row.values, target_date: choice.date } };

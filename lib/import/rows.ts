@@ -6,20 +6,26 @@ import { figureReader } from './figures';
 import type { Layout } from './layout';
 import type { Choices, Findings, ImportRow, PeopleField, Question, Table } from './model';
 import { type Entry, outlineOf } from './outline';
-import { type Directory, directoryOf, splitPeople } from './people';
+import { type Directory, directoryOf, type Mention, splitPeople } from './people';
 import { saysNothing, type Sheet, textAt } from './sheet';
 import { shiftFinder, tableOf, tableProblem } from './table';
 import { textsOf } from './texts';
 
 const PEOPLE_FIELDS: PeopleField[] = ['assignees', 'owner', 'approvers'];
 
-function peopleIn(field: PeopleField, text: string, directory: Directory): Findings {
-  const people = saysNothing(text) ? [] : splitPeople(text, directory);
+function peopleIn(field: PeopleField, text: string, mentions: Map<string, Mention[]>): Findings {
+  const people = mentions.get(text) ?? [];
   const [first] = people;
   if (!first) return {};
   return field === 'owner' && people.length > 1
     ? { values: { owner: [first] }, notes: [`A deliverable has one owner, so of “${text}” it is the first.`] }
     : { values: { [field]: people } };
+}
+
+/** The same few people fill thousands of cells, so each distinct cell is read once. */
+function mentionsIn({ rows, columns }: Table, directory: Directory): Map<string, Mention[]> {
+  const cells = new Set(PEOPLE_FIELDS.flatMap((field) => rows.map((row) => textAt(row, columns[field]))));
+  return new Map([...cells].map((text) => [text, saysNothing(text) ? [] : splitPeople(text, directory)]));
 }
 
 function rowOf({ key, row, role, parent }: Entry, findings: Findings[]): ImportRow {
@@ -67,6 +73,7 @@ export function readRows(
   const items = entries.filter(({ role }) => role === 'item').map(({ row }) => row);
   const { questions, figuresIn } = figureReader(table, items, choices.answers);
   const shiftIn = shiftFinder(table);
+  const mentions = mentionsIn(table, directory);
   const moved = new Set(choices.moveRest);
   const rows = new Map<string, ImportRow>();
 
@@ -78,7 +85,7 @@ export function readRows(
       section ? { values: { section } } : {},
       shiftIn(row),
       textsOf({ ...entry, row }, table, moved.has(entry.key)),
-      ...PEOPLE_FIELDS.map((field) => peopleIn(field, textAt(row, columns[field]), directory)),
+      ...PEOPLE_FIELDS.map((field) => peopleIn(field, textAt(row, columns[field]), mentions)),
       ...(entry.role === 'item' ? figuresIn(row) : []),
     ];
     rows.set(entry.key, rowOf(entry, findings));

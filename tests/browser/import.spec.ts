@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-import { edit, inDays, newEmail, newProgram, verdict } from '../support/world';
+import { AxeBuilder } from '@axe-core/playwright';
 import { workbook } from '../support/workbook';
+import { edit, inDays, newEmail, newProgram, verdict } from '../support/world';
 import { COMMANDS, expect, test } from './app';
 
 async function choose(app, name, bytes) {

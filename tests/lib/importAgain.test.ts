@@ -7,6 +7,7 @@ import { fieldsOf, labelOf, SHEET_NAMES } from '@/lib/import/columns';
 import { copyOf } from '@/lib/import/copy';
 import { limitProblem } from '@/lib/import/intent';
 import { openFile } from '@/lib/import/open';
+import { rounds } from '../support/rounds';
 import { workbook } from '../support/workbook';
 
 const member = (name, status = 'active') => ({
@@ -157,6 +158,7 @@ test('an exported checklist changes nothing', async () => {
         rows.map(({ cells }) => cells),
       );
     }),
+    { numRuns: rounds(100) },
   );
 });
 
@@ -187,5 +189,6 @@ test('an exported plan changes nothing, however it was filtered and sorted', asy
         .map((item) => fields.map((field) => item[field] ?? ''));
       await expectNoChange(stored, SHEET_NAMES.plan, [fields.map((field) => labelOf('plan', field)), ...rows]);
     }),
+    { numRuns: rounds(100) },
   );
 });

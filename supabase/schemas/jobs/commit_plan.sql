@@ -43,13 +43,14 @@ declare
   rows constant jsonb := step -> work;
   relation constant text := format('public.%I', step ->> 'table');
   owner constant text := case step ->> 'table' when 'programs' then 'id' else 'program_id' end;
-  ids constant uuid[] := array(select coalesce(r ->> 'id', r #>> '{}')::uuid from jsonb_array_elements(rows) r);
+  ids constant uuid[] := array(select coalesce(r ->> 'id', r #>> '{}')::uuid from jsonb_array_elements(rows) r where work <> 'inserts');
   columns text;
   matching bigint;
 begin
   if work in ('inserts', 'updates') then
-    select string_agg(distinct quote_ident(key), ', ') into columns
-    from jsonb_array_elements(rows) r, jsonb_object_keys(case work when 'updates' then r -> 'changes' else r end) key where key <> owner;
+    select string_agg(quote_ident(key), ', ') into columns
+    from (select distinct jsonb_object_keys(case work when 'updates' then r -> 'changes' else r end) as key from jsonb_array_elements(rows) r) keys
+    where key <> owner;
   end if;
   case work
     when 'guards' then

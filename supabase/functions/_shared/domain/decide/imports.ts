@@ -104,6 +104,7 @@ function importRows(
   const invited = new Map(invite.map((to) => [to, inviteMember(plan, { email: to, role: 'stakeholder' }).id]));
   const memberOf = (person: string): Id => invited.get(person) ?? person;
 
+  plan.previewed = { gate, digest };
   const faults = rows.flatMap((row) => {
     const values = { ...row.values };
     if (typeof values.owner_id === 'string') values.owner_id = memberOf(values.owner_id);
@@ -118,7 +119,6 @@ function importRows(
   });
   if (faults.length > 0) refuse('invalid', 'Some rows cannot be saved.', { rows: faults });
 
-  plan.previewed = { gate, digest };
   for (const entry of plan.log) entry.detail = { ...entry.detail, imported: true };
 }
 

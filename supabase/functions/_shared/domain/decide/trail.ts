@@ -42,8 +42,9 @@ export function logChanges(plan: Planner, subject: Subject, before: FieldValues,
   if (changes.length > 0) plan.log.push({ ...subject, changes });
 }
 
+/** An import leaves the first values out: they would be most of its work, and a later change logs what it replaces. */
 export const logCreation = (plan: Planner, subject: Subject, values: FieldValues): void =>
-  logChanges(plan, subject, {}, { created: true, ...values });
+  logChanges(plan, subject, {}, { created: true, ...(!plan.previewed && values) });
 
 export const logDeletion = (plan: Planner, subject: Subject): void =>
   logChanges(plan, subject, { deleted: subject.title }, { deleted: null });
