@@ -5,7 +5,7 @@ import { changedValues, isEmpty } from '../changes.ts';
 import { assertionFields, deliverableFields, id, MAX_INVITEES, newDeliverableFields } from '../fields.ts';
 import { email, MAX_LENGTH, optionalText, type Rule } from '../input/text.ts';
 import { GATE_LIMITS, MAX_IMPORT_ROWS } from '../limits.ts';
-import { type FieldValue, type FieldValues, fieldValuesSchema, type Id } from '../model.ts';
+import { type FieldValue, type FieldValues, type Id } from '../model.ts';
 import { refuse, Refused } from '../refusal.ts';
 import { approvalsOf } from './approvers.ts';
 import { createAssertion, currentValues, NO_LISTS, updateAssertion } from './assertions.ts';
@@ -20,6 +20,9 @@ import { about, logChanges } from './trail.ts';
 
 const rowKey = z.string().max(40);
 
+// The rule checks each value, where it can name the row.
+const isFlat = (value: unknown): boolean => [value].flat().every((part) => part === null || typeof part !== 'object');
+
 const rowSchema = z
   .object({
     key: rowKey,
@@ -28,7 +31,7 @@ const rowSchema = z
     /** For a new sub-assertion: its parent's id, or the key of an earlier new row. */
     parent: rowKey.optional(),
     /** People are ids, or addresses from `invite`. Assignees and approvers join those who are there. */
-    values: fieldValuesSchema,
+    values: z.record(z.custom<FieldValue | undefined>(isFlat)),
   })
   .strict();
 
@@ -75,9 +78,23 @@ function namedIn({ rows, invite }: { rows: Row[]; invite: string[] }): Needs {
   return { memberships: idsAmong(memberships), milestones: idsAmong(milestones), emails: invite };
 }
 
-function checked<Values>(fields: Rule<Values>, values: FieldValues): Values {
-  const parsed = fields.safeParse(values);
-  return parsed.success ? parsed.data : refuse('invalid', parsed.error.issues.map(({ message }) => message).join('. '));
+/** Checks rows against a form's fields. Most of a column's values repeat, and each is checked only once. */
+function checkerOf<Fields extends z.AnyZodObject>({ shape }: Fields): (values: FieldValues) => z.output<Fields> {
+  const columns = Object.entries<Rule<FieldValue | undefined>>(shape).map(([field, rule]) => {
+    const known = new Map<string, z.SafeParseReturnType<unknown, FieldValue | undefined>>();
+    return (values: FieldValues) => {
+      const written = JSON.stringify(values[field]);
+      const parsed = known.get(written) ?? rule.safeParse(values[field]);
+      known.set(written, parsed);
+      if (parsed.error) refuse('invalid', parsed.error.issues.map(({ message }) => message).join('. '));
+      return parsed.data === undefined ? [] : [[field, parsed.data]];
+    };
+  });
+  return (values) => {
+    if (Object.keys(values).some((field) => !Object.hasOwn(shape, field)))
+      refuse('invalid', 'This row has a value that an import cannot set');
+    return Object.fromEntries(columns.flatMap((entryIn) => entryIn(values)));
+  };
 }
 
 /** Where an item stands in the sheet is nothing that people edit, so its version stays and no edit of theirs clashes. */
@@ -132,6 +149,7 @@ const checklist = command('checklist.import', INPUT, {
   }),
   rule(input, plan) {
     const gate = openMilestone(plan, input.target);
+    const [checkNew, checkChanges] = [checkerOf(newAssertion), checkerOf(assertionChanges)];
     const made = new Map<string, Id>();
     importRows(plan, gate.id, input, ({ key, item, parent, values }) => {
       const named = item ?? (parent && (made.get(parent) ?? parent));
@@ -140,10 +158,10 @@ const checklist = command('checklist.import', INPUT, {
         refuse('gone', `${item ? 'This assertion' : 'Its section'} is not in the gate.`);
       if (item && known) {
         const assignee_ids = [...currentValues(plan, known).assignee_ids, ...listIn(values.assignee_ids)];
-        const { reference, ...changes } = checked(assertionChanges, { ...values, assignee_ids });
+        const { reference, ...changes } = checkChanges({ ...values, assignee_ids });
         place(plan, plan.assertions, about.assertion(updateAssertion(plan, item, changes)), { reference });
       } else {
-        const fields = checked(newAssertion, { ...BLANK_ASSERTION, ...values });
+        const fields = checkNew({ ...BLANK_ASSERTION, ...values });
         made.set(key, createAssertion(plan, gate.id, known ?? null, fields).id);
       }
     });
@@ -160,14 +178,15 @@ const deliverables = command('plan.import', INPUT, {
     dependants: true,
   }),
   rule(input, plan) {
+    const [checkNew, checkChanges] = [checkerOf(newDeliverable), checkerOf(deliverableChanges)];
     importRows(plan, null, input, ({ item, values }) => {
       if (item) {
         const approver_ids = [...approverIds(approvalsOf(plan, 'deliverable', item)), ...listIn(values.approver_ids)];
-        const { reference, section, ...changes } = checked(deliverableChanges, { ...values, approver_ids });
+        const { reference, section, ...changes } = checkChanges({ ...values, approver_ids });
         const subject = about.deliverable(updateDeliverable(plan, item, changes));
         place(plan, plan.deliverables, subject, { reference, section });
       } else {
-        createDeliverable(plan, checked(newDeliverable, { ...BLANK_DELIVERABLE, ...values }));
+        createDeliverable(plan, checkNew({ ...BLANK_DELIVERABLE, ...values }));
       }
     });
     return plan.program;
