@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Body } from '@/components/shared/Body';
 import { sayStillSending } from '@/components/shared/form/FormSheet';
 import { Screen } from '@/components/shared/Screen';
-import { leave, type Place, useGo } from '@/hooks/useGo';
+import { leave, useGo } from '@/hooks/useGo';
 import type { Read } from '@/hooks/useRead';
 import type { ImportRead } from '@/lib/reads/import';
 import { isLead } from '@/lib/reads/parts';
@@ -32,10 +32,11 @@ export function ImportFlow({ read, stored, startsWithGates }: Props): ReactNode 
   const [leaving, setLeaving] = useState<NavigationAction>();
   const isSaved = useRef(false);
 
-  const parent: Place = { name: gate ? 'Milestone' : 'Deliverables', params: { id: (gate ?? program).id } };
+  const parent = { name: gate ? 'Milestone' : 'Deliverables', params: { id: (gate ?? program).id } } as const;
   const importer = useImporter(stored, () => {
     isSaved.current = true;
-    leave(go, parent);
+    if (go.getState().routes.at(-2)?.name === parent.name) go.popTo(parent.name, parent.params);
+    else go.replace(parent.name, parent.params);
   });
   usePreventRemove(importer.isUnderWay || paste !== '' || Object.values(picks).some(Boolean), ({ data }) => {
     if (!isSaved.current && !importer.isUnderWay) return setLeaving(data.action);

@@ -5,8 +5,8 @@ import { without } from '@domain/lists';
 import { Button } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
 import { Choice } from '@/components/common/Choice';
-import { Pair } from '@/components/common/Pair';
 import { Text } from '@/components/common/Text';
+import { Wrap } from '@/components/common/Wrap';
 import { FieldChanges } from '@/components/shared/FieldChanges';
 import { FIELDS, inFieldOrder } from '@/constants/fields';
 import { consequencesInWords } from '@/lib/consentWords';
@@ -41,19 +41,22 @@ function NewValues({ line: { changes }, names }: LineProps): ReactNode {
 function Doubt({ line: { row, doubt }, picks, onPick }: LineProps): ReactNode {
   const given = picks.identities?.[row.key];
   const choice = (identity: Identity, title: string): ReactNode => (
-    <Choice
-      role="radio"
-      title={title}
-      checked={given === identity}
-      onPress={() => onPick({ identities: { ...picks.identities, [row.key]: identity } })}
-    />
+    <View className="shrink grow basis-[8rem]">
+      <Choice
+        role="radio"
+        title={title}
+        checked={given === identity}
+        onPress={() => onPick({ identities: { ...picks.identities, [row.key]: identity } })}
+      />
+    </View>
   );
   return (
-    <View role="radiogroup" aria-label={`Row ${row.number} and “${doubt?.title}”`}>
-      <Pair>
+    <View role="radiogroup" aria-label={`Row ${row.number} and “${doubt?.title}”`} className="gap-1">
+      {given === 'new' && <Text kind="small">“{doubt?.title}” stays beside it.</Text>}
+      <Wrap>
         {choice('reworded', 'Reworded')}
         {choice('new', 'New')}
-      </Pair>
+      </Wrap>
     </View>
   );
 }

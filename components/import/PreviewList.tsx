@@ -93,7 +93,7 @@ export function PreviewList({ source, picks, onPick, onOtherSource, ...bar }: Pr
               </View>
             </View>
           )}
-          windowSize={5}
+          windowSize={3}
           ListHeaderComponent={above}
           ListFooterComponent={preview && <View className="h-4 rounded-b-2xl border-x border-b border-line bg-card" />}
         />

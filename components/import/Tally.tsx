@@ -47,9 +47,11 @@ export function Tally({ groups, only, remark, onFilter }: Props): ReactNode {
           </Touchable>
         );
       })}
-      <Text kind="small" className="shrink grow py-1 lg:text-right">
-        {remark}
-      </Text>
+      {remark !== '' && (
+        <Text kind="small" className="shrink grow py-2 lg:text-right">
+          {remark}
+        </Text>
+      )}
     </Wrap>
   );
 }

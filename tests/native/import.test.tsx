@@ -1,6 +1,7 @@
 import { afterAll, expect, jest, test } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { workbook } from '../support/workbook';
 import { newLogin, newProgram, sql } from '../support/world';
 import { launch, sees, select, tap } from './phone';
 
@@ -16,9 +17,10 @@ function choose(assets) {
 test('a lead picks a checklist from the phone’s files, and imports it', async () => {
   const login = await newLogin('Program lead');
   const program = await newProgram({}, login);
-  const file = new File(Paths.cache, 'checks.csv');
-  file.write('Section,Check,Owner\nPeople,Users are trained,Trainer');
-  const follow = await launch(login, /ERP Rollout/);
+  const file = new File(Paths.cache, 'checks.xlsx');
+  const rows = ['Section,Check,Owner', 'People,Users are trained,Trainer'].map((row) => row.split(','));
+  file.write(await workbook({ Checks: rows }));
+  const follow = await launch(login);
   await follow(`milestones/${program.gate}/import`);
 
   await choose(null);
