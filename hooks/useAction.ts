@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { Refused } from '@domain/refusal';
 import { reportError } from '@/lib/crash/reports';
-import { Failure, messageFor } from '@/lib/failure';
+import { Failure, failedWith, messageFor } from '@/lib/failure';
 import { toast } from '@/lib/toast';
 
 export type Action = { busy: boolean; start(work: () => Promise<unknown>): Promise<void> };
@@ -19,7 +19,7 @@ export function useAction(): Action {
       await work();
     } catch (error) {
       if (!(error instanceof Failure || error instanceof Refused)) reportError(error);
-      toast(messageFor(error), 'bad');
+      toast(messageFor(error), failedWith(error, 'unknown') ? 'info' : 'bad');
     }
     running.current = false;
     setBusy(false);

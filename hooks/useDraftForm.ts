@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { changedValues, isEmpty, pickValues } from '@domain/changes';
 import type { FieldValues, Id } from '@domain/model';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { baseNow } from '@/lib/editing';
-import type { Base } from '@/lib/storage/drafts';
+import { draftOf, footingOf } from '@/lib/editing';
+import type { Base, Draft } from '@/lib/storage/drafts';
 import { type RuledForm, useRuledForm } from './useRuledForm';
 
 type Options<Fields> = {
@@ -51,20 +51,18 @@ export function useDraftForm<Fields extends z.AnyZodObject>(options: Options<Fie
   const own = (all: FieldValues): FieldValues => pickValues(all, Object.keys(fields.shape));
 
   const typed = draft?.values ?? NOTHING;
-  const read = readSoFar(fields, typed);
-  const base = baseNow(draft?.base ?? { version, values }, { version, values }, read);
-  const newest = base.version > version ? base.values : values;
-  const input = changedValues<z.output<Fields>>(newest, read);
+  const footing = footingOf<z.output<Fields>>(draft?.base, { version, values }, readSoFar(fields, typed));
+  const { base, newest, input } = footing;
   const [restored, setRestored] = useState(!isEmpty(input));
   const form = useRuledForm(fields, own({ ...newest, ...typed }));
 
-  const keep = (from: Base, touched: FieldValues): void =>
-    drafts.type(draftKey, { program_id: programId, title, item_id: itemId, values: touched, base: from });
+  const keep = (kept: Pick<Draft, 'base' | 'values'>): void =>
+    drafts.type(draftKey, { program_id: programId, title, item_id: itemId, ...kept });
 
   useEffect(() =>
     form.subscribe({
       formState: { values: true },
-      callback: (state) => state.name && keep(base, changedValues(newest, state.values)),
+      callback: (state) => state.name && keep(draftOf(footing, typed, state.values)),
     }),
   );
 
@@ -83,7 +81,7 @@ export function useDraftForm<Fields extends z.AnyZodObject>(options: Options<Fie
     restart(next, touched = {}) {
       setRestored(false);
       form.reset(own({ ...next.values, ...touched }));
-      keep(next, touched);
+      keep({ base: next, values: touched });
     },
     forget: () => drafts.forget(draftKey),
   };

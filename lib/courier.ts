@@ -2,9 +2,9 @@
 // neither reported as "not saved" nor followed by a second item.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { changedValues, isEmpty } from '@domain/changes';
-import type { Intent } from '@domain/commands';
+import type { CommandOf, Intent } from '@domain/commands';
 import type { Id } from '@domain/model';
-import type { Reply, Result } from '@domain/refusal';
+import { refuse, type Reply, type Result } from '@domain/refusal';
 import { Failure } from './failure';
 import type { Ports } from './ports';
 import type { Draft, Drafts } from './storage/drafts';
@@ -21,8 +21,11 @@ export type CourierState = { sending: string[]; done: { key: string; result: Res
 
 export interface Courier {
   state: StoreApi<CourierState>;
-  /** Throws a Failure of kind `unknown` when it cannot tell yet. After any other Failure, nothing was saved. */
-  run(intent: Intent, origin: Origin): Promise<Reply>;
+  /**
+   * Throws a Failure of kind `unknown` when it cannot tell yet. After any other error, nothing was saved. `ready`
+   * waits for whatever must go first, and gives the intent as it then stands.
+   */
+  run(intent: Intent, origin: Origin, ready: () => Promise<Intent>): Promise<Reply>;
   /** Finds out what became of the commands that got no reply. */
   settleAll(): Promise<void>;
   close(): void;
@@ -32,6 +35,10 @@ export interface Courier {
 function remainder(saved: NonNullable<Draft['saved']>, intent: Intent): Intent | null {
   const { id: target, version } = saved.result;
   if (intent.type === 'approval.decide') return intent;
+  if (intent.type === 'milestone.review' && saved.intent.type === intent.type) {
+    if (intent.kind === saved.intent.kind && intent.reason === saved.intent.reason) return null;
+    refuse('frozen', 'This review is on the record as you first sent it, and a record cannot be changed.');
+  }
   if (!('fields' in intent && 'fields' in saved.intent))
     return JSON.stringify(intent) === JSON.stringify(saved.intent) ? null : intent;
   const changes = changedValues(saved.intent.fields, intent.fields);
@@ -46,14 +53,18 @@ function remainder(saved: NonNullable<Draft['saved']>, intent: Intent): Intent |
 const rivals = (a: Intent, b: Intent): boolean =>
   'target' in a && 'target' in b && a.target === b.target && !('fields' in a);
 
-/** An import's rows may be more than a phone can store under one key, and its outcome is found by its id alone. */
+/** Rows and answers may be more than a phone can store under one key, and an outcome is found by its id alone. */
 const storable = <Whole extends Intent>(whole: Whole): Whole =>
-  'digest' in whole ? { ...whole, rows: [], shown: [] } : whole;
+  ({ ...whole, ...('shown' in whole && { shown: [] }), ...('rows' in whole && { rows: [] }) });
+
+const judged = ({ target, version }: CommandOf<'approval.decide'>): string => `${target} ${version}`;
 
 export function createCourier(drafts: Drafts, ports: Ports, onLateSave: () => void): Courier {
   const state = createStore<CourierState>(() => ({ sending: [], done: null }));
-  // The version of the latest verdict from this device, by item. A screen may not have heard of it yet.
-  const ownVerdicts = new Map<Id, number>();
+  // The version of the latest verdict from this device, by what it judged. A screen may not have heard of it yet.
+  const ownVerdicts = new Map<string, number>();
+  // Commands on one item set out in the order of their taps, however long each takes to get ready.
+  const turns = new Map<Id | null, Promise<unknown>>();
   let cancelAsking = (): void => {};
   let closed = false;
 
@@ -61,7 +72,7 @@ export function createCourier(drafts: Drafts, ports: Ports, onLateSave: () => vo
   async function conclude(key: string, { command, by, intent, values }: Sent, result: Result | null): Promise<boolean> {
     if (result) {
       if (command.type === 'approval.decide')
-        ownVerdicts.set(result.id, Math.max(result.version, ownVerdicts.get(result.id) ?? 0));
+        ownVerdicts.set(judged(command), Math.max(result.version, ownVerdicts.get(judged(command)) ?? 0));
       await ports.absorb({ work: command, by, at: ports.clock.now(), version: result.version });
     }
     const draft = drafts.get(key);
@@ -111,30 +122,39 @@ export function createCourier(drafts: Drafts, ports: Ports, onLateSave: () => vo
     throw new Failure('unknown');
   }
 
-  async function deliver(intent: Intent, { key, by, ...about }: Origin): Promise<Reply> {
-    const values = drafts.get(key)?.values ?? {};
-    let saved = drafts.get(key)?.saved;
-    for (const [other, draft] of drafts.state.getState()) {
-      if (!draft.sent || !(other === key || rivals(draft.sent.command, intent))) continue;
-      const result = await settle(other, draft).catch(stillUnknown);
+  /** Stores the command that is to be sent, or gives the result when the form's earlier one has done it all. */
+  async function prepare(
+    intent: Intent,
+    { key, by, ...about }: Origin,
+    own: Draft | undefined,
+  ): Promise<Sent | Result> {
+    let saved = own?.saved;
+    if (own?.sent) {
+      const result = await settle(key, own).catch(stillUnknown);
       // Input that was discarded meanwhile makes this a new wish.
-      if (result && other === key && !draft.sent.discarded) saved = { intent: draft.sent.intent, result };
+      if (result && !own.sent.discarded) saved = { intent: own.sent.intent, result };
     }
+    for (const [other, draft] of drafts.state.getState())
+      if (draft.sent && rivals(draft.sent.command, intent)) await settle(other, draft);
 
     const rest = saved ? remainder(saved, intent) : intent;
     if (saved && !rest) {
       drafts.forget(key);
-      return { ok: true, result: saved.result };
+      return saved.result;
     }
     const command = { ...(rest ?? intent), id: ports.newId() };
     if (command.type === 'approval.decide')
-      command.replaces = Math.max(command.replaces ?? 0, ownVerdicts.get(command.target) ?? 0);
-    const sent = { command: storable(command), by, intent: storable(intent), values };
+      command.replaces = Math.max(command.replaces ?? 0, ownVerdicts.get(judged(command)) ?? 0);
+    const sent = { command: storable(command), by, intent: storable(intent), values: own?.values ?? {} };
     await drafts.change(key, { ...about, sent, saved }).catch((error: unknown) => {
       drafts.type(key, { sent: undefined });
       throw error;
     });
+    return sent;
+  }
 
+  async function deliver(key: string, sent: Sent): Promise<Reply> {
+    const { command } = sent;
     const reply = await ports.send(command).catch(async (error: unknown): Promise<Reply> => {
       const result = await ports.settle(command.id).catch(stillUnknown);
       if (result) return { ok: true, result };
@@ -147,13 +167,18 @@ export function createCourier(drafts: Drafts, ports: Ports, onLateSave: () => vo
 
   return {
     state,
-    async run(intent, origin) {
+    async run(intent, origin, ready) {
       if (!ports.isOnline()) throw new Failure('offline');
-      state.setState(({ sending }) => ({ sending: [...sending, origin.key] }));
-      const reply = await deliver(intent, origin).finally(() =>
-        state.setState(({ sending }) => ({ sending: sending.filter((key) => key !== origin.key) })),
-      );
-      announce(origin.key, reply.ok ? reply.result : null);
+      const { key } = origin;
+      const own = drafts.get(key);
+      const item = 'target' in intent ? intent.target : null;
+      state.setState(({ sending }) => ({ sending: [...sending, key] }));
+      const turn = Promise.allSettled([turns.get(item)]).then(async () => prepare(await ready(), origin, own));
+      turns.set(item, turn);
+      const reply = await turn
+        .then<Reply>((next) => ('command' in next ? deliver(key, next) : { ok: true, result: next }))
+        .finally(() => state.setState(({ sending }) => ({ sending: sending.filter((other) => other !== key) })));
+      announce(key, reply.ok ? reply.result : null);
       return reply;
     },
     settleAll,

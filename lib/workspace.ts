@@ -7,6 +7,7 @@ import { session } from './auth/session';
 import { connection, onReconnect } from './connection';
 import { type Courier, createCourier } from './courier';
 import { reportFailedCall } from './crash/reports';
+import { followOwnEdit } from './editing';
 import { openOutbox, type Outbox } from './outbox/outbox';
 import type { Ports } from './ports';
 import { startPrefetching } from './prefetch';
@@ -58,7 +59,10 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
   const ports: Ports = {
     send: api.send,
     settle: api.settle,
-    absorb: reader.absorb,
+    absorb(change) {
+      followOwnEdit(drafts, change);
+      return reader.absorb(change);
+    },
     report: (title, saved) => toast(`${saved ? 'Saved' : 'Not saved'}: ${title}`, saved ? 'good' : 'bad'),
     isOnline: () => connection.getState().online,
     newId: randomUUID,

@@ -23,8 +23,8 @@ export function VerdictBar({ subject, isFresh }: { subject: Subject; isFresh: bo
   const [firstShown, setFirstShown] = useState<FieldValues | null>(null);
   // A stored copy that the server's reply replaces at once was never read.
   const hadTimeToRead = useDebounced(true, READING_MS, false);
-  if (!firstShown && (isFresh || hadTimeToRead)) setFirstShown(values);
   const [asking, setAsking] = useState<'Approved' | 'Rejected' | null>(null);
+  if (!firstShown && (isFresh || hadTimeToRead || asking)) setFirstShown(values);
   const [decided, setDecided] = useState(false);
   const disabled = !useOnline() || item.status === 'Open';
 

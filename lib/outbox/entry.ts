@@ -70,6 +70,7 @@ export const storedSchema = z.union([receiptSchema, entrySchema]);
 
 /** `key` is its name on disk: the id that its work first had. Work that is revised gets a new id. */
 export type Entry = z.output<typeof entrySchema> & { key: Id };
+export type Stored = z.output<typeof storedSchema>;
 export type Receipt = z.output<typeof receiptSchema>;
 
 /** Whether the server may have it, or may still get it. */

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Id } from '@domain/model';
 import type { Ports } from '../ports';
 import type { Folder } from '../storage/disk';
-import type { Entry, Receipt } from './entry';
-import { entriesOf, type Queue, readQueue } from './queue';
+import type { Entry, Receipt, Stored } from './entry';
+import { entriesOf, type Queue, readQueue, rebased } from './queue';
 import { folded, nextToFold, startingWithout } from './revise';
 
 /** `stuck` says why the first waiting entry has not gone yet. */
@@ -20,8 +20,13 @@ export interface Ledger {
 
 /** The outbox's folder. The disk is the truth: each step reads it first, so the app may die between any two writes. */
 export async function openLedger(folder: Folder, absorb: Ports['absorb']): Promise<Ledger> {
-  const write: Ledger['write'] = ({ key, ...value }) => folder.write(key, JSON.stringify(value));
-  const read = async (): Promise<Queue> => readQueue(await folder.entries());
+  const known = new Map<string, Stored | null>();
+  const read = async (): Promise<Queue> => readQueue(await folder.entries(), known);
+  const write: Ledger['write'] = ({ key, ...value }) => {
+    const text = JSON.stringify(value);
+    known.set(text, JSON.parse(text));
+    return folder.write(key, text);
+  };
   const stored = await read();
   const state = createStore<OutboxState>(() => ({ ...stored, stuck: null }));
   let diskWork = Promise.resolve();
@@ -44,7 +49,7 @@ export async function openLedger(folder: Folder, absorb: Ports['absorb']): Promi
         const queue = await readFolded();
         for (const entry of entriesOf(state.getState())) {
           const sentElsewhere = entry.key !== absorbed && queue.receipts.get(entry.key);
-          if (sentElsewhere) await absorb({ ...entry, version: sentElsewhere.produced });
+          if (sentElsewhere) await absorb({ ...entry, work: rebased(queue, entry), version: sentElsewhere.produced });
         }
         state.setState(({ stuck }) => ({ ...queue, stuck: stuck?.key === queue.waiting[0]?.key ? stuck : null }));
       });

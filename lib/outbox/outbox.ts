@@ -48,7 +48,7 @@ export async function openOutbox(
   async function accept(entry: Entry, { version: produced }: Result): Promise<void> {
     const { key, at } = entry;
     const work = rebased(state.getState(), entry);
-    await absorb({ ...entry, version: produced });
+    await absorb({ ...entry, work, version: produced });
     await change(async ({ parked }) => {
       for (const older of parked.filter((other) => other.at < at && sameAim(other.work, work))) {
         const rest = superseded(older, entry, produced);
@@ -86,10 +86,12 @@ export async function openOutbox(
     if (entry.withdrawn) return report(entry.about.title, await withdraw(entry));
 
     const reply = await send(rebased(state.getState(), entry));
-    if (reply.ok) return accept(entry, reply.result);
-    // An earlier copy may still be on its way, and meet other data than this one did.
-    const result = unsent ? null : await settle(entry.work.id);
-    return result ? accept(entry, result) : park(entry, reply.refusal);
+    // After a refusal, an earlier copy may still be on its way, and meet other data than this one did.
+    const result = reply.ok ? reply.result : unsent ? null : await settle(entry.work.id);
+    const discardedMeanwhile = entryIn(state.getState(), key)?.withdrawn;
+    if (result) await accept(entry, result);
+    else if (!reply.ok) await park(entry, reply.refusal);
+    if (discardedMeanwhile) report(entry.about.title, result !== null);
   }
 
   async function sendAll(): Promise<void> {

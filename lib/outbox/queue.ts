@@ -1,7 +1,8 @@
+import { without } from '@domain/lists';
 import type { Id } from '@domain/model';
 import type { Change } from '../reads/overlay';
 import { parseStored } from '../storage/parseStored';
-import { type Entry, type Receipt, storedSchema, type Work } from './entry';
+import { type Entry, type Receipt, type Stored, storedSchema, type Work } from './entry';
 
 /** The outbox folder, read and sorted. */
 export type Queue = {
@@ -14,16 +15,20 @@ export type Queue = {
   unreadable: { key: string; text: string }[];
 };
 
-export function readQueue(stored: readonly [key: string, text: string][]): Queue {
+/** `known` keeps the value of each stored text from one reading to the next, so that a long queue is checked once. */
+export function readQueue(stored: readonly [key: string, text: string][], known: Map<string, Stored | null>): Queue {
   const entries: Entry[] = [];
   const receipts = new Map<Id, Receipt>();
   const unreadable: Queue['unreadable'] = [];
   for (const [key, text] of stored) {
-    const value = parseStored(storedSchema, text);
+    const value = known.get(text) ?? parseStored(storedSchema, text);
+    known.set(text, value);
     if (!value) unreadable.push({ key, text });
     else if ('work' in value) entries.push({ ...value, key });
     else receipts.set(key, value);
   }
+
+  for (const text of without([...known.keys()], stored.flat())) known.delete(text);
 
   entries.sort((a, b) => a.at - b.at);
   return {
@@ -57,11 +62,15 @@ export function ownVersion(receipts: Queue['receipts'], aim: Aim, version: numbe
   return step ? ownVersion(receipts, aim, step.produced) : version;
 }
 
-/** The work as it is sent. */
-export function rebased({ receipts }: Queue, { work, follows }: Entry): Work {
+/** The work as it is sent, or as it was once it is saved. */
+export function rebased({ receipts }: Queue, { key, work, follows }: Entry): Work {
   if (work.type === 'comment.add') return work;
-  const followed = Math.max(work.version, ...follows.map((key) => receipts.get(key)?.produced ?? 0));
-  return { ...work, version: ownVersion(receipts, work, followed) };
+  // A rating replaces the whole of the one before it. A receipt of release 0.1.0 does not say what it was made on.
+  const followed = follows
+    .flatMap((earlier) => receipts.get(earlier) ?? [])
+    .filter(({ on }) => !on || work.type === 'assertion.rate');
+  const start = Math.max(work.version, ...followed.map(({ produced }) => produced));
+  return { ...work, version: receipts.get(key)?.on?.version ?? ownVersion(receipts, work, start) };
 }
 
 // Long enough for another tab to see that the entry was sent.

@@ -25,7 +25,7 @@ export const edits = ({ work, version }: Change, row: Versioned): boolean =>
 export function edited<Row extends Versioned>(row: Row, change: Change, values?: object): Queueable<Row> {
   const { work, version } = change;
   if (!('changes' in work) || !edits(change, row)) return row;
-  const stamp = version === null ? { queued: true } : { version: version === row.version + 1 ? version : row.version };
+  const stamp = version === null ? { queued: true } : { version: work.version === row.version ? version : row.version };
   const shown = Object.entries(values ?? work.changes).filter(([field]) => field in row);
   return { ...row, ...Object.fromEntries(shown), ...stamp };
 }

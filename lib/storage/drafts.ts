@@ -35,6 +35,9 @@ const draftSchema = z.object({
 export type Draft = Omit<z.output<typeof draftSchema>, 'format'>;
 export type Base = NonNullable<Draft['base']>;
 
+/** A draft's key ends in the id of what it is for. */
+export const subjectOfDraft = (key: string): Id => key.slice(key.indexOf(':') + 1);
+
 export interface Drafts {
   state: StoreApi<ReadonlyMap<string, Draft>>;
   get(key: string): Draft | undefined;
@@ -44,7 +47,6 @@ export interface Drafts {
   type(key: string, changes: Partial<Draft>): void;
   /** Drops the input. A command that is under way is still followed up. */
   forget(key: string): void;
-  count(): number;
   keepOnly(programIds: readonly Id[]): void;
 }
 
@@ -79,7 +81,6 @@ export async function openDrafts(folder: Folder): Promise<Drafts> {
     change,
     type,
     forget,
-    count: () => state.getState().size,
     keepOnly(programIds) {
       for (const [key, { program_id }] of state.getState())
         if (program_id && !programIds.includes(program_id)) forget(key);

@@ -8,7 +8,6 @@ import {
   type Taken,
   unseenIn,
 } from '@domain/consent';
-import { without } from '@domain/lists';
 import { Avatar } from '@/components/common/Avatar';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
@@ -22,6 +21,10 @@ import { STATES } from '@/constants/states';
 import { answerInWords, consequencesInWords } from '@/lib/consentWords';
 import { formatTime, joined } from '@/lib/format';
 import { ReasonBox } from './ReasonBox';
+
+const FIRST_SHOWN = 5;
+// Below more answers than this, the summary would be out of view.
+const MOST_ABOVE_SUMMARY = 2;
 
 function TakenAnswer({ answer, namesItem }: { answer: Taken; namesItem: boolean }): ReactNode {
   const { tone } = STATES[answer.value];
@@ -63,8 +66,8 @@ export function ConsentSheet(props: Props): ReactNode {
 
   const { taken } = consequences;
   const unseen = unseenIn(consequences, given);
-  const weighty = taken.filter(isAgainst);
-  const answers = [...weighty, ...without(unseen, weighty)];
+  // What is new comes first, and among that what speaks against.
+  const answers = [...new Set([...unseen.filter(isAgainst), ...unseen, ...taken.filter(isAgainst)])];
   const namesItem = taken.some((answer) => answer.item_type === 'assertion' || answer.item_id !== taken[0]?.item_id);
 
   function agree(): void {
@@ -72,6 +75,16 @@ export function ConsentSheet(props: Props): ReactNode {
     if (!needsReason || reason.trim() !== '') onConfirm(agreeingTo(consequences, reason.trim()));
   }
 
+  const summary = (
+    <>
+      {consequencesInWords(consequences, doing).map((sentence) => (
+        <Text key={sentence.lead}>
+          <Text kind="strong">{sentence.lead}</Text> {sentence.text}
+        </Text>
+      ))}
+      {text !== undefined && <Text color="muted">{text}</Text>}
+    </>
+  );
   const isNews = unseen.length > 0;
   const footer = (
     <>
@@ -96,15 +109,11 @@ export function ConsentSheet(props: Props): ReactNode {
       onClose={onClose}
       footer={footer}
     >
-      <Capped items={answers} first={Math.max(5, weighty.length)} noun="answers">
+      {answers.length > MOST_ABOVE_SUMMARY && summary}
+      <Capped items={answers} first={FIRST_SHOWN} noun="answers">
         {(answer) => <TakenAnswer key={answer.key} answer={answer} namesItem={namesItem} />}
       </Capped>
-      {consequencesInWords(consequences, doing).map((sentence) => (
-        <Text key={sentence.lead}>
-          <Text kind="strong">{sentence.lead}</Text> {sentence.text}
-        </Text>
-      ))}
-      {text !== undefined && <Text>{text}</Text>}
+      {answers.length <= MOST_ABOVE_SUMMARY && summary}
     </Sheet>
   );
 }

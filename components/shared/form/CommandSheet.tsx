@@ -69,7 +69,7 @@ export function CommandSheet<Fields extends z.AnyZodObject>(props: Props<Fields>
   async function send(values: z.output<Fields>, andAnother: boolean): Promise<void> {
     const reply = await writer.run(intent(values), { key, title, by, program_id: programId });
     if (reply.ok) toast(done);
-    else if (!isOpen()) toast(`Not saved: ${reply.refusal.message}`, 'bad');
+    else if (!isOpen()) toast(`Not saved: ${title}. ${reply.refusal.message}`, 'bad');
     if (!isOpen()) return;
     if (reply.ok) return andAnother ? draft.restart(draft.base) : finish(reply.result.id);
     showRefusal(draft.form, reply.refusal);

@@ -26,6 +26,12 @@ type Props = {
   onClose(): void;
 };
 
+/** When the latest save is the viewer's own, the change in the way may be an earlier one by anybody. */
+const whoAndWhen = ({ by, at, is_mine }: Theirs): string =>
+  by && at && !is_mine
+    ? `${by} saved this ${formatTime(at)}.`
+    : 'This was saved with other values than those you began from.';
+
 export function ConflictSheet({ programId, base, mine, theirs, onReapply, onDiscard, onClose }: Props): ReactNode {
   const overlap = compareEdits(base, mine, theirs.values);
   const both = overlap.both.map(inFieldOrder);
@@ -57,10 +63,7 @@ export function ConflictSheet({ programId, base, mine, theirs, onReapply, onDisc
 
   return (
     <Sheet title={CHANGED_BY_SOMEONE_ELSE} onClose={onClose} footer={footer}>
-      <Text>
-        {theirs.is_mine ? 'You' : (theirs.by ?? 'Someone')} saved this{theirs.is_mine && ' from elsewhere'}{' '}
-        {theirs.at ? formatTime(theirs.at) : 'after you began'}. Your input is kept.
-      </Text>
+      <Text>{whoAndWhen(theirs)} Your input is kept.</Text>
       {both.map((fields) => {
         const label = fields.map((field) => FIELDS[field].label).join(' and ');
         const isYielded = fields.some((field) => yielded.includes(field));

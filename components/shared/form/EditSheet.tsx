@@ -1,10 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod/v3';
 import { useStore } from 'zustand';
-import { isEmpty } from '@domain/changes';
-import type { Intent } from '@domain/commands';
-import { type Consent, type Consequences, covers, havingSeen, NO_CONSEQUENCES, setsAside } from '@domain/consent';
-import type { FieldValues, Id } from '@domain/model';
+import { type Consent, havingSeen, setsAside } from '@domain/consent';
 import type { Refusal, Theirs } from '@domain/refusal';
 import { Button } from '@/components/common/Button';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -12,9 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useIsOpen } from '@/hooks/useIsOpen';
 import { showRefusal } from '@/hooks/useRuledForm';
-import type { About, Edit } from '@/lib/outbox/entry';
-import { type Change, previewOf } from '@/lib/reads/overlay';
-import type { Base } from '@/lib/storage/drafts';
+import { type Attempt, consequencesOf, type Editable, submitEdit } from '@/lib/editing';
 import { toast } from '@/lib/toast';
 import { ConsentSheet } from '../consent/ConsentSheet';
 import { ConsequenceNote, fitsInNote } from '../consent/ConsequenceNote';
@@ -24,18 +19,10 @@ import { FormSheet } from './FormSheet';
 
 type Changes<Fields extends z.AnyZodObject> = Partial<z.output<Fields>>;
 
-type Props<Fields extends z.AnyZodObject> = {
+type Props<Fields extends z.AnyZodObject> = Editable<Changes<Fields>> & {
   title: string;
   fields: Fields;
   draftKey: string;
-  about: About;
-  item: { id: Id; version: number };
-  /** All of the item's editable values as they are now, also those that this form does not show. */
-  values: FieldValues;
-  work(edit: { target: Id; version: number; changes: Changes<Fields> }): Intent<Edit>;
-  check?(changes: Changes<Fields>): Refusal | null;
-  /** What the edit would take away, as far as the screen knows. */
-  consequences?(change: Change): Consequences;
   onClose(): void;
   children: ReactNode;
 };
@@ -43,48 +30,36 @@ type Props<Fields extends z.AnyZodObject> = {
 const OUTCOMES = {
   saved: ['Saved', 'good'],
   queued: ['Queued. It is sent once the server can be reached.', 'info'],
-  parked: ['Not saved yet. It is kept with your earlier change, which needs attention.', 'bad'],
+  parked: ['Not saved yet. It is kept under Needs attention.', 'bad'],
 } as const;
 
 /** The form of an existing item. It sends only what changed, queues offline, and handles "Changed by someone else". */
 export function EditSheet<Fields extends z.AnyZodObject>(props: Props<Fields>): ReactNode {
-  type Attempt = { from: Base; changes: Changes<Fields>; given: Consent };
-  const { title, draftKey, about, item, values, work, check, onClose, children } = props;
+  type Try = Attempt<Changes<Fields>>;
+  const { title, draftKey, about, item, onClose, children } = props;
   const { writer, reader, outbox, drafts } = useWorkspace();
   const { busy, start } = useAction();
   const isOpen = useIsOpen();
   const origin = { title: `${title}: ${about.title}`, itemId: about.item_id, programId: about.program_id };
   const draft = useDraftForm({ ...props, ...origin, version: item.version });
-  const [stopped, setStopped] = useState<(Attempt & Pick<Refusal, 'theirs' | 'consequences'>) | null>(null);
+  const [stopped, setStopped] = useState<(Try & Pick<Refusal, 'theirs' | 'consequences'>) | null>(null);
   const [reason, setReason] = useState({ value: '', missing: false });
   const inDoubt = useStore(outbox.state, ({ waiting }) =>
     waiting.some((entry) => entry.withdrawn && entry.work.target === item.id),
   );
 
-  const consequencesOf = (changes: Changes<Fields>): Consequences =>
-    props.consequences?.(previewOf(work({ target: item.id, version: item.version, changes }))) ?? NO_CONSEQUENCES;
-  const named = consequencesOf(draft.input);
+  const named = consequencesOf(props, draft.input);
 
   function finish(): void {
     draft.forget();
     onClose();
   }
 
-  async function send(attempt: Attempt): Promise<void> {
-    const { from, changes, given } = attempt;
+  async function send(attempt: Try): Promise<void> {
     setStopped(null);
-    if (isEmpty(changes)) return finish();
-    const problem = check?.(changes);
-    if (problem) return showRefusal(draft.form, problem);
-    if (from.version < item.version) {
-      return setStopped({ ...attempt, theirs: { version: item.version, values, by: null, at: null } });
-    }
-    const consequences = consequencesOf(changes);
-    if (!covers(given, consequences)) return setStopped({ ...attempt, consequences });
-
     const typed = drafts.get(draftKey)?.values;
-    const edit = work({ target: item.id, version: from.version, changes });
-    const outcome = await writer.save({ about, base: from.values, work: { ...edit, ...given } });
+    const outcome = await submitEdit(props, attempt, (entry) => writer.save(entry, isOpen));
+    if (outcome === 'unchanged') return finish();
     if (typeof outcome === 'string') {
       const [words, tone] = OUTCOMES[outcome];
       toast(words, tone);

@@ -9,7 +9,7 @@ import { StateChip } from '@/components/common/Chip';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Row } from '@/components/common/Row';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import type { Draft } from '@/lib/storage/drafts';
+import { type Draft, subjectOfDraft } from '@/lib/storage/drafts';
 import { TypedValues } from './TypedValues';
 
 type Props = { detail: string; only?(key: string, draft: Draft): boolean };
@@ -46,7 +46,7 @@ export function DraftList({ detail, only = () => true }: Props): ReactNode {
   );
 }
 
-/** The drafts of one screen whose forms can no longer be opened. A draft's key ends in the id of what it is for. */
+/** The drafts of one screen whose forms can no longer be opened. */
 export function StrandedDrafts({
   itemId,
   isReachable,
@@ -55,7 +55,7 @@ export function StrandedDrafts({
   isReachable?(id: Id, key: string): boolean;
 }): ReactNode {
   function isStranded(key: string, draft: Draft): boolean {
-    const id = key.slice(key.indexOf(':') + 1);
+    const id = subjectOfDraft(key);
     return (id === itemId || draft.item_id === itemId) && !isReachable?.(id, key);
   }
   return <DraftList detail="This can no longer be saved. Copy from it what you need." only={isStranded} />;

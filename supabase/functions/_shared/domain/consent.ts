@@ -75,11 +75,20 @@ export function unseenIn({ taken }: Consequences, { shown }: Consent): Taken[] {
 
 export const setsAside = ({ taken }: Consequences): boolean => taken.some(({ fate }) => fate === 'set_aside');
 
-/** Whether a command may go ahead without asking its author. */
-export const covers = (consent: Consent, consequences: Consequences): boolean =>
-  unseenIn(consequences, consent).length === 0 &&
-  (!setsAside(consequences) || Boolean(consent.reason)) &&
-  (consequences.approves.length === 0 || consent.accept_approval === true);
+/** Why a command must not go ahead before its author is asked. */
+export function consentProblem(
+  consent: Consent,
+  consequences: Consequences,
+): { kind: 'conflict'; message: string; consequences: Consequences } | null {
+  const asking = { kind: 'conflict', consequences } as const;
+  if (unseenIn(consequences, consent).length > 0)
+    return { ...asking, message: 'This would take away an answer that you have not seen.' };
+  if (consequences.approves.length > 0 && !consent.accept_approval)
+    return { ...asking, message: 'Everyone left has approved, so this would approve the item.' };
+  if (setsAside(consequences) && !consent.reason)
+    return { ...asking, message: 'Give a reason for setting an objection, concern or rejection aside.' };
+  return null;
+}
 
 /** The consent of someone who had these consequences in front of them. */
 export const havingSeen = ({ taken }: Consequences): Consent => ({ shown: taken.map(({ key }) => key) });

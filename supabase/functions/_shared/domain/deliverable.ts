@@ -74,7 +74,11 @@ export function editDeliverable<Item extends Progress>(
 ): Edited<Item> {
   const working_status = changes.working_status ?? resumedStatus(item);
   const pct_complete = working_status === 'Complete' ? 100 : changes.pct_complete;
-  const changed = changedValues({ ...item, working_status: resumedStatus(item) }, { ...changes, pct_complete });
+  // On a Rejected item, a status is news when it differs from the stored one or from the one that the form shows.
+  const changed = {
+    ...changedValues(item, { ...changes, pct_complete }),
+    ...changedValues({ working_status: resumedStatus(item) }, { working_status }),
+  };
   const committed = Object.keys(changed).some(isCommitmentField);
   const substanceChanged = committed || PROMISE.some((field) => field in changed);
   const votes = votesAfterEdit(votesBefore, substanceChanged, approver_ids);

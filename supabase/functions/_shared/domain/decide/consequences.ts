@@ -1,17 +1,8 @@
 // Runs after every rule, on what the rule wrote, so that no command can take an answer away unseen.
-import {
-  type Consent,
-  type Consequences,
-  covers,
-  type SeatedItem,
-  type Taken,
-  takenAway,
-  unseenIn,
-} from '../consent.ts';
+import { type Consent, consentProblem, type Consequences, type SeatedItem, type Taken, takenAway } from '../consent.ts';
 import type { Id } from '../model.ts';
-import { refuse } from '../refusal.ts';
 import { wordingRated } from './basisChanges.ts';
-import { present } from './checks.ts';
+import { check, present } from './checks.ts';
 import type { Planner, Subject } from './planner.ts';
 import type { Rows } from './tables.ts';
 import { about, notify } from './trail.ts';
@@ -22,7 +13,10 @@ type Seat = Rows['assessments'] | Rows['approvals'];
 function subjectOf(plan: Planner, { item_type, item_id }: Omit<SeatedItem, 'title'>): Subject & SeatedItem {
   if (item_type === 'assertion') return about.assertion(present(plan.assertions.loaded.get(item_id)));
   const row = present(plan[`${item_type}s`].loaded.get(item_id));
-  return { ...('title' in row ? about.deliverable(row) : about.decision(row)), milestone_id: row.milestone_id };
+  // An item without a gate of its own counts for the one whose evidence it is.
+  const [link] = plan.assertion_links.where(`${item_type}_id`, item_id);
+  const milestone_id = row.milestone_id ?? plan.assertions.find(link?.assertion_id)?.milestone_id ?? null;
+  return { ...('title' in row ? about.deliverable(row) : about.decision(row)), milestone_id };
 }
 
 function itemOf(plan: Planner, seat: Seat): SeatedItem {
@@ -96,15 +90,7 @@ function setAside(plan: Planner, answers: Taken[], reason: string): void {
 
 export function requireConsent(consent: Consent, plan: Planner): void {
   const consequences = consequencesOf(plan);
-  if (!covers(consent, consequences)) {
-    const message =
-      unseenIn(consequences, consent).length > 0
-        ? 'This would take away an answer that you have not seen.'
-        : consequences.approves.length > 0 && !consent.accept_approval
-          ? 'Everyone left has approved, so this would approve the item.'
-          : 'Give a reason for setting an objection, concern or rejection aside.';
-    refuse('conflict', message, { consequences });
-  }
+  check(consentProblem(consent, consequences));
   setAside(
     plan,
     consequences.taken.filter(({ fate }) => fate === 'set_aside'),
