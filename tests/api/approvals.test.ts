@@ -60,7 +60,9 @@ async function play({ by, given, listed, title, commitment }, { deliverable: ite
   await (title ? lead : owner).insist(change(id, commitment ?? { title }, version));
   const shown = { ...item, ...(item.status === 'Rejected' && { working_status: 'InProgress' }) };
   const locked = (commitment?.working_status ?? shown.working_status) === 'Complete' && { pct_complete: 100 };
-  return Object.entries({ ...(commitment ?? { title }), ...locked }).some(([field, value]) => shown[field] !== value)
+  return Object.entries({ ...(commitment ?? { title }), ...locked }).some(
+    ([field, value]) => shown[field] !== value || item[field] !== value,
+  )
     ? reset
     : standing;
 }

@@ -1,20 +1,6 @@
 import { edit, inDays, newProgram, sql, verdict } from '../support/world';
 import { COMMANDS, expect, pick, save, test, updateCommitment } from './app';
-
-async function underReview(fields = {}) {
-  const program = await newProgram();
-  const [owner, first, second] = await Promise.all(
-    ['Data lead', 'Controller', 'Sponsor'].map((name) => program.join(name)),
-  );
-  const id = await program.deliverable({
-    owner_id: owner.seat,
-    approver_ids: [first.seat, second.seat],
-    approval_guidance: 'Check each ledger.',
-    ...fields,
-  });
-  const stored = async () => (await owner.read('deliverable', { target: id })).deliverable;
-  return { program, owner, first, second, id, stored, path: `/deliverables/${id}` };
-}
+import { underReview } from './underReview';
 
 test('an owner’s edit is logged and resets approvals, and others can only read (checks 7 and 8)', async ({ open }) => {
   const { owner, first, id, path } = await underReview({ target_date: '2031-01-22' });
@@ -141,8 +127,7 @@ test('a server error shows a toast and keeps the form, and a lost reply creates 
   await app.fill('End date', inDays(3));
   await app.page.route(COMMANDS, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await app.tap('Save');
-  await app.sees('The server cannot be reached');
-  await save(app);
+  await app.closesSheets();
   expect(await sql`select from activities where deliverable_id = ${id}`).toHaveLength(1);
 });
 
@@ -212,7 +197,7 @@ test('dropping the last pending approver asks first', async ({ open }) => {
   await app.tap('Edit deliverable');
   await pick(app, 'Approvers', ['Sponsor']);
   await app.tap('Save');
-  await app.sees('saving makes this Approved');
+  await app.sees('Saving makes “Mock conversion” Approved');
   await app.tap('Save anyway');
   await app.closesSheets();
   expect((await stored()).status).toBe('Approved');

@@ -111,9 +111,9 @@ test('refused work needs attention and keeps its text, while later work goes thr
   await expect.poll(comments).toEqual(['My last word']);
   expect(await stored(quiet)).toMatchObject({ result: 'My result', actual_effort_h: 4 });
   expect(await stored()).toMatchObject({ result: 'Their result', actual_effort_h: 0 });
-  await app.tap('Needs attention (4)');
+  await app.tap('Needs attention (3)');
   await expect(app.page.getByRole('dialog')).toContainText(
-    /Passed.*My objection.*no longer exists.*My remark.*Changed by someone else.*My result.*earlier change/,
+    /Passed.*My objection.*no longer exists.*My remark.*Changed by someone else.*4 h.*My result/,
   );
 
   await app.control('button', 'Retry', app.card('Mock conversion').first()).click();
