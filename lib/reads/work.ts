@@ -13,7 +13,6 @@ import {
 } from '@domain/model';
 import { type Change, edited, edits, type Overlay, withoutDeleted, withRows } from './overlay';
 import { PAGE, type Page, programFrameSchema, QUEUEABLE, votesSchema } from './parts';
-import { verdictOn } from './review';
 import { overlayDecisionSummary, overlayDeliverableSummary } from './summaries';
 
 const optionalText = z.string().nullable().default(null);
@@ -132,7 +131,8 @@ const SETTLES: Record<MyList, (row: WorkRow, change: Change) => boolean> = {
   commitments: isFinished,
   assessments: ({ id }, { work }) => work.type === 'assertion.rate' && work.target === id,
   raised: ({ id }, { work }) => work.type === 'assertion.rate' && work.target === id && work.value === 'Ready',
-  approvals: (row, change) => verdictOn(row, change) !== null,
+  approvals: (row, { work }) =>
+    work.type === 'approval.decide' && work.target === row.id && work.version >= row.version,
 };
 
 /** A row that is dealt with stays listed as Queued until the server has the work. */
