@@ -49,8 +49,9 @@ export async function openOutbox(
     const { key, at } = entry;
     const work = rebased(state.getState(), entry);
     await absorb({ ...entry, work, version: produced });
-    await change(async ({ parked }) => {
-      for (const older of parked.filter((other) => other.at < at && sameAim(other.work, work))) {
+    await change(async (queue) => {
+      const unsaved = entriesOf(queue).filter((other) => !isInDoubt(other) && sameAim(other.work, work));
+      for (const older of unsaved.filter((other) => other.at < at)) {
         const rest = superseded(older, entry, produced);
         await (rest ? write(rest) : folder.remove([older.key]));
       }

@@ -2,11 +2,11 @@ import { without } from '@domain/lists';
 import type { Id } from '@domain/model';
 import type { Change } from '../reads/overlay';
 import { parseStored } from '../storage/parseStored';
-import { type Entry, type Receipt, type Stored, storedSchema, type Work } from './entry';
+import { type Entry, isInDoubt, type Receipt, type Stored, storedSchema, type Work } from './entry';
 
 /** The outbox folder, read and sorted. */
 export type Queue = {
-  /** In sending order. */
+  /** In sending order. What may already be saved comes first, so that retried work cannot overtake it. */
   waiting: Entry[];
   /** Refused work. */
   parked: Entry[];
@@ -32,7 +32,7 @@ export function readQueue(stored: readonly [key: string, text: string][], known:
 
   entries.sort((a, b) => a.at - b.at);
   return {
-    waiting: entries.filter((entry) => !entry.refusal),
+    waiting: [...entries.filter(isInDoubt), ...entries.filter(({ unsent, refusal }) => unsent && !refusal)],
     parked: entries.filter((entry) => entry.refusal),
     receipts,
     unreadable,
@@ -46,7 +46,10 @@ export const entryIn = (queue: Queue, key: Id): Entry | undefined =>
 
 /** What screens show as Queued. */
 export const queuedChanges = (waiting: readonly Entry[]): Change[] =>
-  waiting.filter(({ withdrawn }) => !withdrawn).map((entry) => ({ ...entry, version: null }));
+  waiting
+    .filter(({ withdrawn }) => !withdrawn)
+    .sort((a, b) => a.at - b.at)
+    .map((entry) => ({ ...entry, version: null }));
 
 type Aim = { type: string; target: Id };
 

@@ -66,11 +66,12 @@ beforeAll(async () => {
     ]);
   }
 
-  /** Null when it is refused. It never aims at the lead, and aims at Approved items where there are any. */
+  /** Null when it is refused. It spares the lead and the first gate, and prefers Approved items. */
   async function sendAny(definition, rows) {
     const approved = (items) => (items.some(isApproved) ? items.filter(isApproved) : items);
     const aims = {
       memberships: rows.memberships.filter(({ id }) => id !== lead.seat),
+      milestones: rows.milestones.filter(({ id }) => id !== program.gate),
       deliverables: approved(rows.deliverables),
       decisions: approved(rows.decisions),
     };

@@ -102,7 +102,8 @@ describe('the record', () => {
     const setAside = [{ ...OBJECTION, title: 'Users are trained', by: 'Program lead', reason: REASON }];
     const read = await rater.read('milestone', { target: gate });
     expect(read).toMatchObject({ milestone: { readiness_pct: 100 }, set_aside: setAside });
-    expect(logged(read).map(({ new_value }) => new_value)).toEqual(
+    const history = await rater.read('history', { kind: 'milestone', target: gate });
+    expect(logged({ history }).map(({ new_value }) => new_value)).toEqual(
       expect.arrayContaining([REASON, 'NotReady', OBJECTION.comment]),
     );
     expect(await notices(rater, 'set_aside', gate)).toHaveLength(1);

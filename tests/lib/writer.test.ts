@@ -253,6 +253,16 @@ describe('edits', () => {
     expect([phone.parked(), (await server.rows()).assessments]).toMatchObject([[], [{ value: 'NotReady' }]]);
   });
 
+  test('D6: refused work that is retried while a newer save is in doubt meets no conflict', async () => {
+    const phone = await inConflict([{ result: 'Mine' }], { planned_effort_h: 20 });
+    await phone.refresh();
+    phone.next = 'unanswered';
+    await phone.queue({ type: 'deliverable.update', target, version: 2, changes: { pct_complete: 45 } });
+    await phone.reapply();
+    await phone.reconnect();
+    expect([phone.parked(), await stored()]).toMatchObject([[], { result: 'Mine', pct_complete: 45 }]);
+  });
+
   test.each(['', 'Theirs'])(
     'D7: a draft shows a colleague’s date, and can set the old one again (their result: “%s”)',
     (result) => {
