@@ -40,12 +40,17 @@ begin
       order by min(a.position) filter (where a.is_top) over (partition by coalesce(a.parent_assertion_id, a.id)), not a.is_top, a.position) r));
 end $$;
 
--- As much of an item's approvals as decides its status.
+-- As much of an item's approvals as decides its status. Postgres writes this form out in place, which suits a long list.
+create function private.votes_on(kind text, item uuid) returns table (votes json)
+language sql stable as $$
+  select to_json(array(
+    select v from (select approver_id, verdict from public.approvals where item_id = item and item_type = kind order by approver_id) v))
+$$;
+
 create function private.votes(kind text, item uuid) returns json
 language plpgsql stable set search_path = '' as $$
 begin
-  return to_json(array(
-    select v from (select approver_id, verdict from public.approvals where item_id = item and item_type = kind order by approver_id) v));
+  return (select v.votes from private.votes_on(kind, item) v);
 end $$;
 
 -- A deliverable as lists show it.

@@ -47,13 +47,14 @@ begin
         || case kind
           when 'deliverable' then (
             select jsonb_build_object(
-              'working_status', working_status, 'pct_complete', pct_complete, 'votes', private.votes(kind, id),
+              'working_status', working_status, 'pct_complete', pct_complete, 'votes', (select votes from private.votes_on(kind, id)),
               'condition_of', (
                 select (select name from public.milestones m where m.id = f.milestone_id and deleted_at is null)
                 from public.follow_ups f where deliverable_id = r.id and condition is not null))
             from public.deliverables where id = r.id)
           when 'decision' then (
-            select jsonb_build_object('chosen_option', chosen_option, 'decision_date', decision_date, 'votes', private.votes(kind, id))
+            select jsonb_build_object(
+              'chosen_option', chosen_option, 'decision_date', decision_date, 'votes', (select votes from private.votes_on(kind, id)))
             from public.decisions where id = r.id)
           when 'assertion' then jsonb_build_object(
             'section', (select statement from public.assertions where id = nullif(r.item_id, r.id)),
