@@ -5,6 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { DeliverableCard } from '@/components/deliverable/DeliverableCard';
 import { Filters, filtersIn } from '@/components/deliverable/Filters';
 import { NewDeliverable } from '@/components/editors/DeliverableEditor';
+import { DeliverablesExportButton } from '@/components/shared/output/ExportButtons';
 import { PagedBody } from '@/components/shared/PagedBody';
 import { Screen } from '@/components/shared/Screen';
 import { NoData, Unloaded } from '@/components/shared/Unloaded';
@@ -35,13 +36,19 @@ export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverab
       title={read.data ? `Deliverables (${formatNumber(read.data.total)})` : 'Deliverables'}
       parent={{ name: 'Overview', params: { id } }}
       actions={
-        program &&
-        canManage(program) && (
-          <>
-            <IconButton label="Import a plan" icon="upload" onPress={() => navigation.navigate('ImportPlan', { id })} />
-            <IconButton label="Add deliverable" icon="plus" onPress={() => setAdding(true)} />
-          </>
-        )
+        <>
+          {Boolean(read.data?.total) && <DeliverablesExportButton programId={id} filters={filters} />}
+          {program && canManage(program) && (
+            <>
+              <IconButton
+                label="Import a plan"
+                icon="upload"
+                onPress={() => navigation.navigate('ImportPlan', { id })}
+              />
+              <IconButton label="Add deliverable" icon="plus" onPress={() => setAdding(true)} />
+            </>
+          )}
+        </>
       }
     >
       <PagedBody

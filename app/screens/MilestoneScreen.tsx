@@ -18,6 +18,7 @@ import { ScoreCard } from '@/components/milestone/ScoreCard';
 import { AfterFirstPaint } from '@/components/shared/AfterFirstPaint';
 import { Body } from '@/components/shared/Body';
 import { Saves } from '@/components/shared/history/History';
+import { GateReportButton } from '@/components/shared/output/ReportButtons';
 import { Screen } from '@/components/shared/Screen';
 import { StrandedDrafts } from '@/components/shared/sync/DraftList';
 import { Unloaded } from '@/components/shared/Unloaded';
@@ -42,7 +43,12 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
       eyebrow={program.name}
       title={milestone.name}
       parent={{ name: 'Overview', params: { id: program.id } }}
-      actions={<GateMenu gate={gate} onChoose={setSheet} />}
+      actions={
+        <>
+          <GateReportButton gateId={milestone.id} />
+          <GateMenu gate={gate} onChoose={setSheet} />
+        </>
+      }
     >
       <FollowUpHost data={gate}>
         <Body read={read} wide>

@@ -8,6 +8,7 @@ import { LinkedText } from '@/components/common/LinkedText';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { RecordReportButton } from '@/components/shared/output/ReportButtons';
 import { MoreButton } from '@/components/shared/PagedBody';
 import { RatingLine } from '@/components/shared/RatingLine';
 import { ScoreAndState } from '@/components/shared/ReadinessBar';
@@ -105,7 +106,7 @@ export function RecordSheet({ gate, record, title, onClose }: Props): ReactNode 
   const answers = read.pages.flatMap((page) => page.answers);
   const statements = new Map(answers.map(({ id, statement }) => [id, statement]));
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} footer={<RecordReportButton recordId={record.id} />}>
       {details && (
         <Text kind="heading">
           {details.name}, {formatDay(details.gate_date)}
