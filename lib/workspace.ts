@@ -8,6 +8,7 @@ import { connection, onReconnect } from './connection';
 import { type Courier, createCourier } from './courier';
 import { reportFailedCall } from './crash/reports';
 import { followOwnEdit } from './editing';
+import { createLookAhead, type LookAhead } from './lookAhead';
 import { openOutbox, type Outbox } from './outbox/outbox';
 import type { Ports } from './ports';
 import { startPrefetching } from './prefetch';
@@ -24,6 +25,7 @@ export type Workspace = {
   userId: Id;
   api: Api;
   reader: Reader;
+  lookAhead: LookAhead;
   writer: Writer;
   outbox: Outbox;
   courier: Courier;
@@ -49,17 +51,19 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
     openCache(openFolder(AsyncStorage, userId, 'cache', isOpen)),
     openDrafts(openFolder(AsyncStorage, userId, 'drafts', isOpen)),
   ]);
-  // If this fails, the next read asks again.
-  const rescore = (target: Id): void =>
-    void api.send({ id: randomUUID(), type: 'milestone.rescore', target }).then(
-      (reply) => void (reply.ok && reader.refresh()),
-      () => {},
+  // Nobody waits for these. If one fails, the next read or the program's next command makes up for it.
+  const nudge = (type: 'milestone.rescore' | 'program.push', target: Id): Promise<boolean> =>
+    api.send({ id: randomUUID(), type, target }).then(
+      (reply) => reply.ok,
+      () => false,
     );
+  const rescore = (gate: Id): void => void nudge('milestone.rescore', gate).then((ok) => ok && reader.refresh());
   const reader = createReader(api, cache, drafts.keepOnly, rescore);
   const ports: Ports = {
     send: api.send,
     settle: api.settle,
     absorb(change) {
+      if (change.work.type === 'comment.add') void nudge('program.push', change.work.program_id);
       followOwnEdit(drafts, change);
       return reader.absorb(change);
     },
@@ -72,6 +76,7 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
   const outbox = await openOutbox(outboxFolder, ports, (work) => withTabLock(outboxPrefix, work));
   const courier = createCourier(drafts, ports, reader.refresh);
   const writer = createWriter(outbox, courier, ports, reader.refresh);
+  const lookAhead = createLookAhead(reader, cache, ports);
   const prefetching = startPrefetching(reader, cache);
 
   function resume(): void {
@@ -104,5 +109,5 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
     reader.queries.clear();
   }
 
-  return { userId, api, reader, writer, outbox, courier, drafts, close };
+  return { userId, api, reader, lookAhead, writer, outbox, courier, drafts, close };
 }

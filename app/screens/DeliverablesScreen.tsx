@@ -54,6 +54,7 @@ export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverab
       <PagedBody
         read={read}
         list={list}
+        opens={(row) => ['deliverable', { target: row.id }]}
         later={{ title: 'Finished', has: isFinished }}
         above={
           <Filters

@@ -15,15 +15,24 @@ import { Body } from '@/components/shared/Body';
 import { Screen } from '@/components/shared/Screen';
 import { Unloaded } from '@/components/shared/Unloaded';
 import { STATES } from '@/constants/states';
+import { useLookAhead } from '@/hooks/useLookAhead';
 import { useRead } from '@/hooks/useRead';
 import { joined } from '@/lib/format';
+import type { ReadKey } from '@/lib/reads/catalog';
+import type { OverviewRead } from '@/lib/reads/overview';
 import { canManage } from '@/lib/reads/parts';
 import type { ScreenProps } from './props';
+
+function gateAndList({ program, next_milestone_id: gate }: OverviewRead): ReadKey[] {
+  const list: ReadKey = ['deliverables', { target: program.id, filters: {} }];
+  return gate ? [['milestone', { target: gate }], list] : [list];
+}
 
 export function OverviewScreen({ route }: ScreenProps<'Overview'>): ReactNode {
   const read = useRead('overview', { target: route.params.id });
   const [sheet, setSheet] = useState<'add' | 'milestone' | 'settings' | null>(null);
   const { data } = read;
+  useLookAhead(data, gateAndList);
   if (!data) return <Unloaded read={read} title="Program" />;
 
   const { program, details } = data;

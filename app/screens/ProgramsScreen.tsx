@@ -9,10 +9,16 @@ import { Body } from '@/components/shared/Body';
 import { Invitations } from '@/components/shared/Invitations';
 import { Screen } from '@/components/shared/Screen';
 import { Unloaded } from '@/components/shared/Unloaded';
+import { useLookAhead } from '@/hooks/useLookAhead';
 import { useRead } from '@/hooks/useRead';
+import type { ReadData, ReadKey } from '@/lib/reads/catalog';
+
+const overviews = ({ programs }: ReadData['programs']): ReadKey[] =>
+  programs.filter(({ archived }) => !archived).map(({ id }) => ['overview', { target: id }]);
 
 export function ProgramsScreen(): ReactNode {
   const read = useRead('programs', {});
+  useLookAhead(read.data, overviews);
   const [creating, setCreating] = useState(false);
   if (!read.data) return <Unloaded read={read} title="Programs" isTab />;
 

@@ -10,6 +10,7 @@ import { useRead } from '@/hooks/useRead';
 import { rowsOf } from '@/hooks/useRows';
 import { formatNumber } from '@/lib/format';
 import { canManage } from '@/lib/reads/parts';
+import { detailTypeOf } from '@/lib/reads/work';
 import { awaitsVerdictOf, waitsInWords } from '@/lib/workWords';
 import type { ScreenProps } from './props';
 
@@ -69,7 +70,12 @@ export function WorklistScreen({ route }: Pick<ScreenProps<keyof typeof LISTS>, 
         canManage(program) && <IconButton label="Add decision" icon="plus" onPress={() => setAdding(true)} />
       }
     >
-      <PagedBody read={read} list={rows} empty={<EmptyState {...empty} />}>
+      <PagedBody
+        read={read}
+        list={rows}
+        opens={(row) => [detailTypeOf(row), { target: row.item_id }]}
+        empty={<EmptyState {...empty} />}
+      >
         {(row) => (
           <WorkCard
             row={row}

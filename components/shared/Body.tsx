@@ -1,12 +1,24 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
-import { FlatList, Platform, RefreshControl, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from 'react-native';
 import { Text } from '@/components/common/Text';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
 import type { Read } from '@/hooks/useRead';
+import type { ReadKey } from '@/lib/reads/catalog';
 import { Reveal } from './InView';
 
 const PADDING = 16;
+const ROWS_ON_A_PHONE = 6;
+const AT_REST = { itemVisiblePercentThreshold: 50, minimumViewTime: 150 };
 
 type Refreshable = Pick<Read<unknown>, 'refresh'>;
 
@@ -74,6 +86,8 @@ type ListProps<Row> = {
   /** The rows that stand after the others, under a heading. */
   later?: { title: string; has(row: NoInfer<Row>): boolean };
   onEnd?(): void;
+  /** The read behind a row. It is loaded while the row is in view. */
+  opens?(row: NoInfer<Row>): ReadKey;
   children(row: Row): ReactElement;
 };
 
@@ -86,8 +100,17 @@ export function ListBody<Row extends { id: string }>({
   below,
   later,
   onEnd,
+  opens,
   children,
 }: ListProps<Row>): ReactNode {
+  const { lookAhead } = useWorkspace();
+  // The list allows no other listener than its first.
+  const [onInView] = useState<FlatListProps<Row>['onViewableItemsChanged']>(
+    () =>
+      opens &&
+      (({ viewableItems }: { viewableItems: { item: Row }[] }): void =>
+        lookAhead(viewableItems.map(({ item }) => opens(item)))),
+  );
   const last = rows.filter((row) => later?.has(row));
   return (
     <FlatList
@@ -104,7 +127,10 @@ export function ListBody<Row extends { id: string }>({
           {children(item)}
         </View>
       )}
+      initialNumToRender={ROWS_ON_A_PHONE}
       windowSize={5}
+      viewabilityConfig={AT_REST}
+      onViewableItemsChanged={onInView}
       ListHeaderComponent={above}
       ListHeaderComponentStyle={{ paddingBottom: 12 }}
       ListEmptyComponent={empty}

@@ -66,6 +66,7 @@ const CATALOG = {
 export type ReadName = keyof typeof CATALOG;
 export type ReadArgs = { [Name in ReadName]: NonNullable<(typeof CATALOG)[Name]['args']> };
 export type ReadData = { [Name in ReadName]: z.output<(typeof CATALOG)[Name]['schema']> };
+export type ReadKey = { [Name in ReadName]: [name: Name, args: ReadArgs[Name]] }[ReadName];
 
 export const READS: { [Name in ReadName]: Definition<ReadArgs[Name], ReadData[Name]> } = CATALOG;
 
