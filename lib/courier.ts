@@ -40,7 +40,7 @@ function remainder(saved: NonNullable<Draft['saved']>, intent: Intent): Intent |
     refuse('frozen', 'This review is on the record as you first sent it, and a record cannot be changed.');
   }
   if (!('fields' in intent && 'fields' in saved.intent))
-    return JSON.stringify(intent) === JSON.stringify(saved.intent) ? null : intent;
+    return JSON.stringify(storable(intent)) === JSON.stringify(storable(saved.intent)) ? null : intent;
   const changes = changedValues(saved.intent.fields, intent.fields);
   if (isEmpty(changes)) return null;
   if (intent.type === 'member.invite')
@@ -54,8 +54,11 @@ const rivals = (a: Intent, b: Intent): boolean =>
   'target' in a && 'target' in b && a.target === b.target && !('fields' in a);
 
 /** Rows and answers may be more than a phone can store under one key, and an outcome is found by its id alone. */
-const storable = <Whole extends Intent>(whole: Whole): Whole =>
-  ({ ...whole, ...('shown' in whole && { shown: [] }), ...('rows' in whole && { rows: [] }) });
+const storable = <Whole extends Intent>(whole: Whole): Whole => ({
+  ...whole,
+  ...('shown' in whole && { shown: [] }),
+  ...('rows' in whole && { rows: [] }),
+});
 
 const judged = ({ target, version }: CommandOf<'approval.decide'>): string => `${target} ${version}`;
 
@@ -145,8 +148,9 @@ export function createCourier(drafts: Drafts, ports: Ports, onLateSave: () => vo
     const command = { ...(rest ?? intent), id: ports.newId() };
     if (command.type === 'approval.decide')
       command.replaces = Math.max(command.replaces ?? 0, ownVerdicts.get(judged(command)) ?? 0);
-    const sent = { command: storable(command), by, intent: storable(intent), values: own?.values ?? {} };
-    await drafts.change(key, { ...about, sent, saved }).catch((error: unknown) => {
+    const sent = { command, by, intent, values: own?.values ?? {} };
+    const stored = { ...sent, command: storable(command), intent: storable(intent) };
+    await drafts.change(key, { ...about, sent: stored, saved }).catch((error: unknown) => {
       drafts.type(key, { sent: undefined });
       throw error;
     });

@@ -192,7 +192,8 @@ test('B6: two taps on Decline answer no more than one invitation', async ({ open
   const app = await open(me);
   await expect(app.button('Decline')).toHaveCount(2);
   await doubleTap(app, 'Decline', 300);
-  if (await sheet(app).isVisible()) await doubleTap(app, 'Decline', 300);
+  await app.sees('Decline this invitation?');
+  await doubleTap(app, 'Decline', 300);
   await app.closesSheets();
   await expect(app.button('Decline')).toHaveCount(1);
   await expect(app.button('Decline')).toBeEnabled();
@@ -295,6 +296,7 @@ test('deleting a gate with thousands of objections counts them all and draws a f
     insert into assessments (id, program_id, milestone_id, assertion_id, membership_id, value, comment, basis_revision, updated_at, version)
     select gen_random_uuid(), ${program.id}, ${program.gate}, id, ${seat}, 'NotReady', 'No power.', 1, now(), 1 from made`;
   const app = await open(program.lead, `/milestones/${program.gate}`);
+  await app.tap('More');
   await app.tap('Edit milestone');
   await app.tap('Delete milestone');
   await expect(app.text('This sets aside 2,000 objections.').last()).toBeInViewport();

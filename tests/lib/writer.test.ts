@@ -341,6 +341,17 @@ describe('online-only commands', () => {
     expect(await stored()).toMatchObject({ result: '', status: 'NotStarted' });
   });
 
+  test('D2: a deletion is sent with the answers that were shown, and counts as done when it is tried again', async () => {
+    const phone = await phoneOf('lead');
+    await acts('sponsor', verdict(target));
+    const deletion = { type: 'deliverable.delete', target };
+    const agreed = { ...deletion, ...agreeingTo((await phone.run(deletion)).refusal.consequences, '') };
+    phone.next = 'unanswered';
+    await expect(phone.run(agreed)).rejects.toMatchObject(unknown);
+    phone.answers = true;
+    expect([(await phone.run(agreed)).ok, await stored()]).toEqual([true, undefined]);
+  });
+
   test('D2: a review whose reply was lost is recorded once', async () => {
     const phone = await phoneOf('lead');
     async function review(reason) {
