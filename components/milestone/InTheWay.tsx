@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { groupBy } from '@domain/lists';
-import type { Assertion, SetAside } from '@domain/model';
+import type { Assertion, Id, SetAside } from '@domain/model';
 import { stepsToReady } from '@domain/steps';
 import { Avatar } from '@/components/common/Avatar';
 import { Divided } from '@/components/common/Divided';
@@ -55,7 +55,8 @@ export function InTheWay({ gate }: { gate: Gate }): ReactNode {
   const today = useToday(gate.program);
   const obstacles = useMemo(() => obstaclesOf(gate, today), [gate, today]);
   const { setAside, troubled } = obstacles;
-  const onOpen = (assertion: Assertion): void => go.navigate('Assertion', addressIn(gate, assertion));
+  const onOpen = (assertion: Assertion, rater?: Id): void =>
+    go.navigate('Assertion', { ...addressIn(gate, assertion), rater });
   const parts = { gate, obstacles, onOpen };
   return (
     <Section title="What stands in the way" icon="map-signs">

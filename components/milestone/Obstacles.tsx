@@ -1,6 +1,6 @@
 // The parts of "What stands in the way". The confirmation for passing shows them too, without links.
 import type { ReactNode } from 'react';
-import type { Assertion } from '@domain/model';
+import type { Assertion, Id } from '@domain/model';
 import { Avatar } from '@/components/common/Avatar';
 import { Capped } from '@/components/common/Capped';
 import { Row } from '@/components/common/Row';
@@ -12,7 +12,7 @@ import { holderOf } from '@/lib/format';
 import type { Obstacles } from '@/lib/obstacles';
 import type { Gate, PlacedSeat } from '@/lib/reads/milestone';
 
-export type ObstacleProps = { gate: Gate; obstacles: Obstacles; onOpen?(assertion: Assertion): void };
+export type ObstacleProps = { gate: Gate; obstacles: Obstacles; onOpen?(assertion: Assertion, rater?: Id): void };
 
 export function Remarks({ gate, obstacles: { objections, concerns }, onOpen }: ObstacleProps): ReactNode {
   const isLinked = onOpen !== undefined;
@@ -22,7 +22,7 @@ export function Remarks({ gate, obstacles: { objections, concerns }, onOpen }: O
       data={gate}
       seat={seat}
       brief={isLinked}
-      onPress={onOpen && (() => onOpen(assertion))}
+      onPress={onOpen && (() => onOpen(assertion, seat.membership_id))}
     >
       <FollowUps data={gate} seat={seat} listed={isLinked} />
     </Remark>
