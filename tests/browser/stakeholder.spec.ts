@@ -38,7 +38,7 @@ test('F1, F3, F10: a newcomer gets from a gate’s link through a rating, an upd
     await app.tap('Continue');
     await app.sees('Program lead invited you');
     await app.tap('Accept');
-    await app.tap(/^(Answer|Users are trained)/);
+    await app.tap('Answer 1 assertion');
     await expect(app.control('radio', 'Ready')).toBeInViewport(WHOLE);
   });
   await opensDocument(app.card('Guidance'), 1);
@@ -102,7 +102,7 @@ test('F1, F5: what a tap leads to is in view, and so is Rejected evidence', asyn
   await lead.run(verdict(evidence[4], 'Rejected'));
   const asked = { guidance: LONG_GUIDANCE, assignee_ids: [me.seat] };
   const top = await program.assertion({ ...asked, linked_deliverable_ids: evidence });
-  const sub = await program.sub(top, { ...asked, statement: 'The night shift is trained' });
+  await program.sub(top, { ...asked, statement: 'The night shift is trained' });
   await program.assertion({ ...asked, statement: 'Support is staffed' });
 
   await app.tap(/^My Work/, 'tab');
@@ -122,8 +122,10 @@ test('F1, F5: what a tap leads to is in view, and so is Rejected evidence', asyn
   await expect(app.control('radio', 'Ready')).toBeInViewport(WHOLE);
 
   await expect.poll(() => program.standing()).toMatchObject({ breakdown: { NotReady: 2 } });
-  const reader = await open(lead, `/assertions/${top}?focus=${sub}&rater=${me.seat}`, low);
-  await expect(reader.text('Not so: The night shift')).toBeInViewport(WHOLE);
+  const reader = await open(lead, `/milestones/${program.gate}`, low);
+  await reader.tap(/The night shift is trained/);
+  await expect(reader.card('Your assessment')).toBeVisible();
+  await expect(reader.text('Not so: The night shift', reader.card('Your assessment'))).toBeInViewport(WHOLE);
   await test.step('F11: a parent with an assignee is not its own sub-assertion', async () => {
     await reader.page.goto(`/assertions/${top}`);
     await expect(reader.card('Sub-assertions (1)')).not.toContainText('Users are trained');
