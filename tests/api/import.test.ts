@@ -3,6 +3,10 @@ import { beforeAll, expect, test } from 'vitest';
 import { prepareImport } from '@/dev/importing';
 import { happeningsIn } from '@/lib/history';
 import { copyOf } from '@/lib/import/copy';
+import { openFile } from '@/lib/import/open';
+import { deliverablesTable } from '@/lib/output/excel/deliverablesTable';
+import { gateTables } from '@/lib/output/excel/gateTables';
+import { workbookOf } from '@/lib/output/excel/workbook';
 import { edit, FIELDS, inDays, newEmail, newProgram, rating, sql, verdict } from '../support/world';
 
 let program, lead, colleague, owner;
@@ -108,6 +112,26 @@ test('the repeats of a title are told apart by the order in which they were impo
   await save(program.id, sheet(0));
   const { lines } = await preview(program.id, sheet(1));
   expect(lines.map(({ changes }) => Object.keys(changes).join())).toEqual(Array(5).fill('target_date'));
+});
+
+test('importing an export changes nothing, and asks nothing', async () => {
+  const gate = await program.milestone({ name: 'Exported' });
+  await save(gate, CHECKLIST);
+  await program.assertion({ statement: 'People', guidance: 'Two\nlines', assignee_ids: [lead.seat] }, gate);
+  const twin = { title: '=1+1', milestone_id: gate, owner_id: owner.seat, approver_ids: [owner.seat] };
+  await owner.run(verdict(await program.deliverable(twin), 'Rejected'));
+  await owner.run(verdict(await program.deliverable({ ...twin, target_date: inDays(2) })));
+
+  const exports = [
+    [gate, gateTables(await lead.read('gate_export', { target: gate }))],
+    [program.id, [deliverablesTable(await lead.read('deliverables_export', { target: program.id, filters: {} }))]],
+  ];
+  for (const [target, tables] of exports) {
+    const { value: sheets } = await openFile('export.xlsx', new Uint8Array(await workbookOf(tables)));
+    const { lines, terms, missing } = await preview(target, sheets);
+    expect({ terms, missing }).toEqual({ terms: [], missing: 0 });
+    expect(lines.map(({ state, contested }) => [state, contested])).toEqual(lines.map(() => ['unchanged', {}]));
+  }
 });
 
 test('a copied gate has the wording, the order and the assignees who are members here, and no ratings', async () => {
