@@ -3,6 +3,7 @@ import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
+import { ChecklistImportLinks } from '@/components/shared/ImportLinks';
 import { formatNumber } from '@/lib/format';
 import { type Gate, mayRestructure } from '@/lib/reads/milestone';
 import { isFrozen } from '@/lib/reads/seats';
@@ -19,6 +20,7 @@ export function AssertionList({ gate, onChoose }: { gate: Gate; onChoose(choice:
       {families.length === 0 && (
         <Text>{isFrozen(gate) ? 'This gate has no assertions.' : `No assertions yet. ${advice}`}</Text>
       )}
+      {families.length === 0 && mayRestructure(gate) && <ChecklistImportLinks id={gate.milestone.id} />}
       <Capped items={families} first={20} noun="assertions">
         {(family) => <SectionRow key={family.top.id} gate={gate} family={family} />}
       </Capped>

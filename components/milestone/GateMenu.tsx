@@ -3,6 +3,8 @@ import { Avatar } from '@/components/common/Avatar';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
+import { ChecklistImportLinks } from '@/components/shared/ImportLinks';
+import { GateExportRow } from '@/components/shared/output/ExportButtons';
 import type { IconName } from '@/constants/states';
 import { type Gate, mayRestructure, maySteer } from '@/lib/reads/milestone';
 
@@ -17,10 +19,10 @@ export type GateChoice = (typeof ENTRIES)[number]['choice'];
 export function GateMenu({ gate, onChoose }: { gate: Gate; onChoose(choice: GateChoice): void }): ReactNode {
   const [open, setOpen] = useState(false);
   const entries = ENTRIES.filter(({ isOffered }) => isOffered(gate));
-  if (entries.length === 0) return null;
+  const close = (): void => setOpen(false);
 
   function choose(choice: GateChoice): void {
-    setOpen(false);
+    close();
     onChoose(choice);
   }
 
@@ -28,10 +30,12 @@ export function GateMenu({ gate, onChoose }: { gate: Gate; onChoose(choice: Gate
     <>
       <IconButton label="More" icon="ellipsis-h" onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title="This gate" onClose={() => setOpen(false)}>
+        <Sheet title="This gate" onClose={close}>
           {entries.map(({ choice, title, icon }) => (
             <Row key={choice} leading={<Avatar icon={icon} />} title={title} onPress={() => choose(choice)} />
           ))}
+          {mayRestructure(gate) && <ChecklistImportLinks id={gate.milestone.id} onOpen={close} />}
+          <GateExportRow gateId={gate.milestone.id} />
         </Sheet>
       )}
     </>

@@ -53,6 +53,7 @@ test('a stakeholder prints and exports with one tap and one request each, and is
   await expect(paper.locator('script, img')).toHaveCount(0);
   await expect(paper.getByText('הכול מוכן')).toHaveCSS('direction', 'rtl');
 
+  await app.tap('More');
   const checklist = await downloaded(app, 'Export to Excel');
   expect(checklist.sheets.map(({ sheet }) => sheet)).toEqual(['Checklist', 'Answers', 'History']);
   await expect(app.page.locator('iframe')).toHaveCount(0);
@@ -70,8 +71,10 @@ test('a stakeholder prints and exports with one tap and one request each, and is
   await addComment(app, 'Credit notes are in.');
   await app.page.goto(`/milestones/${gate}`);
   await expect((await printed(app, REPORT)).first).toContainText('Not in this report: 1 change that Data lead');
+  await app.tap('More');
   await downloaded(app, 'Export to Excel');
   await app.sees('Not in the export: 1 change that only this device has.');
+  await app.tap('Close');
 
   await app.goOffline();
   await app.sees(/Offline/);

@@ -46,6 +46,7 @@ test('a phone prints a report and shares an export, and says when it cannot', as
   expect(decodeURI(report.uri)).toMatch(/\/Go-live report [\d-]+\.pdf$/);
   expect(await report.text()).toContain('Balances differ.');
 
+  await tap('More');
   const workbook = await fileIn(shareAsync, 'Export to Excel');
   expect(shareAsync.mock.lastCall[1].mimeType).toContain('spreadsheetml');
   const { value: sheets } = await openFile(workbook.name, await workbook.bytes());

@@ -1,13 +1,21 @@
 import type { ReactNode } from 'react';
 import type { Id } from '@domain/model';
-import { Button } from '@/components/common/Button';
+import { Avatar } from '@/components/common/Avatar';
 import { IconButton } from '@/components/common/IconButton';
+import { Row } from '@/components/common/Row';
 import type { DeliverableFilters } from '@/constants/routes';
 import { useOutput } from './useOutput';
 
-export function GateExportButton({ gateId }: { gateId: Id }): ReactNode {
-  const output = useOutput('gate_export', { target: gateId });
-  return <Button kind="secondary" label="Export to Excel" icon="file-excel-o" {...output} />;
+export function GateExportRow({ gateId }: { gateId: Id }): ReactNode {
+  const { busy, onPress } = useOutput('gate_export', { target: gateId });
+  return (
+    <Row
+      leading={<Avatar icon="file-excel-o" />}
+      title="Export to Excel"
+      detail={busy ? 'Making the file…' : undefined}
+      onPress={onPress}
+    />
+  );
 }
 
 type ListProps = { programId: Id; filters: DeliverableFilters };
