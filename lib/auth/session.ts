@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Id } from '@domain/model';
 import { onReconnect, whileOnline } from '../connection';
 import { Failure } from '../failure';
+import { removeOutgoing } from '../output/outgoingFile';
 import { folderPrefix, removeUnder, writeEssential } from '../storage/disk';
 import { onOtherTabWrite } from '../storage/tabs';
 import { stopAwaitingCode } from './awaitedCode';
@@ -72,6 +73,7 @@ export async function endSession(userId: Id): Promise<void> {
   session.setState({ userId: undefined });
   try {
     await removeUnder(AsyncStorage, folderPrefix(userId));
+    removeOutgoing();
     const revoking = whileOnline(() => auth().signOut({ scope: 'local' })).catch(() => {});
     await Promise.race([revoking, new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS))]);
   } finally {

@@ -1,9 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** A place on the phone for a file that another app is about to read. It stays only until the next one is made. */
-export function outgoingFile(name: string): File {
-  const folder = new Directory(Paths.cache, 'outgoing');
+const outgoing = (): Directory => new Directory(Paths.cache, 'outgoing');
+
+export function removeOutgoing(): void {
+  const folder = outgoing();
   if (folder.exists) folder.delete();
-  folder.create();
-  return new File(folder, name);
+}
+
+/** A place on the phone for a file that another app is about to read. It stays until the next one, or a sign-out. */
+export function outgoingFile(name: string): File {
+  removeOutgoing();
+  outgoing().create();
+  return new File(outgoing(), name);
 }
