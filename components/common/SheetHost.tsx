@@ -1,9 +1,15 @@
 import { FiberProvider } from 'its-fine';
 import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { useSettling } from '@/hooks/useSettling';
 import { closeTopSheet, useOpenSheets } from './openSheets';
 import { returnFocus, watchEscape } from './sheetFocus';
 import { ToastHost } from './ToastHost';
+
+/** Takes the second half of a double tap that closed the last sheet. */
+function Afterglow(): ReactNode {
+  return useSettling() && <View collapsable={false} className="absolute inset-0 web:select-none" />;
+}
 
 function Layers(): ReactNode {
   const { sheets } = useOpenSheets();
@@ -11,6 +17,9 @@ function Layers(): ReactNode {
   const [onIos, setOnIos] = useState<'absent' | 'presented' | 'leaving'>('absent');
   if (onIos === 'presented' && sheets.length === 0) setOnIos('leaving');
   const visible = sheets.length > 0 && onIos !== 'leaving';
+
+  const [wasVisible, setWasVisible] = useState(false);
+  if (visible && !wasVisible) setWasVisible(true);
 
   useEffect(() => (visible ? watchEscape(closeTopSheet) : undefined), [visible]);
 
@@ -40,6 +49,7 @@ function Layers(): ReactNode {
           </KeyboardAvoidingView>
         )}
       </Modal>
+      {!visible && wasVisible && <Afterglow />}
       {!visible && <ToastHost />}
     </>
   );
