@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import type { SetAside } from '@domain/model';
 import { Callout } from '@/components/common/Callout';
 import { Capped } from '@/components/common/Capped';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Row } from '@/components/common/Row';
-import { Text } from '@/components/common/Text';
 import { SET_ASIDE_NOUNS } from '@/constants/states';
+import { isolate } from '@/lib/bidi';
 import { answerInWords } from '@/lib/consentWords';
 import { formatTime } from '@/lib/format';
 
@@ -20,10 +21,10 @@ export function SetAsideList({ answers }: { answers: readonly SetAside[] }): Rea
           heading={{ title: `${SET_ASIDE_NOUNS[answer.value]} set aside`, icon: 'ban' }}
         >
           <Row title={answerInWords(answer)} detail={answer.title} />
-          <Text selectable>{answer.comment}</Text>
-          <Text kind="small" selectable>
-            By {answer.by}, {formatTime(answer.at)}: {answer.reason || 'no reason was recorded.'}
-          </Text>
+          <LinkedText selectable>{answer.comment ?? ''}</LinkedText>
+          <LinkedText kind="small" selectable>
+            {`By ${isolate(answer.by)}, ${formatTime(answer.at)}: ${answer.reason || 'no reason was recorded.'}`}
+          </LinkedText>
         </Callout>
       )}
     </Capped>
