@@ -13,6 +13,8 @@ export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module typings
   presets: [require('nativewind/preset')],
+  // Otherwise every element on the web declares some fifty variables, which slows each restyling.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // In pixels, so that large text gets the room and the gutters and corners do not.
     spacing: Object.fromEntries(STEPS.map((step) => [step, `${step * 4}px`])),

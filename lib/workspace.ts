@@ -59,6 +59,13 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
     );
   const rescore = (gate: Id): void => void nudge('milestone.rescore', gate).then((ok) => ok && reader.refresh());
   const reader = createReader(api, cache, drafts.keepOnly, rescore);
+  // With nothing on the device, the first request leaves before anything is drawn.
+  if (!reader.account.getState())
+    void reader.queries.prefetchInfiniteQuery({
+      queryKey: ['programs', {}],
+      queryFn: () => reader.load('programs', {}),
+      initialPageParam: null,
+    });
   const ports: Ports = {
     send: api.send,
     settle: api.settle,

@@ -15,7 +15,6 @@ import { type GateChoice, GateMenu } from '@/components/milestone/GateMenu';
 import { GateRecords } from '@/components/milestone/GateRecords';
 import { InTheWay } from '@/components/milestone/InTheWay';
 import { ScoreCard } from '@/components/milestone/ScoreCard';
-import { AfterFirstPaint } from '@/components/shared/AfterFirstPaint';
 import { Body } from '@/components/shared/Body';
 import { Saves } from '@/components/shared/history/History';
 import { GateReportButton } from '@/components/shared/output/ReportButtons';
@@ -71,14 +70,14 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
               </>
             }
             side={
-              <AfterFirstPaint>
+              <>
                 <AssertionList gate={gate} onChoose={setSheet} />
                 <DueList gate={gate} />
                 <Section title="What changed" icon="history">
                   <Saves kind="milestone" id={milestone.id} title={milestone.name} first={gate.history} />
                 </Section>
                 {open && records}
-              </AfterFirstPaint>
+              </>
             }
           />
         </Body>

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Divided } from '@/components/common/Divided';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
-import { AfterFirstPaint } from '@/components/shared/AfterFirstPaint';
+import { AfterFirstPaint } from '@/components/common/AfterFirstPaint';
 import { SetAsideList } from '@/components/shared/SetAsideList';
 import { SET_ASIDE_NOUNS } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';

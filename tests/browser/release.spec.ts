@@ -56,27 +56,35 @@ test('G8: the calendar starts on the weekday of the region, and opens offline on
 
 test('each screen needs one request, even from a cold start', async ({ open }) => {
   const program = await newProgram();
-  const inProgram = ['', '/members', '/deliverables', '/decisions', '/overdue', '/approvals', '/unassigned'];
-  const paths = [
-    ...['/programs', '/my-work', '/profile', '/notifications', `/milestones/${program.gate}`],
-    ...inProgram.map((list) => `/programs/${program.id}${list}`),
-    `/assertions/${await program.assertion()}`,
-    `/deliverables/${await program.deliverable()}`,
-    `/decisions/${await program.decision()}`,
-  ];
-  for (const path of paths) {
-    // Only the first request is answered. The one that may follow is the background fetch of My Work.
-    const requests = [];
+  const inProgram = `/programs/${program.id}`;
+  const screens = {
+    '/programs': 'programs',
+    '/my-work': 'my_work',
+    '/profile': 'profile',
+    '/notifications': 'notifications',
+    [inProgram]: 'overview',
+    [`${inProgram}/members`]: 'members',
+    [`${inProgram}/deliverables`]: 'deliverables',
+    [`${inProgram}/overdue`]: 'worklist',
+    [`${inProgram}/import`]: 'import',
+    [`/milestones/${program.gate}`]: 'milestone',
+    [`/assertions/${await program.assertion()}`]: 'assertion',
+    [`/deliverables/${await program.deliverable()}`]: 'deliverable',
+    [`/decisions/${await program.decision()}`]: 'decision',
+  };
+  for (const [path, read] of Object.entries(screens)) {
+    // Only the screen's own read is answered, once. What is fetched ahead gets no reply.
+    let asked = 0;
     const prepare = (context) =>
-      context.route(/\/v1\//, (route) => requests.push(route.request().url()) === 1 && route.continue());
+      context.route(
+        /\/v1\//,
+        (route) => route.request().url().endsWith(`/read_${read}`) && ++asked === 1 && route.continue(),
+      );
     const app = await open(program.lead, path, { prepare });
     await expect(app.button('Refresh')).toBeVisible();
     await expect(app.page.getByRole('progressbar')).toHaveCount(0);
     await app.seesNo('Retry');
-    expect(
-      requests.slice(1).filter((url) => !url.endsWith('read_my_work')),
-      path,
-    ).toEqual([]);
+    expect(asked, path).toBe(1);
     await app.page.close();
   }
 });
