@@ -1015,7 +1015,7 @@ begin
         where a.milestone_id = gate.id order by a.position) r),
     -- In the order in which they were made, which tells the repeats of a title apart.
     'deliverables', array(
-      select to_jsonb(d) - 'program_id' || jsonb_build_object(
+      select private.deliverable_row(d) || jsonb_build_object(
         'approvals', array(select private.approval_row(a) from public.approvals a where a.deliverable_id = d.id),
         'by_hand', coalesce(by_hand -> d.id::text, '[]'))
       from public.deliverables d where kind = 'plan' and d.program_id = program
