@@ -28,7 +28,6 @@ export const decisionSummarySchema = decisionSchema
   .extend({ votes: votesSchema, ...QUEUEABLE });
 
 export type DeliverableSummary = z.output<typeof deliverableSummarySchema>;
-export type DecisionSummary = z.output<typeof decisionSummarySchema>;
 
 type Voted = { id: Id; version: number; votes: Vote[] };
 

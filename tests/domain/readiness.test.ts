@@ -2,9 +2,14 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deliverableShifts } from '@domain/basis';
 import { familiesOf, pooledSeats, seatless } from '@domain/gate';
-import { milestoneReadiness, scoreOf } from '@domain/readiness';
+import { pathToReady, scoreOf } from '@domain/readiness';
 import { stepsToReady } from '@domain/steps';
 import cases from './readiness.json';
+
+function milestoneReadiness(seats) {
+  const { readiness_pct: pct, state } = scoreOf(seats);
+  return { pct, state, stepsToReady: pathToReady(seats)?.turns.length ?? null };
+}
 
 const seat = fc.constantFrom('Ready', 'Concerns', 'NotReady', null);
 const gates = (pools, seats) => fc.array(fc.array(seat, { maxLength: seats }), { minLength: 1, maxLength: pools });

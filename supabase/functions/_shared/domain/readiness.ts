@@ -4,7 +4,6 @@ export const READY_FROM_PCT = 80;
 
 /** One list per top-level assertion, holding its own seats and those of its sub-assertions. Null is unrated. */
 export type PooledSeats = readonly (readonly (Rating | null)[])[];
-export type Readiness = { pct: number | null; state: ScoredState; stepsToReady: number | null };
 export type Score = { readiness_pct: number | null; state: ScoredState; breakdown: Breakdown };
 /** A seat by its place in the pools, and what the gate gains when it turns Ready. */
 type Turn = { pool: number; seat: number; gain: bigint };
@@ -72,9 +71,4 @@ export function pathToReady(
     gained += turn.gain;
   }
   return pctWith(gained) >= READY_FROM_PCT ? { turns, pctWith } : null;
-}
-
-export function milestoneReadiness(seats: PooledSeats): Readiness {
-  const { readiness_pct: pct, state } = scoreOf(seats);
-  return { pct, state, stepsToReady: pathToReady(seats)?.turns.length ?? null };
 }
