@@ -3,8 +3,8 @@ import { cacheKey, type Reader } from './reader';
 import type { ReadKey } from './reads/catalog';
 import type { Cache } from './storage/cache';
 
-export const MOST_AT_ONCE = 4;
-export const MOST_A_MINUTE = 20;
+const MOST_AT_ONCE = 4;
+const MOST_A_MINUTE = 20;
 // An opened screen asks the server anyway, so its first paint needs no newer copy than this.
 const GOOD_FOR_MS = 10 * 60_000;
 

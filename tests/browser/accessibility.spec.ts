@@ -67,7 +67,7 @@ test('rating and approving work by keyboard alone', async ({ open }) => {
 
   async function tabTo(role, label) {
     const target = app.control(role, label);
-    await target.waitFor();
+    await expect(target).toBeEnabled();
     for (
       let presses = 0;
       presses < 40 && !(await target.evaluate((element) => element === document.activeElement));

@@ -34,7 +34,7 @@ async function furnishedProgram(words) {
   });
   await lead.run(verdict(deliverable));
   await lead.run(edit('deliverable', deliverable, { owner_id: member.seat }));
-  await member.run(
+  await member.insist(
     edit(
       'deliverable',
       deliverable,
@@ -66,7 +66,9 @@ async function furnishedProgram(words) {
   await member.run({ ...rating(rated, 'NotReady'), comment: long });
   await lead.run(rating(rated, 'Concerns'));
   await lead.run(edit('assertion', rated, { statement: words('Night shift', 500) }));
-  await program.sub(assertion, { statement: 'Weekend shift' });
+  const dropped = await program.sub(assertion, { statement: 'Weekend shift', assignee_ids: [member.seat] });
+  await member.run({ ...rating(dropped, 'NotReady'), comment: long });
+  await lead.insist(edit('assertion', dropped, { assignee_ids: [] }));
   await lead.run(await program.passing(program.gate, long));
   await lead.run({ type: 'milestone.reopen', target: program.gate, reason: 'New facts' });
   const passed = await program.milestone({ name: 'Design', gate_date: inDays(-40) });
@@ -99,11 +101,20 @@ export async function tour(open, words, look) {
   }
 
   const app = await open(program.lead);
+  await visit(app, 'full', [[`/milestones/${program.gate}/import`], [`${home}/import`]]);
+  await app.fill(
+    'Pasted rows',
+    `Title\tOwner\tDue\n${words('Cut over', 200)}\tData lead\t${inDays(9)}\n${words('Train', 300)}\t${words('Nobody', 200)}\t`,
+  );
+  await app.tap('Preview');
+  await app.control('checkbox', /^Row 2/).waitFor();
+  await look(app, 'import preview');
   await visit(app, 'full', [
     ['/programs', ['Create program']],
     ['/my-work'],
+    ['/my-work/assessments'],
     ['/my-work/approvals'],
-    ['/profile'],
+    ['/profile', ['Delete my account']],
     ['/notifications'],
     [
       home,
@@ -115,7 +126,7 @@ export async function tour(open, words, look) {
       ['Add', 'Add activity'],
       ['Program settings'],
     ],
-    [`${home}/members`, ['Invite member'], [/^invitee/], ['Leave program']],
+    [`${home}/members`, ['Invite member'], [/^invitee/], [/^Data lead/, 'Hand over work'], ['Leave program']],
     ...lists(program.id),
     [
       `/milestones/${program.gate}`,
@@ -123,6 +134,8 @@ export async function tour(open, words, look) {
       ['Ratings when passed'],
       ['More'],
       ['More', 'Edit milestone'],
+      ['More', 'Reorder assertions'],
+      [/^Assign section/],
       ['Remind'],
       ['Record a review'],
       ['Add follow-up'],
@@ -131,6 +144,7 @@ export async function tour(open, words, look) {
     [
       `/assertions/${assertion}`,
       ['Edit assertion'],
+      ['Edit assertion', 'Delete assertion'],
       ['Add sub-assertion', /^Assignees/],
       ['Edit assertion', /^Linked deliverables/],
     ],
@@ -148,7 +162,7 @@ export async function tour(open, words, look) {
   await app.tap('Update commitment');
   await app.fill('Result', words('Mine', 4000));
   await app.fill('% complete', '80');
-  await member.run(edit('deliverable', deliverable, { result: words('Theirs', 4000), planned_effort_h: 150 }, 3));
+  await member.insist(edit('deliverable', deliverable, { result: words('Theirs', 4000), planned_effort_h: 150 }, 3));
   await app.tap('Save');
   await app.sees('Changed by someone else');
   await look(app, 'conflict');
