@@ -19,6 +19,7 @@ export const FIELDS = {
   milestone_id: { label: 'Milestone', kind: 'milestone' },
   owner_id: { label: 'Owner', kind: 'person' },
   responsible_id: { label: 'Responsible', kind: 'person' },
+  receiver_id: { label: 'Receiver', kind: 'person' },
   assignee_ids: { label: 'Assignees', kind: 'people' },
   approver_ids: { label: 'Approvers', kind: 'people' },
   approval_guidance: { label: 'Approval guidance', kind: 'text' },

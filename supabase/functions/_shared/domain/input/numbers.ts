@@ -1,4 +1,5 @@
 import { type Reading, ruleFrom } from './reading.ts';
+import type { Rule } from './text.ts';
 
 const MAX_HOURS = 10_000;
 const HOURS_RANGE = 'Enter hours from 0 to 10,000';
@@ -23,11 +24,12 @@ function readHours(typed: string): Reading<number> {
   return value > MAX_HOURS ? { problem: HOURS_RANGE } : { value };
 }
 
-const readWhole = (text: string, max: number): Reading<number> =>
-  /^\d*$/.test(text) && Number(text) <= max
+const readWhole = (text: string, max: number, min = 0): Reading<number> =>
+  /^\d*$/.test(text) && Number(text) >= min && Number(text) <= max
     ? { value: Number(text) }
-    : { problem: `Enter a whole number from 0 to ${max}` };
+    : { problem: `Enter a whole number from ${min} to ${max}` };
 
 export const hours = ruleFrom(readHours);
 export const percent = ruleFrom((typed) => readWhole(typed.replace(/(\d)\s*%$/, '$1'), 100));
-export const sortOrder = ruleFrom((typed) => readWhole(typed, 999));
+export const wholeNumber = (min: number, max: number): Rule<number> => ruleFrom((typed) => readWhole(typed, max, min));
+export const sortOrder = wholeNumber(0, 999);
