@@ -52,6 +52,7 @@ export function NewAssertion({
   return (
     <CommandSheet
       repeatable
+      carried={['assignee_ids']}
       title={parentId ? 'New sub-assertion' : 'New assertion'}
       fields={assertionFields}
       values={{ statement: '', guidance: '', assignee_ids: [], linked_deliverable_ids: [], linked_decision_ids: [] }}

@@ -1,7 +1,9 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { z } from 'zod/v3';
 import { useStore } from 'zustand';
+import { pickValues } from '@domain/changes';
 import type { Intent } from '@domain/commands';
+import type { Consent, Consequences, Taken } from '@domain/consent';
 import type { FieldValues, Id } from '@domain/model';
 import type { Refusal } from '@domain/refusal';
 import { Button, type ButtonProps } from '@/components/common/Button';
@@ -12,6 +14,7 @@ import { useIsOpen } from '@/hooks/useIsOpen';
 import { useOnline } from '@/hooks/useOnline';
 import { showRefusal } from '@/hooks/useRuledForm';
 import { toast } from '@/lib/toast';
+import { ConsentSheet } from '../consent/ConsentSheet';
 import { NeedsConnection } from '../NeedsConnection';
 import { FormSheet } from './FormSheet';
 
@@ -26,23 +29,34 @@ type Props<Fields extends z.AnyZodObject> = {
   by?: Id;
   /** A rule that needs more than one field, answered here so that nobody waits for the server to say it. */
   check?(values: z.output<Fields>): Refusal | null;
+  /** Whether the form mentions an answer that it takes away, so that the question does not call it news. */
+  isListed?(answer: Taken): boolean;
   submit?: Pick<ButtonProps, 'label' | 'kind'>;
   /** The toast on success. It also names the work when its outcome is told late. */
   done: string;
   /** Offers "Save and add another". */
   repeatable?: boolean;
-  onDone?(id: Id): void;
+  /** The fields that "Save and add another" leaves as they are. */
+  carried?: readonly string[];
+  /** It has no `values` when the input was discarded while it was under way. */
+  onDone?(id: Id, values?: z.output<Fields>): void;
   onRefused?(refusal: Refusal): void;
   onClose(): void;
   children: ReactNode;
 };
 
+type Attempt<Values> = { values: Values; andAnother: boolean; given: Consent };
+
 /** The form of an online-only command: creating, inviting, passing or giving a verdict. */
 export function CommandSheet<Fields extends z.AnyZodObject>(props: Props<Fields>): ReactNode {
+  type Try = Attempt<z.output<Fields>>;
   const { draftKey: key, programId, intent, by, check, submit = { label: 'Save' }, done, repeatable, children } = props;
   const title = props.title.replace(/\?$/, '');
   const { writer, courier, drafts } = useWorkspace();
-  const draft = useDraftForm({ ...props, title });
+  const carriedOf = (values: FieldValues): FieldValues => pickValues(values, props.carried ?? []);
+  const [carried, setCarried] = useState(() => carriedOf(drafts.get(key)?.base?.values ?? props.values));
+  const draft = useDraftForm({ ...props, title, values: { ...props.values, ...carried } });
+  const [question, setQuestion] = useState<(Try & { consequences: Consequences }) | null>(null);
   const action = useAction();
   const isOpen = useIsOpen();
   const offline = !useOnline();
@@ -54,7 +68,17 @@ export function CommandSheet<Fields extends z.AnyZodObject>(props: Props<Fields>
 
   function finish(id: Id): void {
     props.onClose();
-    props.onDone?.(id);
+    props.onDone?.(id, props.fields.safeParse(draft.form.getValues()).data);
+  }
+
+  function startAnother(saved: FieldValues): void {
+    setCarried(carriedOf(saved));
+    draft.restart({ ...draft.base, values: { ...draft.base.values, ...carriedOf(saved) } });
+  }
+
+  function ask({ given, ...attempt }: Try, consequences: Consequences): void {
+    const listed = consequences.taken.filter((answer) => props.isListed?.(answer)).map((answer) => answer.key);
+    setQuestion({ ...attempt, consequences, given: { ...given, shown: [...(given.shown ?? []), ...listed] } });
   }
 
   const onSaved = useEffectEvent((id: Id) => action.busy || finish(id));
@@ -66,12 +90,15 @@ export function CommandSheet<Fields extends z.AnyZodObject>(props: Props<Fields>
     [courier, key],
   );
 
-  async function send(values: z.output<Fields>, andAnother: boolean): Promise<void> {
-    const reply = await writer.run(intent(values), { key, title, by, program_id: programId });
+  async function send(attempt: Try): Promise<void> {
+    const { values, andAnother, given } = attempt;
+    setQuestion(null);
+    const reply = await writer.run({ ...given, ...intent(values) }, { key, title, by, program_id: programId });
     if (reply.ok) toast(done);
     else if (!isOpen()) toast(`Not saved: ${title}. ${reply.refusal.message}`, 'bad');
     if (!isOpen()) return;
-    if (reply.ok) return andAnother ? draft.restart(draft.base) : finish(reply.result.id);
+    if (reply.ok) return andAnother ? startAnother(values) : finish(reply.result.id);
+    if (reply.refusal.consequences) return ask(attempt, reply.refusal.consequences);
     showRefusal(draft.form, reply.refusal);
     props.onRefused?.(reply.refusal);
   }
@@ -79,7 +106,7 @@ export function CommandSheet<Fields extends z.AnyZodObject>(props: Props<Fields>
   const save = (andAnother: boolean): Promise<void> =>
     draft.form.handleSubmit((values) => {
       const problem = check?.(values);
-      return problem ? showRefusal(draft.form, problem) : action.start(() => send(values, andAnother));
+      return problem ? showRefusal(draft.form, problem) : action.start(() => send({ values, andAnother, given: {} }));
     })();
 
   const note = (
@@ -107,6 +134,18 @@ export function CommandSheet<Fields extends z.AnyZodObject>(props: Props<Fields>
       buttons={<Button grow {...submit} busy={busy} disabled={offline} onPress={() => save(false)} />}
     >
       {children}
+      {question && (
+        <ConsentSheet
+          title={`${title}?`}
+          doing="This"
+          consequences={question.consequences}
+          given={question.given}
+          confirm={{ ...submit, disabled: offline }}
+          backLabel="Back to the form"
+          onConfirm={(given) => action.start(() => send({ ...question, given }))}
+          onClose={() => setQuestion(null)}
+        />
+      )}
     </FormSheet>
   );
 }
