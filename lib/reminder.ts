@@ -1,25 +1,13 @@
-// A reminder as the lead passes it on. The app sends no mail itself.
+// A reminder as the lead passes it on.
 import { dayIn } from '@domain/days';
 import type { Day } from '@domain/model';
-import { isolate } from './bidi';
 import { formatDay, formatNumber, fromToday, joined } from './format';
+import { inSubject, type Message } from './mail';
 import type { Awaited } from './obstacles';
 import type { Gate } from './reads/milestone';
 import { webAddress } from './settings';
 
-// Mail programs on Windows cut or refuse a link of much over 2,000 characters.
-const MAX_LINK = 1_900;
-const MAX_NAME = 40;
-
-export type Reminder = { subject: string; body: string };
-
-/** One short line, so that a name leaves the link room for its recipients in any script. */
-function inSubject(name: string): string {
-  const letters = [...name.replace(/\s+/g, ' ')];
-  return isolate(letters.slice(0, MAX_NAME).join('') + (letters.length > MAX_NAME ? '…' : ''));
-}
-
-export function reminderFor({ program, milestone, people }: Gate, chosen: readonly Awaited[], today: Day): Reminder {
+export function reminderFor({ program, milestone, people }: Gate, chosen: readonly Awaited[], today: Day): Message {
   const { id, name, gate_date } = milestone;
   const hasInvitee = chosen.some(({ member }) => people[member]?.status === 'invited');
   const lines = [
@@ -28,19 +16,6 @@ export function reminderFor({ program, milestone, people }: Gate, chosen: readon
     ...(hasInvitee ? ['New to Readymile? Sign in with your e-mail address, and accept the invitation.'] : []),
   ];
   return { subject: `${inSubject(program.name)}: your answers for ${inSubject(name)}`, body: lines.join('\n') };
-}
-
-/** As few `mailto:` links as reach everyone. Several recipients go in Bcc. */
-export function mailLinks({ subject, body }: Reminder, addresses: readonly string[]): string[] {
-  const text = `subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body.replaceAll('\n', '\r\n'))}`;
-  const link = (to: string): string => (addresses.length > 1 ? `mailto:?bcc=${to}&${text}` : `mailto:${to}?${text}`);
-  const batches: string[] = [];
-  for (const address of addresses.map((one) => encodeURIComponent(one).replace('%40', '@'))) {
-    const longer = `${batches.at(-1)},${address}`;
-    if (batches.length > 0 && link(longer).length <= MAX_LINK) batches[batches.length - 1] = longer;
-    else batches.push(address);
-  }
-  return batches.map(link);
 }
 
 /** "reminded 3 days ago", for the latest reminder of any of these people. */
