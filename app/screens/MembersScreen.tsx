@@ -1,8 +1,15 @@
 import { type ReactNode, useState } from 'react';
+import type { HandOverTerms } from '@domain/handOver';
 import type { Id } from '@domain/model';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
+import { Capped } from '@/components/common/Capped';
 import { Footer } from '@/components/common/Footer';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { Sheet } from '@/components/common/Sheet';
+import { HandOverSheet, SkippedSheet } from '@/components/members/HandOverSheet';
+import { InvitationMessage } from '@/components/members/InvitationMessage';
 import { InviteSheet } from '@/components/members/InviteSheet';
 import { LeaveButton, MemberSheet } from '@/components/members/MemberSheet';
 import { ListBody } from '@/components/shared/Body';
@@ -11,23 +18,45 @@ import { Screen } from '@/components/shared/Screen';
 import { Unloaded } from '@/components/shared/Unloaded';
 import { STATES } from '@/constants/states';
 import { useRead } from '@/hooks/useRead';
-import { joined } from '@/lib/format';
+import { counted, joined } from '@/lib/format';
+import type { Giver } from '@/lib/reads/members';
 import { canManage, isLead } from '@/lib/reads/parts';
 import type { ScreenProps } from './props';
 
+type Open =
+  | { kind: 'invite' }
+  | { kind: 'invited'; addresses: string[] }
+  | { kind: 'member'; id: Id }
+  | { kind: 'hand over'; giver: Giver }
+  | { kind: 'handed over'; giver: Giver; terms: HandOverTerms };
+
 export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
   const read = useRead('members', { target: route.params.id });
-  // An id stands for that member's sheet.
-  const [sheet, setSheet] = useState<'invite' | Id | null>(null);
+  const [sheet, setSheet] = useState<Open | null>(null);
   if (!read.data) return <Unloaded read={read} title="Members" />;
 
-  const { program, members } = read.data;
+  const { program, members, leavers } = read.data;
   const leads = isLead(program);
-  const opened = members.find(({ id }) => id === sheet);
+  const opened = sheet?.kind === 'member' && members.find(({ id }) => id === sheet.id);
   const close = (): void => setSheet(null);
+  const handOver = (giver: Giver): void => setSheet({ kind: 'hand over', giver });
+  const leftBehind = (
+    <Section title="Left work behind" icon="exchange">
+      <Capped items={leavers} first={3} noun="people">
+        {(leaver) => (
+          <Row key={leaver.id} title={leaver.name} detail="Hand over their work" onPress={() => handOver(leaver)} />
+        )}
+      </Capped>
+    </Section>
+  );
   return (
     <Screen read={read} eyebrow={program.name} title="Members" parent={{ name: 'Overview', params: route.params }}>
-      <ListBody read={read} rows={members} below={<LeaveButton program={program} />}>
+      <ListBody
+        read={read}
+        rows={members}
+        above={canManage(program) && leavers.length > 0 ? leftBehind : undefined}
+        below={<LeaveButton program={program} />}
+      >
         {({ id, email, name, role, status }) => (
           <ItemCard
             compact
@@ -35,17 +64,39 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactNode {
             title={name}
             detail={joined(id === program.me.id && 'You', name !== email && email)}
             chips={[status !== 'active' && STATES[status], STATES[role]]}
-            onPress={leads ? (): void => setSheet(id) : undefined}
+            onPress={leads ? (): void => setSheet({ kind: 'member', id }) : undefined}
           />
         )}
       </ListBody>
       {canManage(program) && (
         <Footer>
-          <Button icon="user-plus" label="Invite member" onPress={() => setSheet('invite')} />
+          <Button icon="user-plus" label="Invite member" onPress={() => setSheet({ kind: 'invite' })} />
         </Footer>
       )}
-      {sheet === 'invite' && <InviteSheet data={read.data} onInvited={setSheet} onClose={close} />}
-      {opened && leads && <MemberSheet program={program} member={opened} onClose={close} />}
+      {sheet?.kind === 'invite' && (
+        <InviteSheet
+          data={read.data}
+          onInvited={(addresses) => addresses.length > 0 && setSheet({ kind: 'invited', addresses })}
+          onClose={close}
+        />
+      )}
+      {sheet?.kind === 'invited' && (
+        <Sheet title={`Let ${counted(sheet.addresses.length, 'person', 'people')} know`} onClose={close}>
+          <InvitationMessage program={program} addresses={sheet.addresses} />
+        </Sheet>
+      )}
+      {opened && leads && (
+        <MemberSheet program={program} member={opened} onHandOver={() => handOver(opened)} onClose={close} />
+      )}
+      {sheet?.kind === 'hand over' && (
+        <HandOverSheet
+          data={read.data}
+          giver={sheet.giver}
+          onHandedOver={(terms) => setSheet({ ...sheet, kind: 'handed over', terms })}
+          onClose={close}
+        />
+      )}
+      {sheet?.kind === 'handed over' && <SkippedSheet giver={sheet.giver} terms={sheet.terms} onClose={close} />}
     </Screen>
   );
 }

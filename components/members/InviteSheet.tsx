@@ -1,48 +1,93 @@
 import type { ReactNode } from 'react';
+import { z } from 'zod/v3';
 import { invitationFields } from '@domain/fields';
-import { type Id, ROLES } from '@domain/model';
+import { ROLES } from '@domain/model';
 import type { Refusal } from '@domain/refusal';
 import { TextField } from '@/components/common/TextField';
 import { CommandSheet } from '@/components/shared/form/CommandSheet';
 import { SelectField } from '@/components/shared/form/SelectField';
-import { stateOptions } from '@/constants/states';
+import { stateOptions, STATES } from '@/constants/states';
+import { useField } from '@/hooks/useField';
+import { joined } from '@/lib/format';
+import { inviteList, toBeTold } from '@/lib/invitations';
 import type { ReadData } from '@/lib/reads/catalog';
+import type { Member } from '@/lib/reads/members';
+import { Listing } from './Listing';
 
-type Props = { data: ReadData['members']; onInvited(id: Id): void; onClose(): void };
+/** `email` holds one address or a whole list, as it was typed. */
+const listFields = invitationFields.extend({ email: z.string() });
+
+function Preview({ members }: { members: Member[] }): ReactNode {
+  const { value, error } = useField<string>('email');
+  const { fresh, there, unread } = inviteList(value, members);
+  // A first address that is still being typed is no mistake yet.
+  if (fresh.length + there.length === 0 && !error) return null;
+  return (
+    <>
+      <Listing
+        tone="bad"
+        icon="exclamation-triangle"
+        title="Not an address"
+        rows={unread.map((title) => ({ title }))}
+      />
+      <Listing
+        tone="good"
+        icon="user-plus"
+        title="New"
+        rows={fresh.map(({ name, email }) => (name ? { title: name, detail: email } : { title: email }))}
+      />
+      <Listing
+        tone="muted"
+        icon="check"
+        title="Already there"
+        rows={there.map(({ name, email, role, status }) => ({
+          title: name,
+          detail: joined(name !== email && email, STATES[status === 'active' ? role : status].label),
+        }))}
+      />
+    </>
+  );
+}
+
+type Props = { data: ReadData['members']; onInvited(addresses: string[]): void; onClose(): void };
 
 export function InviteSheet({ data: { program, members }, onInvited, onClose }: Props): ReactNode {
-  // The server would change nothing, and the lead should know that.
-  function alreadyThere({ email }: { email: string }): Refusal | null {
-    const status = members.find((member) => member.email === email && member.status !== 'declined')?.status;
-    if (!status) return null;
-    return {
-      kind: 'invalid',
-      field: 'email',
-      message: `This person is already ${status === 'active' ? 'a member' : 'invited'}`,
-    };
+  function check({ email }: { email: string }): Refusal | null {
+    const { problem } = inviteList(email, members);
+    return problem ? { kind: 'invalid', field: 'email', message: problem } : null;
   }
 
   return (
     <CommandSheet
-      repeatable
-      title="Invite someone"
-      fields={invitationFields}
+      title="Invite people"
+      fields={listFields}
       values={{ email: '', role: 'stakeholder' }}
       draftKey={`invite:${program.id}`}
       programId={program.id}
-      check={alreadyThere}
-      intent={(fields) => ({ type: 'member.invite', target: program.id, fields })}
+      check={check}
+      intent={({ email, role }) => ({
+        type: 'member.invite_many',
+        target: program.id,
+        role,
+        people: inviteList(email, members).fresh,
+      })}
       submit={{ label: 'Invite' }}
-      done="Invitation added"
-      onDone={onInvited}
+      done="Invited"
+      onDone={(_id, values) => values && onInvited(toBeTold(inviteList(values.email, members)))}
       onClose={onClose}
     >
-      <TextField name="email" hint="The invitation waits for whoever signs in with this address." />
+      <TextField
+        name="email"
+        multiline
+        className="max-h-40"
+        hint="One address, or a pasted list such as Ann Lee <ann@company.com>. Each invitation waits for whoever signs in with its address."
+      />
       <SelectField
         name="role"
         options={stateOptions(ROLES)}
         hint="Stakeholders rate, update and approve what is theirs. Leads also run the program."
       />
+      <Preview members={members} />
     </CommandSheet>
   );
 }

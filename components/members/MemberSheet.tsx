@@ -94,10 +94,18 @@ function RoleField({ program, member: { id: target, name, role } }: Props): Reac
 }
 
 /** What a lead can do about one member. */
-export function MemberSheet({ program, member, onClose }: Props & { onClose(): void }): ReactNode {
+export function MemberSheet({
+  program,
+  member,
+  onHandOver,
+  onClose,
+}: Props & { onHandOver(): void; onClose(): void }): ReactNode {
   const { id: target, name, email, role, status } = member;
   const { busy, run } = useCommand(`Invite ${isolate(name)} again`);
   const disabled = !useOnline() || busy;
+  const handOver = !program.archived && (
+    <Button kind="secondary" icon="exchange" label="Hand over work" onPress={onHandOver} />
+  );
   return (
     <Sheet title={status === 'active' ? 'Member' : 'Invitation'} onClose={onClose}>
       <Row
@@ -106,10 +114,11 @@ export function MemberSheet({ program, member, onClose }: Props & { onClose(): v
         detail={name.includes(email) ? undefined : email}
         trailing={<StateChip state={status} />}
       />
-      {status === 'invited' && !program.archived && <InvitationMessage program={program} email={email} />}
+      {status === 'invited' && !program.archived && <InvitationMessage program={program} addresses={[email]} />}
       {status === 'invited' || status === 'active' ? (
         <>
           <RoleField program={program} member={member} />
+          {handOver}
           {target !== program.me.id && (
             <ConfirmedCommand
               {...REMOVALS[status]}
@@ -120,11 +129,14 @@ export function MemberSheet({ program, member, onClose }: Props & { onClose(): v
           )}
         </>
       ) : (
-        <Button
-          label="Invite again"
-          disabled={disabled || program.archived}
-          onPress={() => run({ type: 'member.invite', target: program.id, fields: { email, role } }, 'Invited again')}
-        />
+        <>
+          {handOver}
+          <Button
+            label="Invite again"
+            disabled={disabled || program.archived}
+            onPress={() => run({ type: 'member.invite', target: program.id, fields: { email, role } }, 'Invited again')}
+          />
+        </>
       )}
     </Sheet>
   );

@@ -91,6 +91,16 @@ test('a leaver’s objections in three gates are shown, set aside, and leave all
   }
 });
 
+test('leads find a leaver, also one whose account is deleted, until nothing is left to hand over', async () => {
+  const [from, to] = await pair();
+  const leavers = async (reader) => (await reader.read('members', { target: program.id })).leavers.map(({ id }) => id);
+  await program.deliverable({ owner_id: from.seat });
+  await from.client.rpc('delete_my_account');
+  expect([await leavers(lead), await leavers(to)]).toEqual([[from.seat], []]);
+  await lead.run(handing(from, to));
+  expect(await leavers(lead)).toEqual([]);
+});
+
 test('nothing is handed to its own holder, or to someone who has left', async () => {
   const [from, to] = await pair();
   await lead.run({ type: 'member.remove', target: to.seat });

@@ -45,6 +45,9 @@ create function public.read_holdings(target uuid) returns json
 language plpgsql stable set search_path = '' as $$
 begin
   return private.envelope((
-    select json_build_object('program', private.program_frame(m.program_id), 'rows', array(select to_json(h) from private.holdings(m) h))
+    select json_build_object(
+      'program', private.program_frame(m.program_id),
+      'milestones', private.milestone_choices(m.program_id),
+      'rows', array(select to_json(h) from private.holdings(m) h))
     from public.memberships m where id = target));
 end $$;

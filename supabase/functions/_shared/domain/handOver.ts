@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { id } from './fields.ts';
 import { type Id, SEATED_TYPES } from './model.ts';
 
 /** One seat or commitment of a member. `is_against` marks a leaver's objection or rejection. */
@@ -14,6 +15,12 @@ export const holdingSchema = z.object({
 });
 
 export type Holding = z.output<typeof holdingSchema>;
+
+export const handOverFields = z.object({
+  receiver_id: z.string({ message: 'Choose who takes it over' }).pipe(id),
+  milestone_id: id.nullable(),
+  with_objections: z.boolean(),
+});
 
 /** Without a milestone, the whole program is meant. */
 export type HandOverTerms = { receiver_id: Id | null; milestone_id: Id | null; with_objections: boolean };

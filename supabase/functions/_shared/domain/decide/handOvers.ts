@@ -1,6 +1,5 @@
-import { z } from 'zod/v3';
 import { id } from '../fields.ts';
-import { handOver, type Holding } from '../handOver.ts';
+import { handOver, handOverFields, type Holding } from '../handOver.ts';
 import type { Id } from '../model.ts';
 import { refuse } from '../refusal.ts';
 import { hasLeft } from '../seats.ts';
@@ -22,7 +21,7 @@ function move(plan: Planner, { role, item_type, item_id, seated }: Holding, to: 
 
 const give = command(
   'member.hand_over',
-  { target: id, receiver_id: id, milestone_id: id.nullable(), with_objections: z.boolean() },
+  { target: id, ...handOverFields.shape },
   {
     by: 'lead',
     needs: ({ receiver_id, milestone_id }) => ({
