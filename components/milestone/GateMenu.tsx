@@ -6,11 +6,15 @@ import { Sheet } from '@/components/common/Sheet';
 import { ChecklistImportLinks } from '@/components/shared/ImportLinks';
 import { GateExportRow } from '@/components/shared/output/ExportButtons';
 import type { IconName } from '@/constants/states';
+import { levelsOf } from '@/lib/ordering';
 import { type Gate, mayRestructure, maySteer } from '@/lib/reads/milestone';
+
+const mayReorder = (gate: Gate): boolean => mayRestructure(gate) && levelsOf(gate).length > 0;
 
 const ENTRIES = [
   { choice: 'edit', title: 'Edit milestone', icon: 'pencil', isOffered: maySteer },
   { choice: 'assertion', title: 'Add assertion', icon: 'plus', isOffered: mayRestructure },
+  { choice: 'reorder', title: 'Reorder assertions', icon: 'sort', isOffered: mayReorder },
 ] as const satisfies { choice: string; title: string; icon: IconName; isOffered(gate: Gate): boolean }[];
 
 export type GateChoice = (typeof ENTRIES)[number]['choice'];

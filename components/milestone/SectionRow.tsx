@@ -15,8 +15,9 @@ import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { isolate } from '@/lib/bidi';
 import { answersInWords, formatNumber, formatPct, holderOf, joined, listed } from '@/lib/format';
-import { addressIn, type Gate, type GateFamily } from '@/lib/reads/milestone';
+import { addressIn, type Gate, type GateFamily, mayRestructure } from '@/lib/reads/milestone';
 import { addressOf } from '@/lib/reads/seats';
+import { AssignSectionSheet } from './AssignSectionSheet';
 
 const WORST_FIRST = ['NotReady', 'Concerns', 'Unassigned', 'Unrated', 'Ready'] as const;
 
@@ -58,7 +59,7 @@ type Props = { gate: Gate; family: GateFamily };
 
 const rowsOf = ({ top, subs }: GateFamily): Seated[] => (top.seats.length > 0 ? [top, ...subs] : subs);
 
-function Assertions({ gate, family }: Props): ReactNode {
+function Assertions({ gate, family, onAssign }: Props & { onAssign(): void }): ReactNode {
   const { top } = family;
   const go = useGo();
   const [wantsReady, setWantsReady] = useState(false);
@@ -87,6 +88,9 @@ function Assertions({ gate, family }: Props): ReactNode {
           spokenLabel={`Open section ${top.statement}`}
           onPress={() => go.navigate('Assertion', addressOf(top))}
         />
+        {mayRestructure(gate) && (
+          <TextButton label="Assign section" spokenLabel={`Assign section ${top.statement}`} onPress={onAssign} />
+        )}
       </Wrap>
     </View>
   );
@@ -97,6 +101,7 @@ export function SectionRow({ gate, family }: Props): ReactNode {
   const go = useGo();
   const { top, subs, pool } = family;
   const [chosen, setChosen] = useState<boolean>();
+  const [assigning, setAssigning] = useState(false);
   const unfolds = subs.length > 0;
   const open = chosen ?? rowsOf(family).some(isTroubled);
   const { readiness_pct, breakdown } = scoreOf(pooledSeats([family]));
@@ -115,7 +120,8 @@ export function SectionRow({ gate, family }: Props): ReactNode {
         onPress={() => (unfolds ? setChosen(!open) : go.navigate('Assertion', addressOf(top)))}
       />
       <BreakdownBar breakdown={breakdown} />
-      {unfolds && open && <Assertions gate={gate} family={family} />}
+      {unfolds && open && <Assertions gate={gate} family={family} onAssign={() => setAssigning(true)} />}
+      {assigning && <AssignSectionSheet gate={gate} family={family} onClose={() => setAssigning(false)} />}
     </Divided>
   );
 }

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod/v3';
+import { idSet } from '@domain/fields';
+import { Text } from '@/components/common/Text';
+import { PeopleField } from '@/components/editors/ChoiceFields';
+import { CommandSheet } from '@/components/shared/form/CommandSheet';
+import { counted } from '@/lib/format';
+import type { GateFamily } from '@/lib/reads/milestone';
+import type { GateSheetProps } from './RecordingSheet';
+
+const fields = z.object({ assignee_ids: idSet.refine((ids) => ids.length > 0, 'Choose at least one person') });
+
+export function AssignSectionSheet({
+  gate,
+  family: { top, subs },
+  onClose,
+}: GateSheetProps & { family: GateFamily }): ReactNode {
+  return (
+    <CommandSheet
+      title="Assign section"
+      fields={fields}
+      values={{ assignee_ids: [] }}
+      draftKey={`assign-section:${top.id}`}
+      programId={gate.program.id}
+      intent={(values) => ({ type: 'assertion.assign_section', target: top.id, ...values })}
+      submit={{ label: 'Assign' }}
+      done="Section assigned"
+      onClose={onClose}
+    >
+      <Text kind="strong">{top.statement}</Text>
+      <PeopleField
+        name="assignee_ids"
+        around={gate}
+        hint={`They are asked to rate its ${counted(subs.length, 'sub-assertion')}. Whoever is assigned already stays.`}
+      />
+    </CommandSheet>
+  );
+}
