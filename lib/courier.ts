@@ -39,6 +39,11 @@ function remainder(saved: NonNullable<Draft['saved']>, intent: Intent): Intent |
     if (intent.kind === saved.intent.kind && intent.reason === saved.intent.reason) return null;
     refuse('frozen', 'This review is on the record as you first sent it, and a record cannot be changed.');
   }
+  if (intent.type === 'member.invite_many' && saved.intent.type === intent.type && intent.role !== saved.intent.role) {
+    const invited = new Set(saved.intent.people.map(({ email }) => email));
+    if (intent.people.some(({ email }) => invited.has(email)))
+      refuse('invalid', 'They were invited with the role that you first chose. Change it in the list of members.');
+  }
   if (!('fields' in intent && 'fields' in saved.intent))
     return JSON.stringify(storable(intent)) === JSON.stringify(storable(saved.intent)) ? null : intent;
   const changes = changedValues(saved.intent.fields, intent.fields);

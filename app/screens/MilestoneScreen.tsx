@@ -14,6 +14,7 @@ import { GateBar } from '@/components/milestone/GateBar';
 import { type GateChoice, GateMenu } from '@/components/milestone/GateMenu';
 import { GateRecords } from '@/components/milestone/GateRecords';
 import { InTheWay } from '@/components/milestone/InTheWay';
+import { ReorderSheet } from '@/components/milestone/ReorderSheet';
 import { ScoreCard } from '@/components/milestone/ScoreCard';
 import { Body } from '@/components/shared/Body';
 import { Saves } from '@/components/shared/history/History';
@@ -85,6 +86,7 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
       </FollowUpHost>
       {sheet === 'edit' && <MilestoneEditor data={gate} onClose={close} />}
       {sheet === 'assertion' && <NewAssertion data={gate} onClose={close} />}
+      {sheet === 'reorder' && <ReorderSheet gate={gate} onClose={close} />}
     </Screen>
   );
 }

@@ -85,7 +85,7 @@ test('F4: declining and stepping down ask first, and the last lead goes only aft
   });
   await lead.tap(/Declined/);
   await lead.tap('Invite again');
-  await lead.tap('Copy message');
+  await lead.tap('Copy');
   await expect
     .poll(() => lead.page.evaluate(() => navigator.clipboard.readText()))
     .toContain('invited you to “ERP Rollout”');

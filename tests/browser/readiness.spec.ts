@@ -34,9 +34,9 @@ test('from a new program to a Passed gate (checks 2 to 6 and 12)', async ({ open
   await save(lead);
   await lead.tap(/^Go-live, 12 Feb 2031/);
   await lead.tap('Add assertion');
+  await pick(lead, 'Assignees', ['Data lead']);
   for (const statement of ['Users are trained', 'Data is converted']) {
     await lead.fill('Statement', statement);
-    await pick(lead, 'Assignees', ['Data lead']);
     await lead.tap('Save and add another');
     await expect(lead.field('Statement')).toHaveValue('');
   }
