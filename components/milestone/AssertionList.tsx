@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { Id } from '@domain/model';
 import { Button } from '@/components/common/Button';
 import { Capped } from '@/components/common/Capped';
 import { Section } from '@/components/common/Section';
@@ -10,7 +11,9 @@ import { isFrozen } from '@/lib/reads/seats';
 import type { GateChoice } from './GateMenu';
 import { SectionRow } from './SectionRow';
 
-export function AssertionList({ gate, onChoose }: { gate: Gate; onChoose(choice: GateChoice): void }): ReactNode {
+type Props = { gate: Gate; onChoose(choice: GateChoice): void; onAssign(section: Id): void };
+
+export function AssertionList({ gate, onChoose, onAssign }: Props): ReactNode {
   const { families } = gate;
   const advice = mayRestructure(gate)
     ? 'Add what must be true at this gate, and who vouches for it.'
@@ -22,7 +25,9 @@ export function AssertionList({ gate, onChoose }: { gate: Gate; onChoose(choice:
       )}
       {families.length === 0 && mayRestructure(gate) && <ChecklistImportLinks id={gate.milestone.id} />}
       <Capped items={families} first={20} noun="assertions">
-        {(family) => <SectionRow key={family.top.id} gate={gate} family={family} />}
+        {(family) => (
+          <SectionRow key={family.top.id} gate={gate} family={family} onAssign={() => onAssign(family.top.id)} />
+        )}
       </Capped>
       {mayRestructure(gate) && (
         <Button kind="secondary" icon="plus" label="Add assertion" onPress={() => onChoose('assertion')} />

@@ -17,7 +17,6 @@ import { isolate } from '@/lib/bidi';
 import { answersInWords, formatNumber, formatPct, holderOf, joined, listed } from '@/lib/format';
 import { addressIn, type Gate, type GateFamily, mayRestructure } from '@/lib/reads/milestone';
 import { addressOf } from '@/lib/reads/seats';
-import { AssignSectionSheet } from './AssignSectionSheet';
 
 const WORST_FIRST = ['NotReady', 'Concerns', 'Unassigned', 'Unrated', 'Ready'] as const;
 
@@ -55,11 +54,11 @@ function AssertionLine({ gate, assertion }: { gate: Gate; assertion: Seated }): 
   );
 }
 
-type Props = { gate: Gate; family: GateFamily };
+type Props = { gate: Gate; family: GateFamily; onAssign(): void };
 
 const rowsOf = ({ top, subs }: GateFamily): Seated[] => (top.seats.length > 0 ? [top, ...subs] : subs);
 
-function Assertions({ gate, family, onAssign }: Props & { onAssign(): void }): ReactNode {
+function Assertions({ gate, family, onAssign }: Props): ReactNode {
   const { top } = family;
   const go = useGo();
   const [wantsReady, setWantsReady] = useState(false);
@@ -97,11 +96,10 @@ function Assertions({ gate, family, onAssign }: Props & { onAssign(): void }): R
 }
 
 /** A top-level assertion as a bar. With sub-assertions it unfolds, and starts so while one of them is troubled. */
-export function SectionRow({ gate, family }: Props): ReactNode {
+export function SectionRow({ gate, family, onAssign }: Props): ReactNode {
   const go = useGo();
   const { top, subs, pool } = family;
   const [chosen, setChosen] = useState<boolean>();
-  const [assigning, setAssigning] = useState(false);
   const unfolds = subs.length > 0;
   const open = chosen ?? rowsOf(family).some(isTroubled);
   const { readiness_pct, breakdown } = scoreOf(pooledSeats([family]));
@@ -120,8 +118,7 @@ export function SectionRow({ gate, family }: Props): ReactNode {
         onPress={() => (unfolds ? setChosen(!open) : go.navigate('Assertion', addressOf(top)))}
       />
       <BreakdownBar breakdown={breakdown} />
-      {unfolds && open && <Assertions gate={gate} family={family} onAssign={() => setAssigning(true)} />}
-      {assigning && <AssignSectionSheet gate={gate} family={family} onClose={() => setAssigning(false)} />}
+      {unfolds && open && <Assertions gate={gate} family={family} onAssign={onAssign} />}
     </Divided>
   );
 }

@@ -2,19 +2,16 @@ import type { ReactNode } from 'react';
 import { z } from 'zod/v3';
 import { idSet } from '@domain/fields';
 import { Text } from '@/components/common/Text';
-import { PeopleField } from '@/components/editors/ChoiceFields';
 import { CommandSheet } from '@/components/shared/form/CommandSheet';
 import { counted } from '@/lib/format';
-import type { GateFamily } from '@/lib/reads/milestone';
-import type { GateSheetProps } from './RecordingSheet';
+import type { Gate, GateFamily } from '@/lib/reads/milestone';
+import { PeopleField } from './ChoiceFields';
 
 const fields = z.object({ assignee_ids: idSet.refine((ids) => ids.length > 0, 'Choose at least one person') });
 
-export function AssignSectionSheet({
-  gate,
-  family: { top, subs },
-  onClose,
-}: GateSheetProps & { family: GateFamily }): ReactNode {
+type Props = { gate: Gate; family: GateFamily; onClose(): void };
+
+export function AssignSectionSheet({ gate, family: { top, subs }, onClose }: Props): ReactNode {
   return (
     <CommandSheet
       title="Assign section"
