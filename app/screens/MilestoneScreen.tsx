@@ -1,10 +1,12 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { isOpen } from '@domain/gate';
+import type { Id } from '@domain/model';
 import { Callout } from '@/components/common/Callout';
 import { Columns } from '@/components/common/Columns';
 import { FullTitle } from '@/components/common/Header';
 import { Section } from '@/components/common/Section';
 import { NewAssertion } from '@/components/editors/AssertionEditor';
+import { AssignSectionSheet } from '@/components/editors/AssignSectionSheet';
 import { FollowUpHost } from '@/components/editors/FollowUpHost';
 import { MilestoneEditor } from '@/components/editors/MilestoneEditor';
 import { AssertionList } from '@/components/milestone/AssertionList';
@@ -30,11 +32,13 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
   const read = useRead('milestone', { target: route.params.id });
   const gate = useMemo(() => read.data && gateOf(read.data), [read.data]);
   const [sheet, setSheet] = useState<GateChoice | null>(null);
+  const [assigning, setAssigning] = useState<Id | null>(null);
   if (!gate) return <Unloaded read={read} title="Milestone" />;
 
   const { program, milestone } = gate;
   const open = isOpen(milestone);
   const close = (): void => setSheet(null);
+  const section = gate.families.find(({ top }) => top.id === assigning);
   const closedForms = open ? /^reopen:/ : /^(pass|review):/;
   const records = gate.records.length > 0 && <GateRecords gate={gate} />;
   return (
@@ -72,7 +76,7 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
             }
             side={
               <>
-                <AssertionList gate={gate} onChoose={setSheet} />
+                <AssertionList gate={gate} onChoose={setSheet} onAssign={setAssigning} />
                 <DueList gate={gate} />
                 <Section title="What changed" icon="history">
                   <Saves kind="milestone" id={milestone.id} title={milestone.name} first={gate.history} />
@@ -87,6 +91,7 @@ export function MilestoneScreen({ route }: ScreenProps<'Milestone'>): ReactNode 
       {sheet === 'edit' && <MilestoneEditor data={gate} onClose={close} />}
       {sheet === 'assertion' && <NewAssertion data={gate} onClose={close} />}
       {sheet === 'reorder' && <ReorderSheet gate={gate} onClose={close} />}
+      {section && <AssignSectionSheet gate={gate} family={section} onClose={() => setAssigning(null)} />}
     </Screen>
   );
 }
