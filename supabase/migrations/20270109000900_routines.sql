@@ -949,7 +949,10 @@ create function public.read_holdings(target uuid) returns json
 language plpgsql stable set search_path = '' as $$
 begin
   return private.envelope((
-    select json_build_object('program', private.program_frame(m.program_id), 'rows', array(select to_json(h) from private.holdings(m) h))
+    select json_build_object(
+      'program', private.program_frame(m.program_id),
+      'milestones', private.milestone_choices(m.program_id),
+      'rows', array(select to_json(h) from private.holdings(m) h))
     from public.memberships m where id = target));
 end $$;
 
@@ -1059,6 +1062,7 @@ end $$;
 
 -- supabase/schemas/reads/members.sql
 
+-- `leavers` are for leads: those who are gone from the list, and still have something to hand over.
 create function public.read_members(target uuid) returns json
 language plpgsql stable set search_path = '' as $$
 declare
@@ -1069,7 +1073,11 @@ begin
     select m from (
       select id, email, name, role, status from public.memberships
       where program_id = target and status <> 'removed'
-      order by status, role, name) m)));
+      order by status, role, name) m), 'leavers', array(
+    select json_build_object('id', m.id, 'name', m.name) from public.memberships m
+    where program_id = target and status = 'removed' and frame -> 'me' ->> 'role' = 'lead'
+      and exists (select from private.holdings(m))
+    order by m.name)));
 end $$;
 
 -- supabase/schemas/reads/milestone.sql
