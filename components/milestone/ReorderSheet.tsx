@@ -20,6 +20,9 @@ function OrderField({ rows }: Pick<Level, 'rows'>): ReactNode {
 }
 
 function LevelSheet({ gate, level: { id, title, rows }, onClose }: GateSheetProps & { level: Level }): ReactNode {
+  const [startedFrom, setStartedFrom] = useState<Level['rows'] | null>(rows);
+  // After a refusal the lead starts from the order that came with it.
+  if (!startedFrom) setStartedFrom(rows);
   return (
     <CommandSheet
       title="Reorder"
@@ -31,7 +34,9 @@ function LevelSheet({ gate, level: { id, title, rows }, onClose }: GateSheetProp
         type: 'milestone.reorder',
         target: gate.milestone.id,
         assertion_ids: idsOf(arranged(rows, order)),
+        seen: idsOf(startedFrom ?? rows),
       })}
+      onRefused={() => setStartedFrom(null)}
       done="Order saved"
       onClose={onClose}
     >

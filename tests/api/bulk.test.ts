@@ -127,8 +127,11 @@ test('assertions take a new order, which marks no rating, unless one was added m
   const ids = [];
   for (const statement of ['A', 'B', 'C']) ids.push(await program.assertion({ statement }, target));
   await lead.run(rating(ids[0]));
-  const reordering = { type: 'milestone.reorder', target, assertion_ids: [ids[2], ids[0], ids[1]] };
+  const reordering = { type: 'milestone.reorder', target, assertion_ids: [ids[2], ids[0], ids[1]], seen: ids };
   await lead.run(reordering);
+  expect((await lead.attempt({ ...reordering, assertion_ids: ids })).refusal.message).toMatch(
+    /^Someone else reordered/,
+  );
   await program.assertion({ statement: 'D' }, target);
 
   const gate = gateOf(await lead.read('milestone', { target }));

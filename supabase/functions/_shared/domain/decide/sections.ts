@@ -25,14 +25,17 @@ const assign = command(
   },
 );
 
-/** `assertion_ids` are all the top-level assertions, or all the sub-assertions of one, in their new order. */
+/**
+ * `assertion_ids` are all the top-level assertions, or all the sub-assertions of one, in their new order. `seen` is the
+ * order that the lead started from.
+ */
 const reorder = command(
   'milestone.reorder',
-  { target: id, assertion_ids: z.array(id).min(1) },
+  { target: id, assertion_ids: z.array(id).min(1), seen: z.array(id).optional() },
   {
     by: 'lead',
     needs: ({ assertion_ids }) => ({ target: 'milestone', gate: true, assertions: assertion_ids }),
-    rule({ target, assertion_ids }, plan) {
+    rule({ target, assertion_ids, seen = [] }, plan) {
       const gate = openMilestone(plan, target);
       const first = plan.assertions.find(assertion_ids[0]);
       const siblings = first ? plan.assertions.where('parent_assertion_id', first.parent_assertion_id) : [];
@@ -45,6 +48,9 @@ const reorder = command(
       ) {
         refuse('conflict', 'Someone added or deleted an assertion here meanwhile. Check the order, then save again.');
       }
+      const places = new Map(siblings.map((one, index) => [one.id, index]));
+      if (seen.flatMap((one) => places.get(one) ?? []).some((place, index, all) => place < (all[index - 1] ?? 0)))
+        refuse('conflict', 'Someone else reordered these meanwhile. Save again to replace their order with yours.');
       for (const [index, assertion] of assertion_ids.entries())
         plan.assertions.update(assertion, { position: present(siblings[index]).position });
       return gate;
