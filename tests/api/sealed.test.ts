@@ -58,6 +58,8 @@ async function strangersProgram(clashing) {
   await furnish(program, [program.lead.seat]);
   if (clashing) {
     // An id can be in a table only once, so the earlier program gives its clashes up.
+    for (const table of ['deliverables', 'decisions'])
+      await sql`update ${sql(table)} set milestone_id = null where milestone_id in ${sql(theirIds)} and program_id <> ${theirs.id}`;
     for (const table of CHOSEN_BY_CALLERS)
       await sql`delete from ${sql(table)} where id in ${sql(theirIds)} and program_id <> ${theirs.id}`;
     await addClashes(program);
