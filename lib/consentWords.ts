@@ -12,6 +12,11 @@ const FATES: [Taken['fate'], verb: string, sequel: string][] = [
   ['dropped', 'drops', 'will no longer count.'],
 ];
 
+const AFTER_LEAVING: Partial<Record<Taken['fate'], string>> = {
+  set_aside: 'left the program, and it stays on the record.',
+  reset: 'left the program, so a successor is needed.',
+};
+
 /** "Sponsor rejected", "Data lead: Not ready". */
 export const answerInWords = ({ author, value }: Pick<Taken, 'author' | 'value'>): string =>
   value === 'Approved' || value === 'Rejected'
@@ -27,9 +32,12 @@ export function consequencesInWords(
     const answers = taken.filter((answer) => answer.fate === fate);
     if (answers.length === 0) return [];
     const kinds = [...groupBy(answers, ({ value }) => NOUNS[value])].map(([noun, all]) => counted(all.length, noun));
+    const sequels = [...groupBy(answers, (answer) => (answer.author_left ? AFTER_LEAVING[fate] : undefined) ?? sequel)];
     return {
       lead: `${doing} ${verb} ${listed(kinds)}.`,
-      text: `${listed([...new Set(answers.map(({ author }) => author))])} ${sequel}`,
+      text: sequels
+        .map(([words, all]) => `${listed([...new Set(all.map(({ author }) => author))])} ${words}`)
+        .join(' '),
     };
   });
   if (approves.length === 0) return sentences;

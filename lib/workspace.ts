@@ -57,7 +57,7 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
       (reply) => reply.ok,
       () => false,
     );
-  const rescore = (gate: Id): void => void nudge('milestone.rescore', gate).then((ok) => ok && reader.refresh());
+  const rescore = (gate: Id): void => void nudge('milestone.rescore', gate).then((ok) => void (ok && reader.refresh()));
   const reader = createReader(api, cache, drafts.keepOnly, rescore);
   // With nothing on the device, the first request leaves before anything is drawn.
   if (!reader.account.getState())
@@ -65,6 +65,7 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
       queryKey: ['programs', {}],
       queryFn: () => reader.load('programs', {}),
       initialPageParam: null,
+      getNextPageParam: () => null,
     });
   const ports: Ports = {
     send: api.send,

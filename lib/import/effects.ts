@@ -1,10 +1,10 @@
 // What a row does to the item that it stands for.
 import { approvalsAfterEdit } from '@domain/approvals';
 import { changedValues, isEmpty, pickValues } from '@domain/changes';
-import { type Taken, takenAway } from '@domain/consent';
+import { type Taken, takenAway, type Viewer } from '@domain/consent';
 import { editDeliverable, isCommitmentField, percentProblem, storedValues } from '@domain/deliverable';
 import { without } from '@domain/lists';
-import type { Approval, FieldValues, Id } from '@domain/model';
+import type { Approval, FieldValues } from '@domain/model';
 import { counted } from '../format';
 import type { Item } from './items';
 import { tidied } from './table';
@@ -18,8 +18,6 @@ export type Effect = {
   notes: string[];
   problem?: string;
 };
-
-export type Viewer = { me: Id; nameOf(id: Id): string };
 
 const PROGRESS = ['working_status', 'pct_complete'];
 

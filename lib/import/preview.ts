@@ -2,6 +2,7 @@
 import { changedValues, isEmpty } from '@domain/changes';
 import { groupBy } from '@domain/lists';
 import type { Day } from '@domain/model';
+import { hasLeft } from '@domain/seats';
 import { folded } from '@domain/words';
 import type { Names } from '../format';
 import type { ImportRead } from '../reads/import';
@@ -104,7 +105,11 @@ export function previewOf(
   const { program, members, milestones } = stored;
   const items = itemsOf(stored);
   const names: Names = Object.fromEntries([...members, ...milestones].map((named) => [named.id, named]));
-  const viewer = { me: program.me.id, nameOf: (id: string) => names[id]?.name ?? '' };
+  const viewer = {
+    me: program.me.id,
+    nameOf: (id: string) => names[id]?.name ?? '',
+    hasLeft: (id: string) => hasLeft(stored.members.find((member) => member.id === id)),
+  };
 
   const translate = translator({ kind, columns, milestones, meanings, directory: directoryOf(members) });
   const translations = new Map(written.map((row) => [row.values, translate(row)]));

@@ -1,6 +1,7 @@
 // What some work would take away, as far as a screen's data tells.
 import { type Consequences, type SeatedItem, takenAway } from '@domain/consent';
 import type { Approval, Seat } from '@domain/model';
+import { hasLeft } from '@domain/seats';
 import { nameOf } from '../format';
 import type { DecisionRead } from './decision';
 import type { DeliverableRead } from './deliverable';
@@ -19,7 +20,11 @@ function reviewed(data: DeliverableRead | DecisionRead): SeatedItem & { status: 
 
 /** `after` is the same read with the work laid over it, or null when the work deletes its item. */
 export function consequencesBetween(before: Shown, after: Shown | null): Consequences {
-  const viewer = { me: before.program.me.id, nameOf: (id: string) => nameOf(before.people, id) };
+  const viewer = {
+    me: before.program.me.id,
+    nameOf: (id: string) => nameOf(before.people, id),
+    hasLeft: (id: string) => hasLeft(before.people[id]),
+  };
   if ('seats' in before) {
     const statements = new Map(before.assertions.map(({ id, statement }) => [id, statement]));
     const itemOf = ({ assertion_id: item_id }: Seat): SeatedItem => ({

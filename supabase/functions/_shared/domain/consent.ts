@@ -8,6 +8,7 @@ export type Taken = SeatedItem & {
   key: string;
   membership_id: Id;
   author: string;
+  author_left?: boolean;
   value: Rating | GivenVerdict;
   comment: string | null;
   at: Timestamp | null;
@@ -27,7 +28,8 @@ export const isAgainst = ({ value }: { value: Taken['value'] | null }): boolean 
   value !== null && value !== 'Ready' && value !== 'Approved';
 
 type Held<S, A> = { seats?: readonly S[]; approvals?: readonly A[] };
-type Viewpoint<S, A> = { me: Id; nameOf(member: Id): string; itemOf(seat: S | A): SeatedItem };
+export type Viewer = { me: Id; nameOf(member: Id): string; hasLeft(member: Id): boolean };
+type Viewpoint<S, A> = Viewer & { itemOf(seat: S | A): SeatedItem };
 
 const placeOf = (seat: Seat): string => `${seat.assertion_id} ${seat.membership_id}`;
 
@@ -35,7 +37,7 @@ const placeOf = (seat: Seat): string => `${seat.assertion_id} ${seat.membership_
 export function takenAway<S extends Seat, A extends Approval>(
   before: Held<S, A>,
   after: Held<Seat, Approval>,
-  { me, nameOf, itemOf }: Viewpoint<S, A>,
+  { me, nameOf, hasLeft, itemOf }: Viewpoint<S, A>,
 ): Taken[] {
   const keptSeats = new Set(after.seats?.map(placeOf));
   const verdictsAfter = new Map(after.approvals?.map(({ id, verdict }) => [id, verdict]));
@@ -46,7 +48,13 @@ export function takenAway<S extends Seat, A extends Approval>(
     seatStays: boolean,
   ): Taken {
     const fate = seatStays ? 'reset' : isAgainst(answer) && answer.membership_id !== me ? 'set_aside' : 'dropped';
-    return { ...itemOf(seat), ...answer, author: nameOf(answer.membership_id), fate };
+    return {
+      ...itemOf(seat),
+      ...answer,
+      author: nameOf(answer.membership_id),
+      author_left: hasLeft(answer.membership_id),
+      fate,
+    };
   }
 
   const ratings = (before.seats ?? []).flatMap((seat) => {

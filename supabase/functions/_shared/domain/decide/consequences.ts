@@ -1,6 +1,7 @@
 // Runs after every rule, on what the rule wrote, so that no command can take an answer away unseen.
 import { type Consent, consentProblem, type Consequences, type SeatedItem, type Taken, takenAway } from '../consent.ts';
 import type { Id } from '../model.ts';
+import { hasLeft } from '../seats.ts';
 import { wordingRated } from './basisChanges.ts';
 import { check, present } from './checks.ts';
 import type { Planner, Subject } from './planner.ts';
@@ -56,6 +57,7 @@ export function consequencesOf(plan: Planner): Consequences {
     taken: takenAway(before, after, {
       me: plan.me.id,
       nameOf: (id) => plan.memberships.get(id).name,
+      hasLeft: (id) => hasLeft(plan.memberships.get(id)),
       itemOf: (seat) => itemOf(plan, seat),
     }),
     approves: [...plan.deliverables.changes(), ...plan.decisions.changes()]
