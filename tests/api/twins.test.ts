@@ -96,6 +96,8 @@ test('finished, awaited, Unassigned and the pooled score are the same in SQL and
       await person.insist(anyCommand(random, await rowsOf(program.id), options).command).catch(() => {});
       if (step % 6 === 0) await expectListsToFollowTheRules(program);
     }
+    // Otherwise its work would be in the next round's My Work.
+    await program.lead.run({ type: 'program.archive', target: program.id, archived: true });
   }
 });
 
