@@ -9,3 +9,6 @@ const ISOLATES = /[\u2066-\u2069]/g;
  */
 export const isolate = (text: string): string =>
   TURNS_THE_LINE.test(text) ? `\u200e\u2068${text.replace(ISOLATES, '')}\u2069` : text;
+
+/** Undoes `isolate`, for text that is data and not a line on a screen. */
+export const unmarked = (text: string): string => text.replace(/\u200e\u2068([^\u2069]*)\u2069/g, '$1');

@@ -2,7 +2,6 @@
 import { pendingIds } from '@domain/approvals';
 import { isFinished } from '@domain/deliverable';
 import type { Day } from '@domain/model';
-import { isolate } from './bidi';
 import { formatDay, holderOf, joined, listed, nameOf } from './format';
 import type { DueItem } from './reads/milestone';
 import type { Seating } from './reads/seats';
@@ -26,13 +25,13 @@ export function troubleOf(item: DueItem, today: Day, gate: Day): string | null {
 /** "Data lead · 4 days overdue". */
 export const ownerAndDate = (item: DeliverableSummary, { people, program }: Seating, today: Day): string =>
   joined(
-    isolate(holderOf(people, item.owner_id, program.me.id, isFinished(item) ? { verdict: 'Approved' } : undefined)),
+    holderOf(people, item.owner_id, program.me.id, isFinished(item) ? { verdict: 'Approved' } : undefined),
     lateness(item.target_date, item, today)?.label ?? `due ${formatDay(item.target_date, today)}`,
   );
 
 export function dueInWords(item: DueItem, gate: Seating, today: Day): string {
   const awaited = (isDone(item) && item.status !== 'Rejected' ? pendingIds(item.votes) : []).map((id) =>
-    id === gate.program.me.id ? 'you' : isolate(nameOf(gate.people, id)),
+    id === gate.program.me.id ? 'you' : nameOf(gate.people, id),
   );
   return joined(
     item.is_evidence && 'Evidence',

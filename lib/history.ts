@@ -45,7 +45,7 @@ function settingAside(who: string, people: People, change: LoggedChange): Happen
     headline: `${who} set aside ${noun === 'objection' ? 'an' : 'a'} ${noun}`,
     icon: 'ban',
     tone: 'warn',
-    about: `${isolate(nameOf(people, change.seat_id ?? ''))}, on “${isolate(change.title ?? '')}”:`,
+    about: `${nameOf(people, change.seat_id ?? '')}, on “${isolate(change.title ?? '')}”:`,
     notes: [
       ...quoted(change.detail?.comment),
       change.new_value ? `Reason: ${isolate(change.new_value)}` : 'No reason was recorded.',
@@ -173,7 +173,7 @@ function edit(context: Context): Happening {
 }
 
 export function happeningsIn({ membership_id, changes: all }: Save, people: People): Happening[] {
-  const who = isolate(nameOf(people, membership_id));
+  const who = nameOf(people, membership_id);
   const setAside = all.filter(({ field }) => field === 'set_aside');
   const byItem = groupBy(without(all, setAside), (change) => change.item_id);
   return [

@@ -7,7 +7,6 @@ import { Row } from '@/components/common/Row';
 import { FollowUps } from '@/components/shared/FollowUps';
 import { Remark } from '@/components/shared/Remark';
 import { type IconName, STATES } from '@/constants/states';
-import { isolate } from '@/lib/bidi';
 import { holderOf } from '@/lib/format';
 import type { Obstacles } from '@/lib/obstacles';
 import type { Gate, PlacedSeat } from '@/lib/reads/milestone';
@@ -43,7 +42,7 @@ type Flag = [icon: IconName | undefined, title: string, assertion: Assertion];
 
 /** Sections without an answer, assertions that need a person, and ratings that need a second look. */
 export function Flagged({ gate: { people, program }, obstacles, onOpen }: ObstacleProps): ReactNode {
-  const holder = ({ seat }: PlacedSeat): string => isolate(holderOf(people, seat.membership_id, program.me.id, seat));
+  const holder = ({ seat }: PlacedSeat): string => holderOf(people, seat.membership_id, program.me.id, seat);
   const { Unassigned, ChangedSinceRated } = STATES;
   const list = <Item,>(items: Item[], noun: string, flag: (item: Item) => Flag): ReactNode => (
     <Capped items={items} first={2} noun={noun}>

@@ -13,7 +13,6 @@ import { BreakdownBar } from '@/components/shared/ReadinessBar';
 import { TextButton } from '@/components/shared/TextButton';
 import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
-import { isolate } from '@/lib/bidi';
 import { answersInWords, formatNumber, formatPct, holderOf, joined, listed } from '@/lib/format';
 import { addressIn, type Gate, type GateFamily, mayRestructure } from '@/lib/reads/milestone';
 import { addressOf } from '@/lib/reads/seats';
@@ -31,7 +30,7 @@ const isTroubled = (assertion: Seated): boolean => stateOf(assertion) !== 'Ready
 
 const holdersAndMarks = ({ people, program }: Gate, assertion: Seated): string =>
   joined(
-    listed(assertion.seats.map((seat) => isolate(holderOf(people, seat.membership_id, program.me.id, seat)))),
+    listed(assertion.seats.map((seat) => holderOf(people, seat.membership_id, program.me.id, seat))),
     [assertion, ...assertion.seats].some((row) => row.queued) && STATES.Queued.label,
     hasChanged(assertion) && STATES.ChangedSinceRated.label,
   );

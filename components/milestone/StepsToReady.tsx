@@ -8,7 +8,6 @@ import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Text } from '@/components/common/Text';
 import { TINT } from '@/components/common/tones';
-import { isolate } from '@/lib/bidi';
 import { formatPct, holderOf, joined, listed, nameOf } from '@/lib/format';
 import type { Gate } from '@/lib/reads/milestone';
 import type { AssertionRow, SeatRow } from '@/lib/reads/seats';
@@ -16,10 +15,10 @@ import type { AssertionRow, SeatRow } from '@/lib/reads/seats';
 function whoTakes(seats: SeatRow[], { people, program }: Gate): string {
   if (seats.length === 0) return 'Assign someone to rate it';
   const members = seats.map((seat) => seat.membership_id);
-  const leavers = members.filter((id) => hasLeft(people[id])).map((id) => isolate(nameOf(people, id)));
+  const leavers = members.filter((id) => hasLeft(people[id])).map((id) => nameOf(people, id));
   const present = members.filter((id) => !hasLeft(people[id]));
   return joined(
-    listed(present.map((id) => isolate(holderOf(people, id, program.me.id)))),
+    listed(present.map((id) => holderOf(people, id, program.me.id))),
     leavers.length > 0 && `Assign a successor to ${listed(leavers)}`,
   );
 }

@@ -5,7 +5,6 @@ import { StateChip } from '@/components/common/Chip';
 import { LinkedText } from '@/components/common/LinkedText';
 import { Row } from '@/components/common/Row';
 import { RATING_CHOICES } from '@/constants/states';
-import { isolate } from '@/lib/bidi';
 import { holderOf, nameOf } from '@/lib/format';
 import type { Seating, SeatRow } from '@/lib/reads/seats';
 
@@ -20,7 +19,7 @@ export function Remark({ data: { people, program, assertions }, seat, brief, onP
     <Callout tone={tone}>
       <Row
         leading={<Avatar name={nameOf(people, seat.membership_id)} tone={tone} />}
-        title={`${isolate(holderOf(people, seat.membership_id, program.me.id, seat))}: ${label}`}
+        title={`${holderOf(people, seat.membership_id, program.me.id, seat)}: ${label}`}
         detail={assertions.find(({ id }) => id === seat.assertion_id)?.statement}
         trailing={seat.queued && <StateChip state="Queued" />}
         onPress={onPress}

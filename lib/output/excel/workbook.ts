@@ -2,6 +2,7 @@
 import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
 import type { Day } from '@domain/model';
 import { PALETTES } from '@/constants/colors';
+import { unmarked } from '../../bidi';
 
 type Value = string | number | { day: Day; time?: string } | null | undefined;
 /** `width` is in characters. */
@@ -27,7 +28,8 @@ function cellOf(value: Value): Cell {
   const alignVertical = 'top';
   if (typeof value === 'number') return { value, type: Number, alignVertical };
   if (!value) return null;
-  if (typeof value === 'string') return { value: fitted(value), type: String, format: '@', wrap: true, alignVertical };
+  if (typeof value === 'string')
+    return { value: fitted(unmarked(value)), type: String, format: '@', wrap: true, alignVertical };
   // A workbook has no time zones, and the writer takes a date's UTC fields.
   const date = new Date(`${value.day}T${value.time ?? '00:00:00'}Z`);
   const format = value.time ? 'd mmm yyyy hh:mm' : 'd mmm yyyy';
