@@ -27,7 +27,11 @@ export function startSecondSupabase(
 
   // Lighter builds of the CLI take the port as a flag and not from config.toml.
   const cli = cliWith(['--workdir', workdir, ...(supabase('--help').includes('--port') ? ['--port', `${port}`] : [])]);
-  cli('start');
+  try {
+    cli('start');
+  } catch {
+    // What another branch left in this database may not take these migrations. The reset tells if it was worse.
+  }
   cli('db', 'reset');
   return { cli, folder };
 }

@@ -184,7 +184,7 @@ describe('what 0.1.0 stored', () => {
     `);
     expect((await history('Design', 'milestone')).slice(0, 4)).toMatchInlineSnapshot(`
       [
-        "Lena Ortiz: Passed at 100% | “Agreed at the design review.”",
+        "Passed at 100% | Agreed at the design review.",
         "Sam Okafor: Ready | The design is signed",
         "Lena Ortiz changed an assertion | The design is signed",
         "Rita Moss: Ready | The design is drafted | “Read it twice.”",

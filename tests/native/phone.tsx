@@ -7,6 +7,8 @@ import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-libra
 import * as Notifications from 'expo-notifications';
 import { Linking, Modal, Platform } from 'react-native';
 import { App } from '@/app/App';
+// The app loads this at sign-in. With an empty cache Jest would compile it then, for longer than a test waits.
+import '@/app/SignedIn';
 import { markOffline } from '@/lib/connection';
 
 const realFetch = globalThis.fetch;
