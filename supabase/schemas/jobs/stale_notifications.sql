@@ -17,11 +17,6 @@ create function private.item_gone() returns trigger
 language plpgsql set search_path = '' as $$
 begin
   delete from public.notifications where group_id = old.id and program_id = old.program_id and kind <> 'set_aside';
-  if tg_table_name = 'assertions' then
-    perform private.retract(array(
-      select id from public.notifications
-      where group_id = old.milestone_id and program_id = old.program_id and kind <> 'set_aside'), array[old.id]);
-  end if;
   return null;
 end $$;
 
@@ -29,6 +24,20 @@ create trigger item_gone after delete on public.milestones for each row execute 
 create trigger item_gone after delete on public.assertions for each row execute function private.item_gone();
 create trigger item_gone after delete on public.deliverables for each row execute function private.item_gone();
 create trigger item_gone after delete on public.decisions for each row execute function private.item_gone();
+
+-- One notification can stand for a whole gate, so it is rewritten once for all the rows that go together.
+create function private.assertions_gone() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform private.retract(array(
+    select n.id from public.notifications n
+    where n.group_id = gone.milestone_id and n.program_id = gone.program_id and n.kind <> 'set_aside'), array_agg(id))
+  from gone group by program_id, milestone_id;
+  return null;
+end $$;
+
+create trigger assertions_gone after delete on public.assertions
+referencing old table as gone for each statement execute function private.assertions_gone();
 
 create function private.unread_of(member uuid, gate_or_item uuid, kinds text[]) returns bigint[]
 language plpgsql stable set search_path = '' as $$
@@ -39,25 +48,34 @@ begin
 end $$;
 
 -- A seat that is answered or taken away asks nothing more of its holder.
-create function private.seat_settled() returns trigger
+create function private.settle_seats(member uuid, gate uuid, assertion_ids uuid[]) returns void
 language plpgsql set search_path = '' as $$
 declare
   requests bigint[];
 begin
-  if tg_table_name = 'approvals' then
-    perform private.retract(private.unread_of(old.approver_id, old.item_id, '{approval, complete}'), array[old.item_id]);
-    return null;
-  end if;
-  perform private.retract(private.unread_of(old.membership_id, old.milestone_id, '{assignment, rate_again}'), array[old.assertion_id]);
-  requests := private.unread_of(old.membership_id, old.milestone_id, '{reminder, confirm}');
+  perform private.retract(private.unread_of(member, gate, '{assignment, rate_again}'), assertion_ids);
+  requests := private.unread_of(member, gate, '{reminder, confirm}');
   if requests <> '{}' then
     delete from public.notifications where id = any (requests)
-      and not exists (select from private.awaited_ratings where membership_id = old.membership_id and milestone_id = old.milestone_id);
+      and not exists (select from private.awaited_ratings where membership_id = member and milestone_id = gate);
+  end if;
+end $$;
+
+create function private.seat_settled() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  if tg_table_name = 'approvals' then
+    perform private.retract(private.unread_of(old.approver_id, old.item_id, '{approval, complete}'), array[old.item_id]);
+  elsif tg_level = 'ROW' then
+    perform private.settle_seats(old.membership_id, old.milestone_id, array[old.assertion_id]);
+  else
+    perform private.settle_seats(membership_id, milestone_id, array_agg(assertion_id)) from gone group by membership_id, milestone_id;
   end if;
   return null;
 end $$;
 
-create trigger seat_settled after delete on public.assessments for each row execute function private.seat_settled();
+create trigger seat_settled after delete on public.assessments
+referencing old table as gone for each statement execute function private.seat_settled();
 create trigger seat_answered after update on public.assessments
 for each row when (new.version > old.version) execute function private.seat_settled();
 create trigger seat_settled after delete on public.approvals for each row execute function private.seat_settled();
