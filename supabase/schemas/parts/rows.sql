@@ -12,8 +12,24 @@ return row(s.assertion_id, s.membership_id, s.value, s.comment, s.basis_revision
 create function private.program_row(p public.programs) returns jsonb
 language sql stable return to_jsonb(p) - '{created_by, created_at, revision}'::text[];
 
-create function private.approval_row(a public.approvals) returns jsonb
-language sql stable return to_jsonb(a) - '{program_id, deliverable_id, decision_id, item_type, item_id}'::text[];
+create type private.approval_row as (
+  id uuid, approver_id uuid, verdict text, comment text, decided_at timestamptz, last_verdict jsonb,
+  reset_at timestamptz, reset_cause text, version integer);
+
+create function private.approval_row(a public.approvals) returns private.approval_row
+language sql immutable return row(
+  a.id, a.approver_id, a.verdict, a.comment, a.decided_at, a.last_verdict, a.reset_at, a.reset_cause, a.version)::private.approval_row;
+
+create type private.deliverable_row as (
+  id uuid, milestone_id uuid, reference text, section text, title text, description text, owner_id uuid, approval_guidance text,
+  baseline_date date, target_date date, planned_effort_h numeric, actual_effort_h numeric, result text,
+  working_status text, status text, pct_complete integer, version integer);
+
+create function private.deliverable_row(d public.deliverables) returns private.deliverable_row
+language sql immutable return row(
+  d.id, d.milestone_id, d.reference, d.section, d.title, d.description, d.owner_id, d.approval_guidance,
+  d.baseline_date, d.target_date, d.planned_effort_h, d.actual_effort_h, d.result,
+  d.working_status, d.status, d.pct_complete, d.version)::private.deliverable_row;
 
 create function private.milestone_row(m public.milestones) returns jsonb
 language plpgsql stable strict set search_path = '' as $$

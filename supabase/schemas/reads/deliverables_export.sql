@@ -12,16 +12,15 @@ create function public.read_deliverables_export(target uuid, filters jsonb defau
 language plpgsql stable set search_path = '' as $$
 declare
   frame constant json := private.program_frame(target);
+  gates constant jsonb := (select jsonb_object_agg(id, name) from public.milestones where program_id = target);
 begin
   if frame is null then return private.envelope(null); end if;
   return private.envelope(json_build_object(
     'program', frame,
     'now', now(),
     'rows', array(
-      select json_build_object(
-        'item', private.deliverable_row(d),
-        'milestone', (select name from public.milestones where id = d.milestone_id),
-        'votes', private.votes('deliverable', d.id))
-      from private.filtered_deliverables(target, filters) d),
+      select r from (
+        select private.deliverable_row(d) as item, gates ->> d.milestone_id::text as milestone, v.votes
+        from private.filtered_deliverables(target, filters) d, private.votes_on('deliverable', d.id) v) r),
     'people', private.address_book(target)));
 end $$;

@@ -1,6 +1,3 @@
-create function private.deliverable_row(d public.deliverables) returns jsonb
-language sql stable return to_jsonb(d) - '{program_id, folded_title}'::text[];
-
 -- A WholeGate, as domain/record.ts describes it, with the gate's records.
 create function private.whole_gate(gate public.milestones) returns json
 language plpgsql stable set search_path = '' as $$
@@ -26,10 +23,10 @@ begin
       select json_build_object('item', e.item, 'approvals', array(
         select private.approval_row(a) from public.approvals a where a.item_id = e.id and a.item_type = e.kind order by approver_id))
       from (
-        select id, 'deliverable' as kind, private.deliverable_row(d) as item
+        select id, 'deliverable' as kind, to_json(private.deliverable_row(d)) as item
         from public.deliverables d where id = any (array(select deliverable_id from unnest(links)))
         union all
-        select id, 'decision', to_jsonb(d) - '{program_id, created_at, folded_title}'::text[]
+        select id, 'decision', to_json(to_jsonb(d) - '{program_id, created_at, folded_title}'::text[])
         from public.decisions d where id = any (array(select decision_id from unnest(links)))) e),
     'follow_ups', array(
       select r from (

@@ -58,11 +58,11 @@ begin
         where a.milestone_id = gate.id order by a.position) r),
     -- In the order in which they were made, which tells the repeats of a title apart.
     'deliverables', array(
-      select private.deliverable_row(d) || jsonb_build_object(
-        'approvals', array(select private.approval_row(a) from public.approvals a where a.deliverable_id = d.id),
-        'by_hand', coalesce(by_hand -> d.id::text, '[]'))
-      from public.deliverables d where kind = 'plan' and d.program_id = program
-      order by (select l.id from public.change_logs l where l.history_id = d.id order by l.save_no, l.id desc limit 1), d.id),
+      select r from (
+        select (private.deliverable_row(d)).*, coalesce(by_hand -> d.id::text, '[]') as by_hand,
+          array(select private.approval_row(a) from public.approvals a where a.deliverable_id = d.id) as approvals
+        from public.deliverables d where kind = 'plan' and d.program_id = program
+        order by (select l.id from public.change_logs l where l.history_id = d.id order by l.save_no, l.id desc limit 1), d.id) r),
     'sources', array(
       select s from (
         select g.id, g.name, p.name as program_name, (select count(*) from public.assertions where milestone_id = g.id) as size
