@@ -197,6 +197,20 @@ test('F8: 35 assignments are one row and one push, which shrinks as they are ans
   expect(await unread(who.rater)).toMatchObject([{ count: 1, item_id: extra, title: 'One more' }]);
 });
 
+test('a hand-over takes the seats of each gate out of the giver’s notifications alone', async () => {
+  const team = await newProgram();
+  const [giver, keeper] = await Promise.all([team.join('giver'), team.join('keeper')]);
+  for (const target of [team.gate, await team.milestone()]) {
+    await Promise.all(times(2, () => team.assertion({ assignee_ids: [giver.seat, keeper.seat] }, target)));
+    await team.lead.run({ type: 'milestone.remind', target, member_ids: [giver.seat] });
+  }
+  expect(await unread(giver)).toHaveLength(4);
+  const terms = { receiver_id: team.lead.seat, milestone_id: null, with_objections: false };
+  await team.lead.run({ type: 'member.hand_over', target: giver.seat, ...terms });
+  expect(await unread(giver)).toEqual([]);
+  expect(await unread(keeper)).toMatchObject(times(2, () => ({ kind: 'assignment', count: 2 })));
+});
+
 test('F8: a rating that is flipped 20 times leaves one row, and none that says the Ready gate is not', async () => {
   const assertion = await program.assertion({ assignee_ids: [who.rater.seat] }, await program.milestone());
   await forgetAll();
