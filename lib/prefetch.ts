@@ -1,77 +1,83 @@
-import { groupBy } from '@domain/lists';
-import { cacheKey, type Reader } from './reader';
-import { detailTypeOf, MY_LISTS, type WorkRow } from './reads/work';
-import { type Cache, CACHE_BUDGET_BYTES } from './storage/cache';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { allNeeded, hasNoGaps, LIST_KEYS } from './offline/myWork';
+import { createRound, FRESH_FOR_MS } from './offline/round';
+import type { Ports } from './ports';
+import type { Reader } from './reader';
+import type { Cache } from './storage/cache';
 
 // The open screen gets the network first.
 const START_DELAY_MS = 2_000;
-const FRESH_FOR_MS = 10 * 60_000;
-// The other half is for screens that people open themselves.
-const BUDGET_BYTES = CACHE_BUDGET_BYTES / 2;
-// More rows than this could not fit in the budget.
-const MAX_ROWS_PER_LIST = 400;
 
-/** Keeps My Work and the details behind it on disk, soonest first. */
-export function startPrefetching(reader: Reader, cache: Cache): { soon(): void; stop(): void } {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let round = 0;
-  // The rows, each with its version, whose details were fetched since the app started.
-  const fetched = new Set<string>();
+/** How much of My Work is on the device. With `some` the rest is still to come, and with `full` it has no room. */
+export type Keeping = 'checking' | 'all' | 'some' | 'full';
 
-  async function myRows(): Promise<WorkRow[]> {
-    const work = await reader.preload('my_work', {});
-    const all: WorkRow[] = [];
-    for (const list of MY_LISTS) {
-      const rows = [...(work?.[list].rows ?? [])];
-      for (let after = work?.[list].next; after && rows.length < MAX_ROWS_PER_LIST;) {
-        const page = await reader.preload('my_list', { list, after });
-        rows.push(...(page?.rows ?? []));
-        after = page?.next;
-      }
-      all.push(...rows);
-    }
-    return all.sort((a, b) => (a.date ?? '9').localeCompare(b.date ?? '9'));
+export type Prefetching = { keeping: StoreApi<Keeping>; soon(): void; stop(): void };
+
+/** Keeps My Work, the screens behind it and their evidence on disk, soonest first. */
+export function startPrefetching(reader: Reader, cache: Cache, clock: Ports['clock']): Prefetching {
+  const { shelf } = reader;
+  const keeping = createStore<Keeping>(() => 'checking');
+  let phase: 'idle' | 'listing' | 'fetching' = 'idle';
+  let stopped = false;
+  let isOutdated = false;
+  let failures = 0;
+  let cancel = (): void => {};
+  const fetchWhatIsDue = createRound(reader, cache, () => stopped);
+
+  async function hasAll(): Promise<boolean> {
+    const keys = [...LIST_KEYS.filter(cache.get), ...allNeeded(shelf).map(({ key }) => key)];
+    return hasNoGaps(shelf) && (await Promise.all(keys.map(cache.isOnDisk))).every(Boolean);
   }
 
-  async function prefetch(thisRound: number): Promise<void> {
-    const rows = await myRows();
-    const favoured = new Set([cacheKey('my_work', {}), cacheKey('programs', {})]);
-    cache.favour(favoured);
-    let bytes = 0;
-    for (const [target, group] of groupBy(rows, (row) => row.item_id)) {
-      if (!group[0] || round !== thisRound || bytes > BUDGET_BYTES) return;
-      const name = detailTypeOf(group[0]);
-      const key = cacheKey(name, { target });
-      const versions = group.map((row) => `${row.id} ${row.version}`);
-      const isFresh = Date.now() - (cache.get(key)?.at ?? 0) < FRESH_FOR_MS;
-      favoured.add(key);
-      if (!isFresh || versions.some((version) => !fetched.has(version))) await reader.preload(name, { target });
-      for (const version of versions) fetched.add(version);
-      bytes += cache.get(key)?.bytes ?? 0;
-    }
+  async function fetchAll(): Promise<boolean> {
+    phase = 'listing';
+    await reader.preload('my_work', {});
+    phase = 'fetching';
+    return fetchWhatIsDue();
+  }
+
+  async function round(): Promise<void> {
+    isOutdated = false;
+    const succeeded = await fetchAll().catch(() => false);
+    keeping.setState((await hasAll()) ? 'all' : succeeded && !isOutdated ? 'full' : 'some');
+    failures = succeeded ? 0 : failures + 1;
+    phase = 'idle';
+    const pause = succeeded ? FRESH_FOR_MS : Math.min(START_DELAY_MS * 2 ** failures, FRESH_FOR_MS);
+    startIn(isOutdated ? START_DELAY_MS : pause);
   }
 
   function startIn(delay: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => {
-      startIn(FRESH_FOR_MS);
-      // A failure ends the round. Reconnecting starts the next.
-      prefetch(++round).catch(() => {});
-    }, delay);
+    cancel();
+    if (!stopped) cancel = clock.after(delay, () => void round());
   }
 
-  const soon = (): void => startIn(START_DELAY_MS);
-  const unsubscribe = reader.account.subscribe((now, before) => {
-    if (now && before && now.work_count > before.work_count) soon();
-  });
+  function soon(): void {
+    // Asking again does not put off a round that is about to start.
+    if (phase === 'idle' && !isOutdated) startIn(START_DELAY_MS);
+    isOutdated = true;
+  }
+
+  async function onNews(): Promise<void> {
+    if (phase !== 'listing') soon();
+    if (keeping.getState() === 'all' && !(await hasAll())) keeping.setState('some');
+  }
+
+  const stops = [
+    reader.account.subscribe((now, before) => {
+      if (phase !== 'listing' && now?.work_count !== before?.work_count) soon();
+    }),
+    // One change may rewrite several entries, so they are looked at once it is done.
+    ...LIST_KEYS.map((key) => cache.watch(key, () => queueMicrotask(() => void onNews()))),
+  ];
   soon();
 
   return {
+    keeping,
     soon,
     stop() {
-      round += 1;
-      clearTimeout(timer);
-      unsubscribe();
+      stopped = true;
+      cancel();
+      stops.forEach((stop) => stop());
     },
   };
 }

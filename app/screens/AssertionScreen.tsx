@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { Id } from '@domain/model';
 import { mayRate } from '@domain/seats';
 import { FamilyList, FrontCard } from '@/components/assertion/Assessments';
+import { Discussion } from '@/components/assertion/Discussion';
 import { Evidence } from '@/components/assertion/Evidence';
 import { SaveBar } from '@/components/assertion/SaveBar';
 import { Statement } from '@/components/assertion/Statement';
@@ -10,8 +11,6 @@ import { IconButton } from '@/components/common/IconButton';
 import { AssertionEditor, NewAssertion } from '@/components/editors/AssertionEditor';
 import { FollowUpHost } from '@/components/editors/FollowUpHost';
 import { Body } from '@/components/shared/Body';
-import { Comments } from '@/components/shared/Comments';
-import { History } from '@/components/shared/history/History';
 import { ProgramStrip } from '@/components/shared/ProgramStrip';
 import { Screen } from '@/components/shared/Screen';
 import { SetAsideList } from '@/components/shared/SetAsideList';
@@ -19,9 +18,9 @@ import { StrandedDrafts } from '@/components/shared/sync/DraftList';
 import { Unloaded } from '@/components/shared/Unloaded';
 import { ratingDraftKey, useMyRatings } from '@/hooks/useMyRatings';
 import { type Read, useRead } from '@/hooks/useRead';
-import { type AssertionRead, awaited, firstInFront, gateSeats, mySeat } from '@/lib/reads/assertion';
-import { aboutItem, isLead } from '@/lib/reads/parts';
-import { type AssertionRow, isFrozen, rescored } from '@/lib/reads/seats';
+import { type AssertionRead, awaited, firstInFront, mySeat } from '@/lib/reads/assertion';
+import { isLead } from '@/lib/reads/parts';
+import { type AssertionRow, isFrozen } from '@/lib/reads/seats';
 import type { ScreenProps } from './props';
 
 type Props = ScreenProps<'Assertion'> & { read: Read<AssertionRead>; data: AssertionRead; top: AssertionRow };
@@ -37,7 +36,7 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
   const ratings = useMyRatings(data, front);
   const edited = assertions.find(({ id }) => id === editing);
   const frozen = isFrozen(data);
-  const waiting = frozen ? 0 : awaited(data).length;
+  const waiting = frozen ? 0 : awaited(data).length + data.ahead.beyond;
   const editor = (id: Id | 'new'): (() => void) | undefined =>
     isLead(program) && !frozen ? (): void => setEditing(id) : undefined;
   const editTop = editor(top.id);
@@ -56,7 +55,7 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
       parent={{ name: 'Milestone', params: { id: milestone.id } }}
       actions={editTop && <IconButton label="Edit assertion" icon="pencil" onPress={editTop} />}
     >
-      <ProgramStrip program={program} milestone={rescored(milestone, gateSeats(data))} />
+      <ProgramStrip program={program} milestone={milestone} />
       <Body read={read} subject={front?.id} wide>
         <Columns
           main={
@@ -84,17 +83,7 @@ function Family({ route, navigation, read, data, top }: Props): ReactNode {
               <SetAsideList answers={data.set_aside} />
             </>
           }
-          side={
-            <>
-              <Comments
-                program={program}
-                type="assertion"
-                about={aboutItem(data, top.id, top.statement)}
-                comments={data.comments}
-              />
-              <History kind="assertion" id={top.id} title={top.statement} first={data.history} />
-            </>
-          }
+          side={<Discussion data={data} top={top} isLoading={!read.error} />}
         />
       </Body>
       {!frozen && <SaveBar data={data} ratings={ratings} front={front} onFront={bringToFront} />}

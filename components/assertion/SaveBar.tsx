@@ -38,7 +38,9 @@ export function SaveBar({ data, ratings, front, onFront }: Props): ReactNode {
   async function saveAndMove(): Promise<void> {
     if (!(await ratings.save())) return;
     if (next) return next.id === data.top_id ? onFront(next.focus) : go.replace('Assertion', next);
-    toast('That was your last one for this gate');
+    toast(
+      data.ahead.beyond > 0 ? 'More of this gate waits for you in My Work' : 'That was your last one for this gate',
+    );
     leave(go, { name: 'Milestone', params: { id: data.milestone.id } });
   }
 

@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
-import { basisChangeSchema, type Id, RATINGS } from '@domain/model';
-import type { PooledSeats } from '@domain/readiness';
+import { basisChangeSchema, type Id } from '@domain/model';
 import { awaitsAnswer } from '@domain/seats';
 import { commentsSchema, withComment } from './comments';
-import { type Overlay, withoutDeleted } from './overlay';
-import { overlaySeating, seatingSchema, seatOf, type SeatRow } from './seats';
+import { type Change, type Overlay, withoutDeleted } from './overlay';
+import { type Ahead, aheadSchema } from './parts';
+import { overlaySeating, type Seating, seatingSchema, seatOf, type SeatRow } from './seats';
 import {
   decisionSummarySchema,
   deliverableSummarySchema,
@@ -12,64 +12,65 @@ import {
   overlayDeliverableSummary,
 } from './summaries';
 
-/** A top-level assertion of the gate: where under it the viewer holds a seat, and everyone else's ratings. */
-const poolSchema = z.object({ id: z.string(), held: z.array(z.string()), others: z.array(z.enum(RATINGS).nullable()) });
-
-/**
- * `assertions` is one top-level assertion with its sub-assertions. `seats` has all of theirs, and the viewer's own
- * elsewhere in the gate. With `pools`, that is enough to move the gate's score without the server.
- */
+/** `assertions` is one top-level assertion with its sub-assertions. */
 export const assertionReadSchema = seatingSchema.extend({
   top_id: z.string(),
-  pools: z.array(poolSchema),
-  /** The basis revision of each assertion that has changed since the viewer rated it. */
-  moved_on: z.record(z.number()).default({}),
+  ahead: aheadSchema,
   basis_changes: z.array(basisChangeSchema).default([]),
   deliverables: z.array(deliverableSummarySchema.required({ baseline_date: true })),
   decisions: z.array(decisionSummarySchema),
   comments: commentsSchema,
+  /** The parts that are not known, when this was worked out from a read of the whole gate. */
+  lacks: z.array(z.enum(['comments', 'history'])).optional(),
 });
 
 export type AssertionRead = z.output<typeof assertionReadSchema>;
 
 export const mySeat = (data: AssertionRead, id: Id): SeatRow | undefined => seatOf(data, id, data.program.me.id);
 
-export const gateSeats = ({ pools, seats, assertions, top_id }: AssertionRead): PooledSeats =>
-  pools.map(({ id, held, others }) => {
-    const inSeats = id === top_id ? assertions.map((assertion) => assertion.id) : held;
-    return [...others, ...seats.filter((seat) => inSeats.includes(seat.assertion_id)).map((seat) => seat.value)];
+/** Those of a read's assertions that wait for the viewer to answer or to confirm. */
+export function awaitedAmong({ assertions, seats, program }: Seating): Ahead['rows'] {
+  const mine = new Map(
+    seats.filter((seat) => seat.membership_id === program.me.id).map((seat) => [seat.assertion_id, seat]),
+  );
+  return assertions.flatMap((assertion) => {
+    const { id, parent_assertion_id } = assertion;
+    const seat = mine.get(id);
+    return seat && awaitsAnswer(seat, assertion) ? { id: parent_assertion_id ?? id, focus: id } : [];
   });
-
-/** The assertions of this gate that wait for the viewer to answer or to confirm, in the gate's order. */
-export function awaited({ pools, seats, program, assertions, moved_on }: AssertionRead): { id: Id; focus: Id }[] {
-  const waits = (seat: SeatRow): boolean =>
-    seat.membership_id === program.me.id &&
-    awaitsAnswer(
-      seat,
-      assertions.find(({ id }) => id === seat.assertion_id) ?? { basis_revision: moved_on[seat.assertion_id] ?? 0 },
-    );
-  const open = new Set(seats.filter(waits).map((seat) => seat.assertion_id));
-  return pools.flatMap(({ id, held }) => held.filter((focus) => open.has(focus)).map((focus) => ({ id, focus })));
 }
+
+/** What waits for the viewer in this family, then next in its gate. `ahead.beyond` counts what follows those. */
+export const awaited = (data: AssertionRead): Ahead['rows'] => [...awaitedAmong(data), ...data.ahead.rows];
 
 /** What the screen opens on: the sub-assertion asked for, the first that waits for the viewer, or a parent with seats. */
 export const firstInFront = (data: AssertionRead, asked: Id): Id | undefined =>
   asked === data.top_id
-    ? (awaited(data).find(({ id }) => id === asked)?.focus ??
-      data.seats.find((seat) => seat.assertion_id === asked)?.assertion_id)
+    ? (awaitedAmong(data)[0]?.focus ?? data.seats.find((seat) => seat.assertion_id === asked)?.assertion_id)
     : asked;
 
-export const overlayAssertion: Overlay<AssertionRead> = (data, change) => {
-  const { work, about } = change;
-  return {
-    ...overlaySeating(data, change),
-    pools: withoutDeleted(data.pools, change).map((pool) =>
-      work.type === 'assertion.rate' && pool.id === about?.item_id && !pool.held.includes(work.target)
-        ? { ...pool, held: [...pool.held, work.target] }
-        : pool,
-    ),
-    deliverables: withoutDeleted(data.deliverables, change).map((row) => overlayDeliverableSummary(row, change)),
-    decisions: withoutDeleted(data.decisions, change).map((row) => overlayDecisionSummary(row, change)),
-    comments: withComment(data.comments, data.top_id, change),
-  };
-};
+export const overlayEvidence = <Data extends Pick<AssertionRead, 'deliverables' | 'decisions'>>(
+  data: Data,
+  change: Change,
+): Data => ({
+  ...data,
+  deliverables: withoutDeleted(data.deliverables, change).map((row) => overlayDeliverableSummary(row, change)),
+  decisions: withoutDeleted(data.decisions, change).map((row) => overlayDecisionSummary(row, change)),
+});
+
+function aheadAfter({ ahead, milestone, top_id }: AssertionRead, { work, about, standings }: Change): Ahead {
+  const isSettled = ({ id, focus }: Ahead['rows'][number]): boolean =>
+    (work.type === 'assertion.rate' && work.target === focus) ||
+    (work.type === 'assertion.delete' && [id, focus].includes(work.target));
+  const rows = ahead.rows.filter((row) => !isSettled(row));
+  // Ratings use up the few rows that a reply names, so the newest copy of the gate supplies the next.
+  const copies = ahead.beyond > 0 && about?.milestone_id === milestone.id ? [...(standings?.() ?? [])] : [];
+  const refilled = copies.sort((a, b) => b.revision - a.revision)[0]?.aheadOf(top_id);
+  return refilled && refilled.rows.length >= rows.length ? refilled : { ...ahead, rows };
+}
+
+export const overlayAssertion: Overlay<AssertionRead> = (data, change) => ({
+  ...overlayEvidence(overlaySeating(data, change), change),
+  ahead: aheadAfter(data, change),
+  comments: withComment(data.comments, data.top_id, change),
+});

@@ -9,10 +9,12 @@ import { commentsSchema } from './comments';
 import { decisionReadSchema, overlayDecision } from './decision';
 import { deliverableReadSchema, overlayDeliverable } from './deliverable';
 import { deliverablesSchema, overlayDeliverables } from './deliverables';
+import { detailsSchema } from './details';
 import { historySchema } from './history';
 import { importReadSchema } from './import';
 import { holdingsSchema, membersSchema, overlayMembers } from './members';
 import { gateRecordSchema, milestoneReadSchema, overlayMilestone } from './milestone';
+import { myGateSchema, overlayMyGate } from './myGate';
 import { notificationsSchema } from './notifications';
 import type { Change, Overlay } from './overlay';
 import { overlayOverview, overviewSchema } from './overview';
@@ -54,10 +56,12 @@ const CATALOG = {
   worklist: taking<Target & { list: ProgramList } & Paged>()(worklistSchema, overlayWorkPage),
   deliverables: taking<Target & { filters: DeliverableFilters } & Paged>()(deliverablesSchema, overlayDeliverables),
   milestone: taking<Target>()(milestoneReadSchema, overlayMilestone),
+  my_gate: taking<Target>()(myGateSchema, overlayMyGate),
   gate_record: taking<Target & Paged>()(gateRecordSchema),
   assertion: taking<Target>()(assertionReadSchema, overlayAssertion),
   deliverable: taking<Target>()(deliverableReadSchema, overlayDeliverable),
   decision: taking<Target>()(decisionReadSchema, overlayDecision),
+  details: taking<Target & Record<ApprovableType, Id[]>>()(detailsSchema),
   comments: taking<Target & { kind: SeatedType } & Paged>()(commentsSchema),
   history: taking<Target & { kind: DetailType } & Paged>()(historySchema),
   import: taking<Target & { kind: ImportKind }>()(importReadSchema),

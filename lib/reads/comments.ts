@@ -13,6 +13,8 @@ export const commentsSchema = z.object({
 
 export type CommentsPage = z.output<typeof commentsSchema>;
 
+export const NO_COMMENTS: CommentsPage = { rows: [], total: 0, people: {}, next: null };
+
 export function withComment(page: CommentsPage, parentId: Id, change: Change): CommentsPage {
   const { work } = change;
   if (work.type !== 'comment.add' || work.target !== parentId || page.rows.some(({ id }) => id === work.id))

@@ -8,7 +8,7 @@ export const deliverablesSchema = z.object({
   ...PAGE,
   program: programFrameSchema,
   milestones: choicesSchema.shape.milestones.default([]),
-  rows: z.array(deliverableSummarySchema),
+  rows: z.array(deliverableSummarySchema.extend({ milestone_id: z.string().nullish() })),
 });
 
 export const overlayDeliverables: Overlay<z.output<typeof deliverablesSchema>> = (data, change) => {

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { ITEM_TYPES } from '@domain/model';
-import { SLICE } from './parts';
+import { SLICE, type Slice } from './parts';
 
 const optionalText = z.string().nullable().default(null);
 
@@ -40,10 +40,10 @@ const saveSchema = z.object({
   more: z.number().default(0),
 });
 
+export const NO_HISTORY: Slice<never> = { rows: [], people: {}, next: null };
+
 /** Newest first. */
-export const historySchema = z
-  .object({ ...SLICE, rows: z.array(saveSchema) })
-  .default({ rows: [], people: {}, next: null });
+export const historySchema = z.object({ ...SLICE, rows: z.array(saveSchema) }).default(NO_HISTORY);
 
 export type LoggedChange = z.output<typeof loggedChangeSchema>;
 export type Save = z.output<typeof saveSchema>;

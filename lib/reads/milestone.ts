@@ -2,21 +2,13 @@ import { z } from 'zod/v3';
 import { changedSinceRated } from '@domain/basis';
 import { isFinished } from '@domain/deliverable';
 import { familiesOf, type Family, isOpen, pooledSeats } from '@domain/gate';
-import { type Assertion, type Id, trendSchema } from '@domain/model';
+import { type Assertion, trendSchema } from '@domain/model';
 import { recordDetailsSchema, recordedAssertionSchema, recordSummarySchema } from '@domain/record';
 import type { Routes } from '@/constants/routes';
 import { type Overlay, withoutDeleted } from './overlay';
-import { packedSeatsSchema, unpacked } from './packedSeats';
+import { overlayPacked, packedSeatsSchema, seatsOn } from './packedSeats';
 import { canManage, programFrameSchema } from './parts';
-import {
-  addressOf,
-  type AssertionRow,
-  overlaySeating,
-  rescored,
-  type Seating,
-  seatingSchema,
-  type SeatRow,
-} from './seats';
+import { addressOf, type AssertionRow, rescored, type Seating, seatingSchema, type SeatRow } from './seats';
 import {
   decisionSummarySchema,
   deliverableSummarySchema,
@@ -76,27 +68,19 @@ export const addressIn = ({ seats }: Gate, assertion: Assertion): Routes['Assert
   ...(seats.some((seat) => seat.assertion_id === assertion.id) && { focus: assertion.id }),
 });
 
-function withSeatsAsRows(data: MilestoneRead, assertion: Id): MilestoneRead {
-  const { packed, seats } = data;
-  if (!packed) return data;
-  const rest = { ...packed, seats: { ...packed.seats, [assertion]: [] } };
-  return { ...data, seats: [...seats, ...unpacked(packed, assertion)], packed: rest };
-}
-
 export const overlayMilestone: Overlay<MilestoneRead> = (data, change) => {
-  const { work } = change;
   const rows = withoutDeleted(data.due.rows, change).map((row) =>
     row.kind === 'deliverable' ? overlayDeliverableSummary(row, change) : overlayDecisionSummary(row, change),
   );
   return {
-    ...overlaySeating(work.type === 'assertion.update' ? withSeatsAsRows(data, work.target) : data, change),
+    ...overlayPacked(data, change),
     due: { ...data.due, rows },
   };
 };
 
 export function gateOf(data: MilestoneRead): Gate {
-  const { packed, assertions } = data;
-  const seats = packed ? data.seats.concat(...assertions.map(({ id }) => unpacked(packed, id))) : data.seats;
+  const { assertions } = data;
+  const seats = seatsOn(data, assertions);
   const families = familiesOf(assertions, seats);
   const placed: PlacedSeat[] = [];
   for (const { top, subs } of families)

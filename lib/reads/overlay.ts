@@ -1,12 +1,25 @@
 // The pieces from which the viewer's own work is laid over a read, before the server's next reply shows it.
 import type { Command, Intent } from '@domain/commands';
+import { isOpen } from '@domain/gate';
 import type { Id, Timestamp } from '@domain/model';
-import { scoredState } from '@domain/readiness';
+import { type Score, scoredState } from '@domain/readiness';
 import type { About, NewComment } from '../outbox/entry';
-import type { MilestoneRow, Page, Queueable } from './parts';
+import type { Ahead, MilestoneRow, Page, Queueable } from './parts';
 
-/** `version` is the one that the work produced, or null while it is queued. `by` is a verdict's approver. */
-export type Change = { work: Command | NewComment; at: number; version: number | null; about?: About; by?: Id };
+/** A gate as one of the device's copies has it, with the viewer's work in it. `revision` is the copy's. */
+export type Standing = { revision: number; score: Score; aheadOf(top: Id): Ahead };
+
+export type Change = {
+  work: Command | NewComment;
+  at: number;
+  /** The one that the work produced, or null while it is queued. */
+  version: number | null;
+  about?: About;
+  /** A verdict's approver. */
+  by?: Id;
+  /** Where the work leaves its gate, for reads that do not hold the gate's seats. The Milestone's comes first. */
+  standings?(): Standing[];
+};
 
 export type Overlay<Data> = (data: Data, change: Change) => Data;
 
@@ -40,9 +53,15 @@ export const withRows = <Data extends Page<unknown>>(page: Data, rows: Data['row
   total: page.total - page.rows.length + rows.length,
 });
 
+/** A row that is newer than every copy of its gate keeps the server's score, which may hold an objection that they lack. */
+export function withScore(row: MilestoneRow, { about, standings }: Change): MilestoneRow {
+  if (!standings || about?.milestone_id !== row.id || !isOpen(row)) return row;
+  return { ...row, ...standings().find(({ revision }) => revision >= row.seats_revision)?.score };
+}
+
 export function overlayMilestoneRow(row: MilestoneRow, change: Change): MilestoneRow {
   const { work, version } = change;
-  if (work.type !== 'milestone.pass' && work.type !== 'milestone.reopen') return edited(row, change);
+  if (work.type !== 'milestone.pass' && work.type !== 'milestone.reopen') return withScore(edited(row, change), change);
   if (work.target !== row.id || version === null || version <= row.version) return row;
   return { ...row, state: work.type === 'milestone.pass' ? 'Passed' : scoredState(row) };
 }

@@ -24,6 +24,13 @@ export const milestoneRowSchema = milestoneSchema.extend({ open_conditions: z.nu
 export const SLICE = { people: peopleSchema, next: z.string().nullable() };
 export const PAGE = { ...SLICE, total: z.number() };
 
+/** The next seats that wait for the viewer, going round a gate from one family. `beyond` counts the rest. */
+export const aheadSchema = z.object({
+  rows: z.array(z.object({ id: z.string(), focus: z.string() })),
+  beyond: z.number(),
+});
+
+export type Ahead = z.output<typeof aheadSchema>;
 export type ProgramFrame = z.output<typeof programFrameSchema>;
 export type MilestoneRow = z.output<typeof milestoneRowSchema>;
 export type Slice<Row> = { rows: Row[]; people: People; next: string | null };

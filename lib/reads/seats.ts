@@ -16,7 +16,7 @@ import { type PooledSeats, scoreOf } from '@domain/readiness';
 import { unratedSeat } from '@domain/seats';
 import type { Routes } from '@/constants/routes';
 import { historySchema } from './history';
-import { type Change, edited, edits, overlayMilestoneRow, timeOf } from './overlay';
+import { type Change, edited, edits, overlayMilestoneRow, timeOf, withScore } from './overlay';
 import { type MilestoneRow, milestoneRowSchema, programFrameSchema, QUEUEABLE } from './parts';
 import { deliverableSummarySchema, overlayDeliverableSummary } from './summaries';
 
@@ -31,7 +31,7 @@ export const seatingSchema = z.object({
   history: historySchema,
 });
 
-export type Seating = z.output<typeof seatingSchema>;
+export type Seating = Omit<z.output<typeof seatingSchema>, 'set_aside' | 'history'>;
 export type SeatRow = Seating['seats'][number];
 export type AssertionRow = Seating['assertions'][number];
 export type FollowUpRow = Seating['follow_ups'][number];
@@ -112,7 +112,8 @@ function withoutFamily({ assertions, seats }: Seating, top: Id): Partial<Seating
   };
 }
 
-export function overlaySeating<Data extends Seating>(data: Data, change: Change): Data {
+export function overlaySeating<Data extends Seating>(given: Data, change: Change): Data {
+  const data = { ...given, milestone: withScore(given.milestone, change) };
   const { work, about } = change;
   // Queued work on a Passed gate is going to be refused, and must not move its frozen score meanwhile.
   if (isOpen(data.milestone)) {

@@ -53,6 +53,7 @@ const workRowSchema = z.discriminatedUnion('kind', [
   anyRow.extend({
     kind: z.literal('assertion'),
     status: z.null(),
+    milestone_id: optionalText,
     /** The statement above a sub-assertion. */
     section: optionalText,
     /** The viewer's rating, in their own lists. */
@@ -67,7 +68,7 @@ const workRowSchema = z.discriminatedUnion('kind', [
 /** What waits for the viewer, and so counts. */
 export const MY_LISTS = ['commitments', 'assessments', 'approvals'] as const;
 /** `raised` has the viewer's own open objections and concerns, which wait for others. */
-const ALL_MY_LISTS = [...MY_LISTS, 'raised'] as const;
+export const ALL_MY_LISTS = [...MY_LISTS, 'raised'] as const;
 
 const workPageSchema = z.object({ ...PAGE, rows: z.array(workRowSchema) });
 

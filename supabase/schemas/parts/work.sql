@@ -57,6 +57,7 @@ begin
               'chosen_option', chosen_option, 'decision_date', decision_date, 'votes', (select votes from private.votes_on(kind, id)))
             from public.decisions where id = r.id)
           when 'assertion' then jsonb_build_object(
+            'milestone_id', r.gate,
             'section', (select statement from public.assertions where id = nullif(r.item_id, r.id)),
             'answer', (
               select jsonb_build_object('value', value, 'asked_again', asked_again,

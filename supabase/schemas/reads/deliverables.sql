@@ -55,7 +55,7 @@ begin
     select json_build_object(
       'program', frame,
       'milestones', private.milestone_choices(target),
-      'rows', array(select private.deliverable_summary(d) from unnest(items) d),
+      'rows', array(select private.deliverable_summary(d) || jsonb_build_object('milestone_id', d.milestone_id) from unnest(items) d),
       'total', total,
       'people', private.people(array(select owner_id from unnest(items))),
       'next', next_key)

@@ -51,8 +51,8 @@ begin
     from public.memberships where id = any (members));
 end $$;
 
--- Everyone's seats but one member's, as lib/reads/packedSeats.ts describes them.
-create function private.packed_seats(gate uuid, members uuid[], but uuid) returns json
+-- Everyone's seats but one member's, in a gate or on some of its assertions, as lib/reads/packedSeats.ts describes them.
+create function private.packed_seats(gate uuid, members uuid[], but uuid, assertions uuid[] default null) returns json
 language plpgsql stable set search_path = '' as $$
 declare
   places constant jsonb := (select jsonb_object_agg(member, place - 1) from unnest(members) with ordinality m (member, place));
@@ -62,7 +62,9 @@ begin
       select assertion_id, to_json(array_agg(array[
         places -> membership_id::text, to_jsonb(value), to_jsonb(comment), to_jsonb(basis_revision), to_jsonb(asked_again), to_jsonb(version)]
         order by membership_id)) as seats
-      from public.assessments where milestone_id = gate and membership_id <> but group by assertion_id) packed));
+      from public.assessments where milestone_id = gate and membership_id <> but
+        and (assertions is null or assertion_id in (select unnest(assertions)))
+      group by assertion_id) packed));
 end $$;
 
 create function public.read_milestone(target uuid) returns json
