@@ -2,8 +2,9 @@ import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/rea
 import { useMemo, useSyncExternalStore } from 'react';
 import type { Id } from '@domain/model';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { withStandings } from '@/lib/offline/gates';
+import type { Loaded } from '@/lib/offline/shelf';
 import { queuedChanges } from '@/lib/outbox/queue';
-import type { Loaded } from '@/lib/reader';
 import { overlaid, type ReadArgs, type ReadData, type ReadName } from '@/lib/reads/catalog';
 import { useIsShown } from './useIsShown';
 
@@ -71,8 +72,11 @@ export function useRead<Name extends ReadName>(
 
   const loaded = enabled ? query.data?.pages : undefined;
   const pages = useMemo(
-    () => (loaded ?? []).flatMap((page) => (page ? [overlaid(name, page, queuedChanges(waiting))] : [])),
-    [name, loaded, waiting],
+    () =>
+      (loaded ?? []).flatMap((page) =>
+        page ? [overlaid(name, page, withStandings(reader.shelf, queuedChanges(waiting)))] : [],
+      ),
+    [name, loaded, waiting, reader],
   );
 
   return {

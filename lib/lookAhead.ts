@@ -1,5 +1,6 @@
+import { cacheKey } from './offline/shelf';
 import type { Ports } from './ports';
-import { cacheKey, type Reader } from './reader';
+import type { Reader } from './reader';
 import type { ReadKey } from './reads/catalog';
 import type { Cache } from './storage/cache';
 

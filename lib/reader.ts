@@ -4,6 +4,9 @@ import { id as idRule } from '@domain/fields';
 import type { Id } from '@domain/model';
 import type { Api } from './api';
 import { failedWith } from './failure';
+import { withStandings } from './offline/gates';
+import { repliesOn } from './offline/replies';
+import { type Loaded, type Shelf, shelfOf } from './offline/shelf';
 import { overlaid, type ReadArgs, type ReadData, type ReadName, READS } from './reads/catalog';
 import { type Account, accountSchema, type Envelope } from './reads/envelope';
 import type { Change } from './reads/overlay';
@@ -11,11 +14,9 @@ import type { ProgramFrame } from './reads/parts';
 import { MY_LISTS } from './reads/work';
 import type { Cache } from './storage/cache';
 
-/** Null when the item is gone or out of the viewer's reach. */
-export type Loaded<Name extends ReadName> = ReadData[Name] | null;
-
 export interface Reader {
   queries: QueryClient;
+  shelf: Shelf;
   /** Undefined until the first read on this device. */
   account: StoreApi<Account | undefined>;
   /** Asks the server, and keeps the reply on disk. */
@@ -28,8 +29,6 @@ export interface Reader {
   /** Reloads what is on screen, after a write. */
   refresh(): Promise<void>;
 }
-
-export const cacheKey = <Name extends ReadName>(name: Name, args: ReadArgs[Name]): string => hashKey([name, args]);
 
 type Key = [ReadName, ReadArgs[ReadName]];
 
@@ -44,6 +43,8 @@ export function createReader(
   const retry = (failures: number, error: Error): boolean => failures < 1 && failedWith(error, 'signed-out');
   const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry, retryDelay: 0 } } });
   const account = createStore<Account | undefined>(() => cache.read(ACCOUNT_KEY, accountSchema) ?? undefined);
+  const shelf = shelfOf(cache);
+  const replies = repliesOn(shelf);
   let writes = 0;
 
   async function load<Name extends ReadName>(name: Name, args: ReadArgs[Name]): Promise<Loaded<Name>> {
@@ -63,20 +64,11 @@ export function createReader(
       queries.removeQueries({ type: 'inactive' });
       void queries.invalidateQueries(undefined, { cancelRefetch: false });
     }
-    if (name !== 'import') void cache.put(cacheKey(name, args), { at, programs, json: JSON.stringify(data) });
+    replies.keep(name, args, data, { at, programs });
     keepAccount(envelope.account);
     onPrograms(program_ids);
     envelope.stale_milestone_ids.forEach(onStaleScore);
     return data;
-  }
-
-  function cached<Name extends ReadName>(
-    name: Name,
-    args: ReadArgs[Name],
-  ): { data: Loaded<Name>; at: number } | undefined {
-    const key = cacheKey(name, args);
-    const data = cache.read(key, READS[name].schema);
-    return data === undefined ? undefined : { data, at: cache.get(key)?.at ?? 0 };
   }
 
   function keepAccount(next: Account): void {
@@ -85,7 +77,7 @@ export function createReader(
   }
 
   function myWorkCount(): number {
-    const work = cached('my_work', {})?.data;
+    const work = shelf.get('my_work', {})?.data;
     return MY_LISTS.reduce((sum, list) => sum + (work?.[list].total ?? 0), 0);
   }
 
@@ -94,11 +86,12 @@ export function createReader(
     writes += 1;
     if (!('target' in work)) return;
     await queries.cancelQueries();
+    const changes = withStandings(shelf, [change]);
 
     const after = <Name extends ReadName>([name, args]: [Name, ReadArgs[Name]], data: Loaded<Name>): Loaded<Name> =>
       work.type === `${name}.delete` && 'target' in args && args.target === work.target
         ? null
-        : data && overlaid(name, data, [change]);
+        : data && overlaid(name, data, changes);
 
     for (const { queryKey, state } of queries.getQueryCache().getAll()) {
       queries.setQueryData<InfiniteData<Loaded<ReadName>>>(
@@ -111,9 +104,10 @@ export function createReader(
     const countBefore = myWorkCount();
     const rewrites = cache.keys().map(async (key) => {
       const entry = cache.get(key);
-      if (!entry?.json.includes(about?.item_id ?? work.target) && !entry?.json.includes(work.target)) return;
       const [name, args]: Key = JSON.parse(key);
-      const data = name in READS && cached(name, args)?.data;
+      const scored = name === 'overview' || name === 'programs' ? about?.milestone_id : null;
+      if (!entry || ![work.target, about?.item_id, scored].some((id) => id && entry.json.includes(id))) return;
+      const data = name in READS && shelf.get(name, args)?.data;
       if (data) await cache.put(key, { ...entry, json: JSON.stringify(after([name, args], data)) });
     });
     const known = account.getState();
@@ -123,6 +117,7 @@ export function createReader(
 
   return {
     queries,
+    shelf,
     account,
     load,
     async preload(name, args) {
@@ -131,7 +126,7 @@ export function createReader(
       queries.removeQueries({ queryKey: [name, args], exact: true, type: 'inactive' });
       return data;
     },
-    cached,
+    cached: replies.find,
     absorb,
     async refresh() {
       writes += 1;

@@ -11,7 +11,7 @@ import { followOwnEdit } from './editing';
 import { createLookAhead, type LookAhead } from './lookAhead';
 import { openOutbox, type Outbox } from './outbox/outbox';
 import type { Ports } from './ports';
-import { startPrefetching } from './prefetch';
+import { type Prefetching, startPrefetching } from './prefetch';
 import { createReader, type Reader } from './reader';
 import { openCache } from './storage/cache';
 import { folderPrefix, openFolder } from './storage/disk';
@@ -30,6 +30,7 @@ export type Workspace = {
   outbox: Outbox;
   courier: Courier;
   drafts: Drafts;
+  keeping: Prefetching['keeping'];
   close(): void;
 };
 
@@ -85,7 +86,7 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
   const courier = createCourier(drafts, ports, reader.refresh);
   const writer = createWriter(outbox, courier, ports, reader.refresh);
   const lookAhead = createLookAhead(reader, cache, ports);
-  const prefetching = startPrefetching(reader, cache);
+  const prefetching = startPrefetching(reader, cache, clock);
 
   function resume(): void {
     outbox.flush();
@@ -117,5 +118,5 @@ export async function openWorkspace(userId: Id): Promise<Workspace> {
     reader.queries.clear();
   }
 
-  return { userId, api, reader, lookAhead, writer, outbox, courier, drafts, close };
+  return { userId, api, reader, lookAhead, writer, outbox, courier, drafts, keeping: prefetching.keeping, close };
 }

@@ -9,7 +9,7 @@ import { DeliverablesExportButton } from '@/components/shared/output/ExportButto
 import { PagedBody } from '@/components/shared/PagedBody';
 import { Screen } from '@/components/shared/Screen';
 import { NoData, Unloaded } from '@/components/shared/Unloaded';
-import { useRead } from '@/hooks/useRead';
+import { useDeliverables } from '@/hooks/useDeliverables';
 import { rowsOf } from '@/hooks/useRows';
 import { useToday } from '@/hooks/useToday';
 import { formatNumber, holderOf } from '@/lib/format';
@@ -22,7 +22,7 @@ const NONE_YET = { title: 'No deliverables yet', text: 'A lead imports a plan, o
 export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverables'>): ReactNode {
   const { id } = route.params;
   const filters = filtersIn(route.params);
-  const read = useRead('deliverables', { target: id, filters }, { keepPrevious: true });
+  const { read, missing } = useDeliverables({ target: id, filters });
   const program = read.data?.program;
   const today = useToday(program ?? { time_zone: 'UTC' });
   const [adding, setAdding] = useState(false);
@@ -59,6 +59,7 @@ export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverab
         above={
           <Filters
             filters={filters}
+            unsearched={missing}
             milestones={read.data?.milestones}
             onChange={(changed) => navigation.setParams(changed)}
           />

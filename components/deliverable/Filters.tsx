@@ -13,6 +13,7 @@ import { Wrap } from '@/components/common/Wrap';
 import type { DeliverableFilters } from '@/constants/routes';
 import { stateOptions } from '@/constants/states';
 import { useDebounced } from '@/hooks/useDebounced';
+import { Unsearched } from './Unsearched';
 
 const STATUSES = [{ value: '', label: 'Any status' }, ...stateOptions(DELIVERABLE_STATUSES)];
 const SWITCHES = [
@@ -33,6 +34,7 @@ type Props = {
   filters: DeliverableFilters;
   /** Undefined until the list is loaded. */
   milestones: Pick<Milestone, 'id' | 'name'>[] | undefined;
+  unsearched: number;
   onChange(filters: DeliverableFilters): void;
 };
 
@@ -95,6 +97,7 @@ export function Filters(props: Props): ReactNode {
           );
         })}
       </Wrap>
+      <Unsearched count={props.unsearched} />
     </View>
   );
 }
