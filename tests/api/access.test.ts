@@ -186,6 +186,8 @@ const READS = {
   worklist: on('program', { list: 'approvals' }),
   deliverables: on('program'),
   milestone: on('milestone'),
+  my_gate: on('milestone'),
+  details: on('program'),
   gate_record: on('record'),
   assertion: on('assertion'),
   deliverable: on('deliverable'),

@@ -119,7 +119,11 @@ test('F2: Assessments go by gate and in the checklist’s order, across pages, a
   await lead.run({ type: 'milestone.reorder', target: program.gate, assertion_ids: [last, data, users] });
   const inGate = (await allRows(lead, 'my_list', { list: 'assessments' })).slice(1, -1).map(({ id }) => id);
   expect(inGate.slice(0, 3)).toEqual([last, balances, users]);
-  expect(awaited(await lead.read('assertion', { target: users })).map(({ focus }) => focus)).toEqual(inGate);
+  expect(awaited(await lead.read('assertion', { target: users })).map(({ focus }) => focus)).toEqual([
+    ...inGate.slice(2),
+    last,
+    balances,
+  ]);
   const { assertions } = await lead.read('milestone', { target: program.gate });
   expect(assertions.map(({ id }) => id).filter((id) => id !== data)).toEqual(inGate);
 });

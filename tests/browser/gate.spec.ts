@@ -79,9 +79,7 @@ test('after a review a rater confirms offline, and the lead passes once with the
   let prefetched;
   const app = await open(rater, '/my-work/assessments', {
     prepare: (context) =>
-      void (prefetched = context.waitForEvent('requestfinished', (request) =>
-        request.url().includes('read_assertion'),
-      )),
+      void (prefetched = context.waitForEvent('requestfinished', (request) => request.url().includes('read_my_gate'))),
   });
   await prefetched;
   await app.goOffline();

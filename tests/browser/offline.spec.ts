@@ -44,9 +44,9 @@ test('offline a comment queues and Approve is disabled, and reconnecting sends i
 });
 
 test('after a restart with no network and an expired token, my work opens and later arrives', async ({ open }) => {
-  const { program, me, deliverable, assertion } = await traveller();
+  const { program, me, deliverable } = await traveller();
   const app = await open(me, '/my-work/assessments', { serviceWorkers: 'allow' });
-  await hasCached(app, deliverable, assertion);
+  await hasCached(app, deliverable, program.gate);
   await app.page.evaluate(() => navigator.serviceWorker.ready);
   await app.goOffline();
   await changeSession(app, { expires_at: 1 });
@@ -80,11 +80,11 @@ test('with the network up and the server out of reach, the cache shows and the s
 });
 
 test('refused work needs attention and keeps its text, while later work goes through', async ({ open }) => {
-  const { program, me, deliverable, assertion, comments, stored } = await traveller();
+  const { program, me, deliverable, comments, stored } = await traveller();
   const doomed = await program.deliverable({ title: 'Doomed', owner_id: me.seat });
   const quiet = await program.deliverable({ title: 'Quiet', owner_id: me.seat });
   const app = await open(me, '/my-work/assessments');
-  await hasCached(app, deliverable, assertion, doomed, quiet);
+  await hasCached(app, deliverable, program.gate, doomed, quiet);
   await app.goOffline();
 
   await app.tap(/^Users are trained/);

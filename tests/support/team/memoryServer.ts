@@ -20,7 +20,7 @@ function read(rows, name, kind, target) {
   const linked = (column) => on('assertion_links').flatMap((link) => link[column] ?? []);
   const links = { linked_deliverable_ids: linked('deliverable_id'), linked_decision_ids: linked('decision_id') };
   const family = { top_id: target, assertions: [{ ...item, ...links }], seats: on('assessments') };
-  return { ...frame, ...family, pools: [], follow_ups: [], deliverables: [], decisions: [] };
+  return { ...frame, ...family, ahead: { rows: [], beyond: 0 }, follow_ups: [], deliverables: [], decisions: [] };
 }
 
 function serverOn(store) {
