@@ -1,4 +1,4 @@
-// Release 0.1.0 cached four things in other forms. Without this, its screens would not fit their schemas.
+// Release 0.1.0 cached some things in other forms. Without this, its screens would not fit their schemas.
 type Json = Partial<Record<string, unknown>>;
 
 /** An assertion's read had all of the viewer's seats in the gate, and `pools` said where each one was. */
@@ -13,6 +13,7 @@ function unanswered({ pools, seats, top_id }: Json): Json[] {
 
 function renamed(row: Json): Json {
   if ('pools' in row) return { ...row, ahead: { rows: unanswered(row), beyond: 0 } };
+  if ('role' in row && 'email' in row) return { name: row.display_name ?? row.email, ...row };
   if ('statement_version' in row) return { ...row, basis_revision: row.statement_version };
   if ('subject' in row) return { ...row, [row.item_type === 'activity' ? 'title' : 'seat_id']: row.subject };
   if (!('seen' in row)) return row;
