@@ -3,9 +3,9 @@ const DOMAIN = 'supabase/functions/_shared/domain/';
 // Top to bottom. A layer imports only from itself and from those below it.
 const LAYERS = [
   'app/',
-  'components/(?!shared/|common/)',
-  'components/shared/',
-  'components/common/',
+  'components/(?!connected/|design/)',
+  'components/connected/',
+  'components/design/',
   '(hooks|contexts)/',
   'lib/',
   'constants/',
@@ -26,11 +26,11 @@ module.exports = {
     rule(
       'features-stay-apart',
       { path: '^components/([^/]+)/' },
-      { path: '^components/', pathNot: '^components/($1|shared|common)/' },
+      { path: '^components/', pathNot: '^components/($1|connected|design)/' },
     ),
     rule(
       'design-system-knows-no-data',
-      { path: '^components/common/' },
+      { path: '^components/design/' },
       { path: '^(contexts/|lib/(api|reads))', reachable: true },
     ),
     rule('lib-has-no-react', { path: '^lib/' }, { path: '^node_modules/(@types/)?react/' }),

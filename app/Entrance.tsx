@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Brand } from '@/components/common/Brand';
+import { Brand } from '@/components/design/Brand';
 import { usePart } from '@/hooks/usePart';
 import { session } from '@/lib/auth/session';
 import { SignInScreen } from './screens/SignInScreen';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Brand } from '@/components/common/Brand';
-import { Icon } from '@/components/common/Icon';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
+import { Brand } from '@/components/design/Brand';
+import { Icon } from '@/components/design/Icon';
+import { Text } from '@/components/design/Text';
+import { Touchable } from '@/components/design/Touchable';
 import { useAccount } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { formatNumber } from '@/lib/format';

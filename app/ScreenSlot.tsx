@@ -1,7 +1,7 @@
 import { type Route, useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Covered } from '@/components/common/Covered';
+import { Covered } from '@/components/design/Covered';
 import { currentTabIndex } from './MainTabs';
 
 type Props = { route: Route<string, { id?: string } | undefined>; children: ReactNode };

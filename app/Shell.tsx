@@ -2,7 +2,7 @@ import type { NavigationHelpers, NavigationState, ParamListBase } from '@react-n
 import { type ReactNode, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { closeAllSheets } from '@/components/common/openSheets';
+import { closeAllSheets } from '@/components/design/openSheets';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { useLayout } from '@/hooks/useLayout';
 import { usePush } from '@/hooks/usePush';

@@ -1,6 +1,6 @@
 // The address that the navigator opens on. It survives a sign-in, but not a sign-out or a crash.
 import { Linking, Platform } from 'react-native';
-import { closeAllSheets } from '@/components/common/openSheets';
+import { closeAllSheets } from '@/components/design/openSheets';
 import { session } from '@/lib/auth/session';
 
 // Undefined while the link that started the app still stands.

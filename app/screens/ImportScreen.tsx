@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Unloaded } from '@/components/shared/Unloaded';
+import { Unloaded } from '@/components/connected/Unloaded';
 import { usePart } from '@/hooks/usePart';
 import { useRead } from '@/hooks/useRead';
 import type { ScreenProps } from './props';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Bell } from '@/components/account/Bell';
-import { Screen } from '@/components/shared/Screen';
-import { Unloaded } from '@/components/shared/Unloaded';
+import { Screen } from '@/components/connected/Screen';
+import { Unloaded } from '@/components/connected/Unloaded';
 import { KeptLine } from '@/components/work/KeptLine';
 import { WorkTabs } from '@/components/work/WorkTabs';
 import { useRead } from '@/hooks/useRead';

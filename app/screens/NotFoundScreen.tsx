@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Header } from '@/components/common/Header';
-import { NotAvailable } from '@/components/shared/Unloaded';
+import { NotAvailable } from '@/components/connected/Unloaded';
+import { Header } from '@/components/design/Header';
 
 export function NotFoundScreen(): ReactNode {
   return (

@@ -1,7 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { Columns } from '@/components/common/Columns';
-import { FullTitle } from '@/components/common/Header';
-import { IconButton } from '@/components/common/IconButton';
+import { Body } from '@/components/connected/Body';
+import { Screen } from '@/components/connected/Screen';
+import { Unloaded } from '@/components/connected/Unloaded';
+import { Columns } from '@/components/design/Columns';
+import { FullTitle } from '@/components/design/Header';
+import { IconButton } from '@/components/design/IconButton';
 import { AddMenu } from '@/components/editors/AddMenu';
 import { NewMilestone } from '@/components/editors/MilestoneEditor';
 import { ProgramEditor } from '@/components/editors/ProgramEditor';
@@ -11,9 +14,6 @@ import { ArchivedNotice, OpenConditions, UnassignedFlag } from '@/components/ove
 import { ProgramLinks } from '@/components/overview/ProgramLinks';
 import { StatusCounts } from '@/components/overview/StatusCounts';
 import { Timeline } from '@/components/overview/Timeline';
-import { Body } from '@/components/shared/Body';
-import { Screen } from '@/components/shared/Screen';
-import { Unloaded } from '@/components/shared/Unloaded';
 import { STATES } from '@/constants/states';
 import { useLookAhead } from '@/hooks/useLookAhead';
 import { useRead } from '@/hooks/useRead';

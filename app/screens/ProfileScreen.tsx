@@ -3,9 +3,9 @@ import { DeleteAccount } from '@/components/account/DeleteAccount';
 import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { NameCard, NotificationsCard, PasswordCard } from '@/components/account/ProfileCards';
 import { SignOutButton } from '@/components/account/SignOutButton';
-import { Body } from '@/components/shared/Body';
-import { Screen } from '@/components/shared/Screen';
-import { NoData } from '@/components/shared/Unloaded';
+import { Body } from '@/components/connected/Body';
+import { Screen } from '@/components/connected/Screen';
+import { NoData } from '@/components/connected/Unloaded';
 import { useAccount } from '@/hooks/useAccount';
 import { useRead } from '@/hooks/useRead';
 

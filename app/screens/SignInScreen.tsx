@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { CodeForm } from '@/components/account/CodeForm';
 import { PasswordForm } from '@/components/account/PasswordForm';
 import { PrivacyLink } from '@/components/account/PrivacyLink';
-import { Callout } from '@/components/common/Callout';
-import { Doorway } from '@/components/common/Doorway';
+import { Callout } from '@/components/design/Callout';
+import { Doorway } from '@/components/design/Doorway';
 import { awaitedAddress, stopAwaitingCode } from '@/lib/auth/awaitedCode';
 
 export function SignInScreen({ expired }: { expired: boolean }): ReactNode {

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { EmptyState } from '@/components/common/EmptyState';
-import { IconButton } from '@/components/common/IconButton';
+import { PagedBody } from '@/components/connected/PagedBody';
+import { Screen } from '@/components/connected/Screen';
+import { Unloaded } from '@/components/connected/Unloaded';
+import { EmptyState } from '@/components/design/EmptyState';
+import { IconButton } from '@/components/design/IconButton';
 import { NewDecision } from '@/components/editors/DecisionEditor';
-import { PagedBody } from '@/components/shared/PagedBody';
-import { Screen } from '@/components/shared/Screen';
-import { Unloaded } from '@/components/shared/Unloaded';
 import { WorkCard } from '@/components/work/WorkCard';
 import { useRead } from '@/hooks/useRead';
 import { rowsOf } from '@/hooks/useRows';

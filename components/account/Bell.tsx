@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { IconButton } from '@/components/common/IconButton';
+import { IconButton } from '@/components/design/IconButton';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { codeFields } from '@domain/account';
-import { Button } from '@/components/common/Button';
-import { TextField } from '@/components/common/TextField';
-import { NeedsConnection } from '@/components/shared/NeedsConnection';
+import { NeedsConnection } from '@/components/connected/NeedsConnection';
+import { Button } from '@/components/design/Button';
+import { TextField } from '@/components/design/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useOnline } from '@/hooks/useOnline';
 import { useRuledForm } from '@/hooks/useRuledForm';

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { Row } from '@/components/common/Row';
-import { Sheet } from '@/components/common/Sheet';
-import { Text } from '@/components/common/Text';
+import { Button } from '@/components/design/Button';
+import { ConfirmSheet } from '@/components/design/ConfirmSheet';
+import { Row } from '@/components/design/Row';
+import { Sheet } from '@/components/design/Sheet';
+import { Text } from '@/components/design/Text';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { useGo } from '@/hooks/useGo';

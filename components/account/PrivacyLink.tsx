@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Link } from '@/components/common/Link';
+import { Link } from '@/components/design/Link';
 import { settings } from '@/lib/settings';
 
 export function PrivacyLink(): ReactNode {

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 import { isEmpty } from '@domain/changes';
-import { Button } from '@/components/common/Button';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { DraftList } from '@/components/shared/sync/DraftList';
+import { DraftList } from '@/components/connected/sync/DraftList';
+import { Button } from '@/components/design/Button';
+import { ConfirmSheet } from '@/components/design/ConfirmSheet';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { endSession } from '@/lib/auth/session';
 import { counted, listed } from '@/lib/format';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { groupBy } from '@domain/lists';
 import type { BasisChange, Seat } from '@domain/model';
-import { Capped } from '@/components/common/Capped';
-import { Fact } from '@/components/common/Fact';
-import { Text } from '@/components/common/Text';
-import { WordDiff } from '@/components/common/WordDiff';
-import { FieldChange } from '@/components/shared/FieldChanges';
+import { FieldChange } from '@/components/connected/FieldChanges';
+import { Capped } from '@/components/design/Capped';
+import { Fact } from '@/components/design/Fact';
+import { Text } from '@/components/design/Text';
+import { WordDiff } from '@/components/design/WordDiff';
 import type { AssertionRead } from '@/lib/reads/assertion';
 
 const ENDINGS = {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Assertion } from '@domain/model';
-import { Text } from '@/components/common/Text';
-import { Comments } from '@/components/shared/Comments';
-import { History } from '@/components/shared/history/History';
+import { Comments } from '@/components/connected/Comments';
+import { History } from '@/components/connected/history/History';
+import { Text } from '@/components/design/Text';
 import type { AssertionRead } from '@/lib/reads/assertion';
 import { aboutItem } from '@/lib/reads/parts';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Assertion } from '@domain/model';
-import { Capped } from '@/components/common/Capped';
-import { CardTitle } from '@/components/common/Card';
-import { StateChip } from '@/components/common/Chip';
-import { Row } from '@/components/common/Row';
+import { Capped } from '@/components/design/Capped';
+import { CardTitle } from '@/components/design/Card';
+import { StateChip } from '@/components/design/Chip';
+import { Row } from '@/components/design/Row';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';

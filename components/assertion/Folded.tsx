@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/common/Button';
-import { LinkedText } from '@/components/common/LinkedText';
+import { Button } from '@/components/design/Button';
+import { LinkedText } from '@/components/design/LinkedText';
 import type { TextColor } from '@/constants/colors';
 import { useLayout } from '@/hooks/useLayout';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Rating, RATINGS } from '@domain/model';
-import { Icon } from '@/components/common/Icon';
-import { Text } from '@/components/common/Text';
-import { OUTLINE } from '@/components/common/tones';
-import { Touchable } from '@/components/common/Touchable';
+import { Icon } from '@/components/design/Icon';
+import { Text } from '@/components/design/Text';
+import { OUTLINE } from '@/components/design/tones';
+import { Touchable } from '@/components/design/Touchable';
 import { RATING_CHOICES } from '@/constants/states';
 
 type Props = { value: Rating | undefined; disabled: boolean; onPick(rating: Rating): void };

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { isEmpty } from '@domain/changes';
 import type { Assertion, Id } from '@domain/model';
-import { Button } from '@/components/common/Button';
-import { Footer } from '@/components/common/Footer';
-import { Wrap } from '@/components/common/Wrap';
+import { Button } from '@/components/design/Button';
+import { Footer } from '@/components/design/Footer';
+import { Wrap } from '@/components/design/Wrap';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useAction } from '@/hooks/useAction';
 import { leave, useGo } from '@/hooks/useGo';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { isOpen } from '@domain/gate';
 import type { Assertion, Milestone } from '@domain/model';
-import { Callout } from '@/components/common/Callout';
-import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
+import { Callout } from '@/components/design/Callout';
+import { Section } from '@/components/design/Section';
+import { Text } from '@/components/design/Text';
 import { Folded } from './Folded';
 
 // A longer statement in title type would push the controls off a phone's screen.

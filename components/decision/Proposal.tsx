@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Chip } from '@/components/common/Chip';
-import { Divided } from '@/components/common/Divided';
-import { Fact } from '@/components/common/Fact';
-import { FullTitle } from '@/components/common/Header';
-import { LinkedText } from '@/components/common/LinkedText';
-import { Row } from '@/components/common/Row';
-import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
+import { Chip } from '@/components/design/Chip';
+import { Divided } from '@/components/design/Divided';
+import { Fact } from '@/components/design/Fact';
+import { FullTitle } from '@/components/design/Header';
+import { LinkedText } from '@/components/design/LinkedText';
+import { Row } from '@/components/design/Row';
+import { Section } from '@/components/design/Section';
+import { Text } from '@/components/design/Text';
 import { formatDay } from '@/lib/format';
 import type { DecisionRead } from '@/lib/reads/decision';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Deliverable } from '@domain/model';
-import { Divided } from '@/components/common/Divided';
-import { Fact } from '@/components/common/Fact';
-import { FullTitle } from '@/components/common/Header';
-import { LinkedText } from '@/components/common/LinkedText';
-import { Section } from '@/components/common/Section';
+import { Divided } from '@/components/design/Divided';
+import { Fact } from '@/components/design/Fact';
+import { FullTitle } from '@/components/design/Header';
+import { LinkedText } from '@/components/design/LinkedText';
+import { Section } from '@/components/design/Section';
 
 /** What was promised, and what was delivered. */
 export function Brief({ deliverable }: { deliverable: Deliverable }): ReactNode {

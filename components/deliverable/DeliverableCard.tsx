@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Day } from '@domain/model';
-import { ItemCard } from '@/components/shared/ItemCard';
+import { ItemCard } from '@/components/connected/ItemCard';
 import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { formatDay, joined } from '@/lib/format';

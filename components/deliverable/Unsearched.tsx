@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Callout } from '@/components/common/Callout';
+import { Callout } from '@/components/design/Callout';
 import { formatNumber } from '@/lib/format';
 
 /** Says how many rows a search without the server has left out. */

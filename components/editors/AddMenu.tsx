@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { Avatar } from '@/components/common/Avatar';
-import { Row } from '@/components/common/Row';
-import { Sheet } from '@/components/common/Sheet';
-import { PlanImportLink } from '@/components/shared/ImportLinks';
+import { PlanImportLink } from '@/components/connected/ImportLinks';
+import { Avatar } from '@/components/design/Avatar';
+import { Row } from '@/components/design/Row';
+import { Sheet } from '@/components/design/Sheet';
 import { ITEM_ICONS } from '@/constants/states';
 import type { ProgramFrame } from '@/lib/reads/parts';
 import { NewActivity } from './ActivityEditor';

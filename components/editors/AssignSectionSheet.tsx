@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod/v3';
 import { idSet } from '@domain/fields';
-import { Text } from '@/components/common/Text';
-import { CommandSheet } from '@/components/shared/form/CommandSheet';
+import { CommandSheet } from '@/components/connected/form/CommandSheet';
+import { Text } from '@/components/design/Text';
 import { counted } from '@/lib/format';
 import type { Gate, GateFamily } from '@/lib/reads/milestone';
 import { PeopleField } from './ChoiceFields';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ConfirmedCommand, type ConfirmedCommandProps } from '@/components/shared/ConfirmedCommand';
+import { ConfirmedCommand, type ConfirmedCommandProps } from '@/components/connected/ConfirmedCommand';
 
 export function DeleteButton(props: Omit<ConfirmedCommandProps, 'verb' | 'icon' | 'done'>): ReactNode {
   return (

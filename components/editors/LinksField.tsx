@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { ApprovableType, Id } from '@domain/model';
-import { Labelled } from '@/components/common/Labelled';
-import { Opener } from '@/components/common/Opener';
+import { Labelled } from '@/components/design/Labelled';
+import { Opener } from '@/components/design/Opener';
 import { FIELDS } from '@/constants/fields';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useField } from '@/hooks/useField';

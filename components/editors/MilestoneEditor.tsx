@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { isAgainst } from '@domain/consent';
 import { milestoneFields, valuesOf } from '@domain/fields';
-import { Callout } from '@/components/common/Callout';
-import { TextField } from '@/components/common/TextField';
-import { CommandSheet } from '@/components/shared/form/CommandSheet';
-import { DateField } from '@/components/shared/form/DateField';
-import { EditSheet } from '@/components/shared/form/EditSheet';
+import { CommandSheet } from '@/components/connected/form/CommandSheet';
+import { DateField } from '@/components/connected/form/DateField';
+import { EditSheet } from '@/components/connected/form/EditSheet';
+import { Callout } from '@/components/design/Callout';
+import { TextField } from '@/components/design/TextField';
 import { leave, useGo } from '@/hooks/useGo';
 import { consequencesBetween } from '@/lib/reads/consequences';
 import type { MilestoneRead } from '@/lib/reads/milestone';

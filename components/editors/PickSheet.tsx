@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import type { Id } from '@domain/model';
-import { Button } from '@/components/common/Button';
-import { Capped } from '@/components/common/Capped';
-import { Choice } from '@/components/common/Choice';
-import { SearchBox } from '@/components/common/SearchBox';
-import { Sheet } from '@/components/common/Sheet';
-import { Text } from '@/components/common/Text';
-import { MoreButton } from '@/components/shared/PagedBody';
-import { NoData } from '@/components/shared/Unloaded';
+import { MoreButton } from '@/components/connected/PagedBody';
+import { NoData } from '@/components/connected/Unloaded';
+import { Button } from '@/components/design/Button';
+import { Capped } from '@/components/design/Capped';
+import { Choice } from '@/components/design/Choice';
+import { SearchBox } from '@/components/design/SearchBox';
+import { Sheet } from '@/components/design/Sheet';
+import { Text } from '@/components/design/Text';
 import type { Read } from '@/hooks/useRead';
 
 type Props = {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { programFields, valuesOf } from '@domain/fields';
-import { TextField } from '@/components/common/TextField';
-import { ConfirmedCommand } from '@/components/shared/ConfirmedCommand';
-import { CommandSheet } from '@/components/shared/form/CommandSheet';
-import { EditSheet } from '@/components/shared/form/EditSheet';
+import { ConfirmedCommand } from '@/components/connected/ConfirmedCommand';
+import { CommandSheet } from '@/components/connected/form/CommandSheet';
+import { EditSheet } from '@/components/connected/form/EditSheet';
+import { TextField } from '@/components/design/TextField';
 import type { OverviewRead } from '@/lib/reads/overview';
 import { aboutItem } from '@/lib/reads/parts';
 

@@ -1,10 +1,10 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
-import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Body } from '@/components/shared/Body';
-import { sayStillSending } from '@/components/shared/form/FormSheet';
-import { Screen } from '@/components/shared/Screen';
+import { Body } from '@/components/connected/Body';
+import { sayStillSending } from '@/components/connected/form/FormSheet';
+import { Screen } from '@/components/connected/Screen';
+import { ConfirmSheet } from '@/components/design/ConfirmSheet';
+import { EmptyState } from '@/components/design/EmptyState';
 import { leave, useGo } from '@/hooks/useGo';
 import type { Read } from '@/hooks/useRead';
 import type { ImportRead } from '@/lib/reads/import';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Text } from '@/components/common/Text';
+import { Text } from '@/components/design/Text';
 import { usePalette } from '@/hooks/usePalette';
 
 export function Progress({ label }: { label: string }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { isEmpty } from '@domain/changes';
-import { Chip } from '@/components/common/Chip';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
-import { Wrap } from '@/components/common/Wrap';
+import { Chip } from '@/components/design/Chip';
+import { Text } from '@/components/design/Text';
+import { Touchable } from '@/components/design/Touchable';
+import { Wrap } from '@/components/design/Wrap';
 import type { Tone } from '@/constants/colors';
 import { counted } from '@/lib/format';
 import { type Line, LINE_STATES } from '@/lib/import/preview';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text } from '@/components/common/Text';
-import { CopyAddresses, MessageText, PassOn } from '@/components/shared/PassOn';
+import { CopyAddresses, MessageText, PassOn } from '@/components/connected/PassOn';
+import { Text } from '@/components/design/Text';
 import { invitationFor } from '@/lib/invitations';
 import type { ProgramFrame } from '@/lib/reads/parts';
 import { toast } from '@/lib/toast';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Callout } from '@/components/common/Callout';
-import { Capped } from '@/components/common/Capped';
-import { Row } from '@/components/common/Row';
+import { Callout } from '@/components/design/Callout';
+import { Capped } from '@/components/design/Capped';
+import { Row } from '@/components/design/Row';
 import type { IconName } from '@/constants/states';
 import { formatNumber } from '@/lib/format';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Id } from '@domain/model';
-import { Button } from '@/components/common/Button';
-import { Capped } from '@/components/common/Capped';
-import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
-import { ChecklistImportLinks } from '@/components/shared/ImportLinks';
+import { ChecklistImportLinks } from '@/components/connected/ImportLinks';
+import { Button } from '@/components/design/Button';
+import { Capped } from '@/components/design/Capped';
+import { Section } from '@/components/design/Section';
+import { Text } from '@/components/design/Text';
 import { formatNumber } from '@/lib/format';
 import { type Gate, mayRestructure } from '@/lib/reads/milestone';
 import { isFrozen } from '@/lib/reads/seats';

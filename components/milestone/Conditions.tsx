@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { isFinished } from '@domain/deliverable';
 import type { People } from '@domain/model';
-import { Capped } from '@/components/common/Capped';
-import { StateChip } from '@/components/common/Chip';
-import { Divided } from '@/components/common/Divided';
-import { Fact } from '@/components/common/Fact';
-import { Row } from '@/components/common/Row';
-import { Section } from '@/components/common/Section';
+import { Capped } from '@/components/design/Capped';
+import { StateChip } from '@/components/design/Chip';
+import { Divided } from '@/components/design/Divided';
+import { Fact } from '@/components/design/Fact';
+import { Row } from '@/components/design/Row';
+import { Section } from '@/components/design/Section';
 import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';

@@ -1,6 +1,6 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { Row } from '@/components/common/Row';
-import { Wrap } from '@/components/common/Wrap';
+import { Row } from '@/components/design/Row';
+import { Wrap } from '@/components/design/Wrap';
 
 /** `action` is a button beside the row. */
 type Props = Pick<ComponentProps<typeof Row>, 'title' | 'detail' | 'leading'> & {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { without } from '@domain/lists';
-import { Choice } from '@/components/common/Choice';
+import { Choice } from '@/components/design/Choice';
 
 type Props = { name: string; option: string; title: string; detail?: string };
 

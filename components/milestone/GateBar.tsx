@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { isOpen } from '@domain/gate';
 import { awaitsAnswer } from '@domain/seats';
-import { Button } from '@/components/common/Button';
-import { Footer } from '@/components/common/Footer';
-import { Wrap } from '@/components/common/Wrap';
-import { NeedsConnection } from '@/components/shared/NeedsConnection';
+import { NeedsConnection } from '@/components/connected/NeedsConnection';
+import { Button } from '@/components/design/Button';
+import { Footer } from '@/components/design/Footer';
+import { Wrap } from '@/components/design/Wrap';
 import { useGo } from '@/hooks/useGo';
 import { useOnline } from '@/hooks/useOnline';
 import { counted } from '@/lib/format';

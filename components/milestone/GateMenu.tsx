@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { Avatar } from '@/components/common/Avatar';
-import { IconButton } from '@/components/common/IconButton';
-import { Row } from '@/components/common/Row';
-import { Sheet } from '@/components/common/Sheet';
-import { ChecklistImportLinks } from '@/components/shared/ImportLinks';
-import { GateExportRow } from '@/components/shared/output/ExportButtons';
+import { ChecklistImportLinks } from '@/components/connected/ImportLinks';
+import { GateExportRow } from '@/components/connected/output/ExportButtons';
+import { Avatar } from '@/components/design/Avatar';
+import { IconButton } from '@/components/design/IconButton';
+import { Row } from '@/components/design/Row';
+import { Sheet } from '@/components/design/Sheet';
 import type { IconName } from '@/constants/states';
 import { levelsOf } from '@/lib/ordering';
 import { type Gate, mayRestructure, maySteer } from '@/lib/reads/milestone';

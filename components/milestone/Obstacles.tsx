@@ -1,11 +1,11 @@
 // The parts of "What stands in the way". The confirmation for passing shows them too, without links.
 import type { ReactNode } from 'react';
 import type { Assertion, Id } from '@domain/model';
-import { Avatar } from '@/components/common/Avatar';
-import { Capped } from '@/components/common/Capped';
-import { Row } from '@/components/common/Row';
-import { FollowUps } from '@/components/shared/FollowUps';
-import { Remark } from '@/components/shared/Remark';
+import { FollowUps } from '@/components/connected/FollowUps';
+import { Remark } from '@/components/connected/Remark';
+import { Avatar } from '@/components/design/Avatar';
+import { Capped } from '@/components/design/Capped';
+import { Row } from '@/components/design/Row';
 import { type IconName, STATES } from '@/constants/states';
 import { holderOf } from '@/lib/format';
 import type { Obstacles } from '@/lib/obstacles';

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { without } from '@domain/lists';
-import { Capped } from '@/components/common/Capped';
-import { Choice } from '@/components/common/Choice';
-import { Sheet } from '@/components/common/Sheet';
-import { Text } from '@/components/common/Text';
-import { NeedsConnection } from '@/components/shared/NeedsConnection';
-import { CopyAddresses, MessageText, PassOn } from '@/components/shared/PassOn';
+import { NeedsConnection } from '@/components/connected/NeedsConnection';
+import { CopyAddresses, MessageText, PassOn } from '@/components/connected/PassOn';
+import { Capped } from '@/components/design/Capped';
+import { Choice } from '@/components/design/Choice';
+import { Sheet } from '@/components/design/Sheet';
+import { Text } from '@/components/design/Text';
 import { useCommand } from '@/hooks/useCommand';
 import { useOnline } from '@/hooks/useOnline';
 import { useToday } from '@/hooks/useToday';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod/v3';
 import { reasonFields } from '@domain/fields';
-import { Text } from '@/components/common/Text';
-import { TextField } from '@/components/common/TextField';
-import { CommandSheet } from '@/components/shared/form/CommandSheet';
+import { CommandSheet } from '@/components/connected/form/CommandSheet';
+import { Text } from '@/components/design/Text';
+import { TextField } from '@/components/design/TextField';
 import { AskToConfirm } from './FormChoice';
 import type { GateSheetProps } from './RecordingSheet';
 

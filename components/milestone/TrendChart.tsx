@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import type { Day, Trend } from '@domain/model';
 import { READY_FROM_PCT } from '@domain/readiness';
-import { Text } from '@/components/common/Text';
+import { Text } from '@/components/design/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { formatDay, formatPct } from '@/lib/format';
 import { trendShape } from '@/lib/trend';

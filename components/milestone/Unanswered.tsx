@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Avatar } from '@/components/common/Avatar';
-import { Button } from '@/components/common/Button';
-import { Capped } from '@/components/common/Capped';
-import { IconButton } from '@/components/common/IconButton';
-import { Row } from '@/components/common/Row';
+import { Avatar } from '@/components/design/Avatar';
+import { Button } from '@/components/design/Button';
+import { Capped } from '@/components/design/Capped';
+import { IconButton } from '@/components/design/IconButton';
+import { Row } from '@/components/design/Row';
 import { useToday } from '@/hooks/useToday';
 import { counted, holderOf, joined, nameOf } from '@/lib/format';
 import type { Awaited } from '@/lib/obstacles';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { Capped } from '@/components/common/Capped';
-import { Divided } from '@/components/common/Divided';
-import { Row } from '@/components/common/Row';
+import { Capped } from '@/components/design/Capped';
+import { Divided } from '@/components/design/Divided';
+import { Row } from '@/components/design/Row';
 import { useGo } from '@/hooks/useGo';
 import { formatTime } from '@/lib/format';
 import type { OverviewRead } from '@/lib/reads/overview';

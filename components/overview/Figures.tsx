@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { CardTitle, LinkCard } from '@/components/common/Card';
-import { Pair } from '@/components/common/Pair';
-import { Text } from '@/components/common/Text';
+import { CardTitle, LinkCard } from '@/components/design/Card';
+import { Pair } from '@/components/design/Pair';
+import { Text } from '@/components/design/Text';
 import { useGo } from '@/hooks/useGo';
 import { formatNumber } from '@/lib/format';
 import type { OverviewRead, Share } from '@/lib/reads/overview';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CardTitle, LinkCard } from '@/components/common/Card';
-import { StateChip } from '@/components/common/Chip';
-import { Text } from '@/components/common/Text';
-import { Wrap } from '@/components/common/Wrap';
-import { ReadinessBar, ScoreFigure, scoreInWords } from '@/components/shared/ReadinessBar';
-import { TrendWords } from '@/components/shared/TrendWords';
+import { ReadinessBar, ScoreFigure, scoreInWords } from '@/components/connected/ReadinessBar';
+import { TrendWords } from '@/components/connected/TrendWords';
+import { CardTitle, LinkCard } from '@/components/design/Card';
+import { StateChip } from '@/components/design/Chip';
+import { Text } from '@/components/design/Text';
+import { Wrap } from '@/components/design/Wrap';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import { answersInWords, dayAndDistance } from '@/lib/format';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Avatar } from '@/components/common/Avatar';
-import { Button } from '@/components/common/Button';
-import { Callout } from '@/components/common/Callout';
-import { Row } from '@/components/common/Row';
-import { TINT } from '@/components/common/tones';
-import { NeedsConnection } from '@/components/shared/NeedsConnection';
-import { stateInWords } from '@/components/shared/ReadinessBar';
+import { NeedsConnection } from '@/components/connected/NeedsConnection';
+import { stateInWords } from '@/components/connected/ReadinessBar';
+import { Avatar } from '@/components/design/Avatar';
+import { Button } from '@/components/design/Button';
+import { Callout } from '@/components/design/Callout';
+import { Row } from '@/components/design/Row';
+import { TINT } from '@/components/design/tones';
 import { useCommand } from '@/hooks/useCommand';
 import { useGo } from '@/hooks/useGo';
 import { useOnline } from '@/hooks/useOnline';

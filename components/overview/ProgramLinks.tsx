@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { CardTitle, LinkCard } from '@/components/common/Card';
-import { LinkedText } from '@/components/common/LinkedText';
-import { Section } from '@/components/common/Section';
+import { CardTitle, LinkCard } from '@/components/design/Card';
+import { LinkedText } from '@/components/design/LinkedText';
+import { Section } from '@/components/design/Section';
 import type { IconName } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { formatNumber } from '@/lib/format';

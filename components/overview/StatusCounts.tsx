@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DELIVERABLE_STATUSES } from '@domain/model';
-import { Bar } from '@/components/common/Bar';
-import { CARD, CardTitle } from '@/components/common/Card';
-import { Fact } from '@/components/common/Fact';
-import { Touchable } from '@/components/common/Touchable';
+import { Bar } from '@/components/design/Bar';
+import { CARD, CardTitle } from '@/components/design/Card';
+import { Fact } from '@/components/design/Fact';
+import { Touchable } from '@/components/design/Touchable';
 import { STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';
 import { formatNumber } from '@/lib/format';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { LinkCard } from '@/components/common/Card';
-import { StateChip } from '@/components/common/Chip';
-import { Row } from '@/components/common/Row';
-import { Text } from '@/components/common/Text';
-import { Wrap } from '@/components/common/Wrap';
-import { ReadinessBar, ScoreAndState, scoreInWords } from '@/components/shared/ReadinessBar';
+import { ReadinessBar, ScoreAndState, scoreInWords } from '@/components/connected/ReadinessBar';
+import { LinkCard } from '@/components/design/Card';
+import { StateChip } from '@/components/design/Chip';
+import { Row } from '@/components/design/Row';
+import { Text } from '@/components/design/Text';
+import { Wrap } from '@/components/design/Wrap';
 import { useGo } from '@/hooks/useGo';
 import { useToday } from '@/hooks/useToday';
 import { dayAndDistance } from '@/lib/format';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Capped } from '@/components/common/Capped';
-import { Row } from '@/components/common/Row';
-import { Section } from '@/components/common/Section';
-import { Text } from '@/components/common/Text';
+import { Capped } from '@/components/design/Capped';
+import { Row } from '@/components/design/Row';
+import { Section } from '@/components/design/Section';
+import { Text } from '@/components/design/Text';
 import { useGo } from '@/hooks/useGo';
 import { counted } from '@/lib/format';
 import { addressOf } from '@/lib/reads/seats';

@@ -1,11 +1,11 @@
 // What a reader must know before anything else on the screen.
 import type { ReactNode } from 'react';
-import { Callout } from '@/components/common/Callout';
-import { Chip, StateChip } from '@/components/common/Chip';
-import { LinkedText } from '@/components/common/LinkedText';
-import { Text } from '@/components/common/Text';
-import { FieldChanges } from '@/components/shared/FieldChanges';
-import { SetAsideList } from '@/components/shared/SetAsideList';
+import { FieldChanges } from '@/components/connected/FieldChanges';
+import { SetAsideList } from '@/components/connected/SetAsideList';
+import { Callout } from '@/components/design/Callout';
+import { Chip, StateChip } from '@/components/design/Chip';
+import { LinkedText } from '@/components/design/LinkedText';
+import { Text } from '@/components/design/Text';
 import { formatTime, nameOf } from '@/lib/format';
 import { shownStatus } from '@/lib/schedule';
 import { changedSince, type Subject } from './subject';

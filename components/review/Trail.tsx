@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Comments } from '@/components/shared/Comments';
-import { History } from '@/components/shared/history/History';
+import { Comments } from '@/components/connected/Comments';
+import { History } from '@/components/connected/history/History';
 import { aboutItem } from '@/lib/reads/parts';
 import { EvidenceFor } from './EvidenceFor';
 import type { Subject } from './subject';

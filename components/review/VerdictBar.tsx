@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from '@domain/model';
-import { Button } from '@/components/common/Button';
-import { Footer } from '@/components/common/Footer';
-import { Text } from '@/components/common/Text';
-import { Wrap } from '@/components/common/Wrap';
-import { NeedsConnection } from '@/components/shared/NeedsConnection';
+import { NeedsConnection } from '@/components/connected/NeedsConnection';
+import { Button } from '@/components/design/Button';
+import { Footer } from '@/components/design/Footer';
+import { Text } from '@/components/design/Text';
+import { Wrap } from '@/components/design/Wrap';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useGo } from '@/hooks/useGo';

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { remarkFields, remarkProblem } from '@domain/fields';
 import type { FieldValues } from '@domain/model';
-import { Callout } from '@/components/common/Callout';
-import { Text } from '@/components/common/Text';
-import { TextField } from '@/components/common/TextField';
-import { FieldChanges } from '@/components/shared/FieldChanges';
-import { CommandSheet } from '@/components/shared/form/CommandSheet';
+import { FieldChanges } from '@/components/connected/FieldChanges';
+import { CommandSheet } from '@/components/connected/form/CommandSheet';
+import { Callout } from '@/components/design/Callout';
+import { Text } from '@/components/design/Text';
+import { TextField } from '@/components/design/TextField';
 import { STATES } from '@/constants/states';
 import { useNames } from '@/hooks/useNames';
 import { Guidance } from './Approvals';

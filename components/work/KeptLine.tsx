@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon } from '@/components/common/Icon';
-import { Text } from '@/components/common/Text';
+import { Icon } from '@/components/design/Icon';
+import { Text } from '@/components/design/Text';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { Keeping } from '@/lib/prefetch';
 

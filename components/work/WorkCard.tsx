@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Avatar } from '@/components/common/Avatar';
-import { ItemCard } from '@/components/shared/ItemCard';
+import { ItemCard } from '@/components/connected/ItemCard';
+import { Avatar } from '@/components/design/Avatar';
 import { DETAIL_ROUTES } from '@/constants/routes';
 import { ITEM_ICONS, STATES } from '@/constants/states';
 import { useGo } from '@/hooks/useGo';

@@ -1,11 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { Covered } from '@/components/common/Covered';
-import { EmptyState } from '@/components/common/EmptyState';
-import { Text } from '@/components/common/Text';
-import { Touchable } from '@/components/common/Touchable';
-import { PagedBody } from '@/components/shared/PagedBody';
+import { PagedBody } from '@/components/connected/PagedBody';
+import { Covered } from '@/components/design/Covered';
+import { EmptyState } from '@/components/design/EmptyState';
+import { Text } from '@/components/design/Text';
+import { Touchable } from '@/components/design/Touchable';
 import type { IconName } from '@/constants/states';
 import type { Read } from '@/hooks/useRead';
 import { useRows } from '@/hooks/useRows';

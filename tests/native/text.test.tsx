@@ -1,8 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { LinkedText } from '@/components/common/LinkedText';
-import { WordDiff } from '@/components/common/WordDiff';
+import { LinkedText } from '@/components/design/LinkedText';
+import { WordDiff } from '@/components/design/WordDiff';
 
 test('a link in a text opens its whole address', () => {
   const address = 'https://files.example.com/sites/rollout/plans/cutover.xlsx';
