@@ -8,7 +8,7 @@ begin
   foreach statement in array array(
     select format('drop function if exists %s cascade', oid::regprocedure) from pg_proc
     where pronamespace = 'private'::regnamespace
-      or (pronamespace = 'public'::regnamespace and proname = any ('{read_assertion, read_choices, read_comments, read_decision, read_deliverable, read_deliverables, read_deliverables_export, read_gate_export, read_gate_record, read_gate_report, read_history, read_holdings, read_import, read_link_choices, read_members, read_milestone, read_my_list, read_my_work, read_notifications, read_overview, read_profile, read_programs, read_record_report, read_worklist, commit_plan, delete_my_account, register_device, revoke_device, load_snapshot, store_scores, settle_command, store_reminders}'))
+      or (pronamespace = 'public'::regnamespace and proname = any ('{read_assertion, read_choices, read_comments, read_decision, read_deliverable, read_deliverables, read_deliverables_export, read_details, read_gate_export, read_gate_record, read_gate_report, read_history, read_holdings, read_import, read_link_choices, read_members, read_milestone, read_my_gate, read_my_list, read_my_work, read_notifications, read_overview, read_profile, read_programs, read_record_report, read_worklist, commit_plan, delete_my_account, register_device, revoke_device, load_snapshot, store_scores, settle_command, store_reminders}'))
     union all
     select format('drop %s if exists %s cascade', case relkind when 'v' then 'view' else 'type' end, oid::regclass) from pg_class
     where relnamespace = 'private'::regnamespace and relkind in ('v', 'c'))
@@ -176,6 +176,41 @@ begin
     from public.memberships where id in (select unnest(ids)));
 end $$;
 
+-- supabase/schemas/parts/families.sql
+
+-- What the Assertion screen shows besides assertions and their seats.
+
+-- Only those that some rating has not seen.
+create function private.unseen_basis_changes(assertions uuid[]) returns json
+language plpgsql stable set search_path = '' as $$
+begin
+  return to_json(array(
+    select c from (
+      select assertion_id, revision, cause, title, old_value, new_value from public.basis_changes c
+      where assertion_id = any (assertions) and revision > (
+        select min(s.basis_revision) from public.assessments s where s.assertion_id = c.assertion_id and s.value is not null)
+      order by revision, assertion_id) c));
+end $$;
+
+create function private.linked_deliverables(assertions uuid[]) returns json
+language plpgsql stable set search_path = '' as $$
+begin
+  return to_json(array(
+    select private.deliverable_summary(d) from public.deliverables d
+    where id = any (array(select deliverable_id from public.assertion_links where assertion_id = any (assertions)))
+    order by target_date, title));
+end $$;
+
+create function private.linked_decisions(assertions uuid[]) returns json
+language plpgsql stable set search_path = '' as $$
+begin
+  return to_json(array(
+    select d from (
+      select id, question, chosen_option, status, version, private.votes('decision', id) as votes from public.decisions
+      where id = any (array(select decision_id from public.assertion_links where assertion_id = any (assertions)))
+      order by created_at) d));
+end $$;
+
 -- supabase/schemas/parts/gates.sql
 
 create function private.next_milestone(program uuid) returns jsonb
@@ -317,8 +352,24 @@ return row(s.assertion_id, s.membership_id, s.value, s.comment, s.basis_revision
 create function private.program_row(p public.programs) returns jsonb
 language sql stable return to_jsonb(p) - '{created_by, created_at, revision}'::text[];
 
-create function private.approval_row(a public.approvals) returns jsonb
-language sql stable return to_jsonb(a) - '{program_id, deliverable_id, decision_id, item_type, item_id}'::text[];
+create type private.approval_row as (
+  id uuid, approver_id uuid, verdict text, comment text, decided_at timestamptz, last_verdict jsonb,
+  reset_at timestamptz, reset_cause text, version integer);
+
+create function private.approval_row(a public.approvals) returns private.approval_row
+language sql immutable return row(
+  a.id, a.approver_id, a.verdict, a.comment, a.decided_at, a.last_verdict, a.reset_at, a.reset_cause, a.version)::private.approval_row;
+
+create type private.deliverable_row as (
+  id uuid, milestone_id uuid, reference text, section text, title text, description text, owner_id uuid, approval_guidance text,
+  baseline_date date, target_date date, planned_effort_h numeric, actual_effort_h numeric, result text,
+  working_status text, status text, pct_complete integer, version integer);
+
+create function private.deliverable_row(d public.deliverables) returns private.deliverable_row
+language sql immutable return row(
+  d.id, d.milestone_id, d.reference, d.section, d.title, d.description, d.owner_id, d.approval_guidance,
+  d.baseline_date, d.target_date, d.planned_effort_h, d.actual_effort_h, d.result,
+  d.working_status, d.status, d.pct_complete, d.version)::private.deliverable_row;
 
 create function private.milestone_row(m public.milestones) returns jsonb
 language plpgsql stable strict set search_path = '' as $$
@@ -461,6 +512,7 @@ begin
               'chosen_option', chosen_option, 'decision_date', decision_date, 'votes', (select votes from private.votes_on(kind, id)))
             from public.decisions where id = r.id)
           when 'assertion' then jsonb_build_object(
+            'milestone_id', r.gate,
             'section', (select statement from public.assertions where id = nullif(r.item_id, r.id)),
             'answer', (
               select jsonb_build_object('value', value, 'asked_again', asked_again,
@@ -484,6 +536,28 @@ end $$;
 
 -- supabase/schemas/reads/assertion.sql
 
+-- The next seats of a gate that wait for a member, going round from the family after `top`, as aheadOf in
+-- lib/reads/gateCopy.ts tells them. `beyond` counts the rest.
+create function private.ahead(gate uuid, member uuid, top uuid) returns json
+language plpgsql stable set search_path = '' as $$
+declare
+  size constant integer := 10;
+  here constant bigint := (select position from public.assertions where id = top);
+begin
+  return (
+    select json_build_object(
+      'rows', coalesce(json_agg(json_build_object('id', pool, 'focus', id) order by n) filter (where n <= size), '[]'),
+      'beyond', count(*) filter (where n > size))
+    from (
+      select a.id, a.pool, row_number() over (order by a.place < here, a.place, a.id <> a.pool, a.position) as n
+      -- "offset 0" keeps this a lookup. Just after a large import, a join is planned as one pass over the gate per seat.
+      from private.awaited_ratings s, lateral (
+        select id, position, coalesce(parent_assertion_id, id) as pool,
+          case when is_top then position else (select p.position from public.assertions p where p.id = a.parent_assertion_id) end as place
+        from public.assertions a where id = s.assertion_id offset 0) a
+      where s.membership_id = member and s.milestone_id = gate and a.pool <> top) awaited);
+end $$;
+
 -- Takes a top-level assertion or one of its sub-assertions, and answers with the whole family.
 create function public.read_assertion(target uuid) returns json
 language plpgsql stable set search_path = '' as $$
@@ -492,7 +566,6 @@ declare
   gate uuid;
   program uuid;
   frame json;
-  me uuid;
   family uuid[];
   seats json;
   raters uuid[];
@@ -500,13 +573,10 @@ begin
   select coalesce(parent_assertion_id, id), milestone_id, program_id, private.program_frame(program_id) into top, gate, program, frame
   from public.assertions where id = target;
   if not found then return private.envelope(null); end if;
-  me := frame -> 'me' ->> 'id';
   family := top || array(select id from public.assertions where parent_assertion_id = top);
 
-  select coalesce(json_agg(s order by (s).membership_id), '[]'), array_agg((s).membership_id) into seats, raters
-  from (select private.seat_row(s) as s from public.assessments s where assertion_id = any (family)
-        union all
-        select private.seat_row(s) from public.assessments s where membership_id = me and milestone_id = gate and assertion_id <> all (family)) held;
+  select coalesce(json_agg(private.seat_row(s) order by membership_id), '[]'), array_agg(membership_id) into seats, raters
+  from public.assessments s where assertion_id = any (family);
 
   return private.envelope(json_build_object(
     'program', frame,
@@ -515,37 +585,12 @@ begin
     'assertions', private.assertion_rows(family),
     'seats', seats,
     'people', private.people(raters || private.follow_up_people(gate)),
-    'moved_on', (
-      select coalesce(json_object_agg(a.id, a.basis_revision), '{}')
-      from public.assessments s join public.assertions a on a.id = s.assertion_id
-      where s.membership_id = me and s.milestone_id = gate and s.value is not null and s.basis_revision < a.basis_revision),
-    -- Only those that some rating here has not seen.
-    'basis_changes', array(
-      select c from (
-        select assertion_id, revision, cause, title, old_value, new_value from public.basis_changes c
-        where assertion_id = any (family) and revision > (
-          select min(s.basis_revision) from public.assessments s where s.assertion_id = c.assertion_id and s.value is not null)
-        order by revision, assertion_id) c),
+    'basis_changes', private.unseen_basis_changes(family),
     'set_aside', private.set_aside(program, 'assertion', top),
     'follow_ups', private.follow_ups(gate, family),
-    'pools', array(
-      select p from (
-        select pool as id,
-          coalesce(json_agg(assertion order by assertion <> pool, position) filter (where mine), '[]') as held,
-          coalesce(json_agg(value) filter (where not mine and pool <> top), '[]') as others
-        from (select coalesce(a.parent_assertion_id, a.id) as pool, a.id as assertion, a.position, s.value, s.membership_id = me as mine
-              from public.assertions a left join public.assessments s on s.assertion_id = a.id and s.milestone_id = gate
-              where a.milestone_id = gate) seat
-        group by pool order by min(position) filter (where assertion = pool)) p),
-    'deliverables', array(
-      select private.deliverable_summary(d) from public.deliverables d
-      where id = any (array(select deliverable_id from public.assertion_links where assertion_id = any (family)))
-      order by target_date, title),
-    'decisions', array(
-      select d from (
-        select id, question, chosen_option, status, version, private.votes('decision', id) as votes from public.decisions
-        where id = any (array(select decision_id from public.assertion_links where assertion_id = any (family)))
-        order by created_at) d),
+    'ahead', private.ahead(gate, (frame -> 'me' ->> 'id')::uuid, top),
+    'deliverables', private.linked_deliverables(family),
+    'decisions', private.linked_decisions(family),
     'comments', private.comments_page('assertion', top, null),
     'history', private.history_page(program, 'assertion', top, null)));
 end $$;
@@ -692,7 +737,7 @@ begin
     select json_build_object(
       'program', frame,
       'milestones', private.milestone_choices(target),
-      'rows', array(select private.deliverable_summary(d) from unnest(items) d),
+      'rows', array(select private.deliverable_summary(d) || jsonb_build_object('milestone_id', d.milestone_id) from unnest(items) d),
       'total', total,
       'people', private.people(array(select owner_id from unnest(items))),
       'next', next_key)
@@ -715,18 +760,41 @@ create function public.read_deliverables_export(target uuid, filters jsonb defau
 language plpgsql stable set search_path = '' as $$
 declare
   frame constant json := private.program_frame(target);
+  gates constant jsonb := (select jsonb_object_agg(id, name) from public.milestones where program_id = target);
 begin
   if frame is null then return private.envelope(null); end if;
   return private.envelope(json_build_object(
     'program', frame,
     'now', now(),
     'rows', array(
-      select json_build_object(
-        'item', private.deliverable_row(d),
-        'milestone', (select name from public.milestones where id = d.milestone_id),
-        'votes', private.votes('deliverable', d.id))
-      from private.filtered_deliverables(target, filters) d),
+      select r from (
+        select private.deliverable_row(d) as item, gates ->> d.milestone_id::text as milestone, v.votes
+        from private.filtered_deliverables(target, filters) d, private.votes_on('deliverable', d.id) v) r),
     'people', private.address_book(target)));
+end $$;
+
+-- supabase/schemas/reads/details.sql
+
+-- Several of a program's deliverables and decisions by id, each as its own read gives it, or null when it is gone.
+create function public.read_details(target uuid, deliverable uuid[] default '{}', decision uuid[] default '{}') returns json
+language plpgsql stable set search_path = '' as $$
+declare
+  frame constant json := private.program_frame(target);
+begin
+  if cardinality(deliverable || decision) > 25 then
+    raise exception 'Ask for at most 25 items at a time' using errcode = 'invalid_parameter_value';
+  end if;
+  if frame is null then return private.envelope(null); end if;
+  return private.envelope(json_build_object(
+    'program', frame,
+    'deliverable', (
+      select coalesce(json_object_agg(id,
+        case when private.program_of('deliverable', id) = target then public.read_deliverable(id) -> 'data' end), '{}')
+      from unnest(deliverable) id),
+    'decision', (
+      select coalesce(json_object_agg(id,
+        case when private.program_of('decision', id) = target then public.read_decision(id) -> 'data' end), '{}')
+      from unnest(decision) id)));
 end $$;
 
 -- supabase/schemas/reads/gate_export.sql
@@ -788,9 +856,6 @@ end $$;
 
 -- supabase/schemas/reads/gate_report.sql
 
-create function private.deliverable_row(d public.deliverables) returns jsonb
-language sql stable return to_jsonb(d) - '{program_id, folded_title}'::text[];
-
 -- A WholeGate, as domain/record.ts describes it, with the gate's records.
 create function private.whole_gate(gate public.milestones) returns json
 language plpgsql stable set search_path = '' as $$
@@ -816,10 +881,10 @@ begin
       select json_build_object('item', e.item, 'approvals', array(
         select private.approval_row(a) from public.approvals a where a.item_id = e.id and a.item_type = e.kind order by approver_id))
       from (
-        select id, 'deliverable' as kind, private.deliverable_row(d) as item
+        select id, 'deliverable' as kind, to_json(private.deliverable_row(d)) as item
         from public.deliverables d where id = any (array(select deliverable_id from unnest(links)))
         union all
-        select id, 'decision', to_jsonb(d) - '{program_id, created_at, folded_title}'::text[]
+        select id, 'decision', to_json(to_jsonb(d) - '{program_id, created_at, folded_title}'::text[])
         from public.decisions d where id = any (array(select decision_id from unnest(links)))) e),
     'follow_ups', array(
       select r from (
@@ -1018,11 +1083,11 @@ begin
         where a.milestone_id = gate.id order by a.position) r),
     -- In the order in which they were made, which tells the repeats of a title apart.
     'deliverables', array(
-      select private.deliverable_row(d) || jsonb_build_object(
-        'approvals', array(select private.approval_row(a) from public.approvals a where a.deliverable_id = d.id),
-        'by_hand', coalesce(by_hand -> d.id::text, '[]'))
-      from public.deliverables d where kind = 'plan' and d.program_id = program
-      order by (select l.id from public.change_logs l where l.history_id = d.id order by l.save_no, l.id desc limit 1), d.id),
+      select r from (
+        select (private.deliverable_row(d)).*, coalesce(by_hand -> d.id::text, '[]') as by_hand,
+          array(select private.approval_row(a) from public.approvals a where a.deliverable_id = d.id) as approvals
+        from public.deliverables d where kind = 'plan' and d.program_id = program
+        order by (select l.id from public.change_logs l where l.history_id = d.id order by l.save_no, l.id desc limit 1), d.id) r),
     'sources', array(
       select s from (
         select g.id, g.name, p.name as program_name, (select count(*) from public.assertions where milestone_id = g.id) as size
@@ -1135,8 +1200,8 @@ begin
     from public.memberships where id = any (members));
 end $$;
 
--- Everyone's seats but one member's, as lib/reads/packedSeats.ts describes them.
-create function private.packed_seats(gate uuid, members uuid[], but uuid) returns json
+-- Everyone's seats but one member's, in a gate or on some of its assertions, as lib/reads/packedSeats.ts describes them.
+create function private.packed_seats(gate uuid, members uuid[], but uuid, assertions uuid[] default null) returns json
 language plpgsql stable set search_path = '' as $$
 declare
   places constant jsonb := (select jsonb_object_agg(member, place - 1) from unnest(members) with ordinality m (member, place));
@@ -1146,7 +1211,9 @@ begin
       select assertion_id, to_json(array_agg(array[
         places -> membership_id::text, to_jsonb(value), to_jsonb(comment), to_jsonb(basis_revision), to_jsonb(asked_again), to_jsonb(version)]
         order by membership_id)) as seats
-      from public.assessments where milestone_id = gate and membership_id <> but group by assertion_id) packed));
+      from public.assessments where milestone_id = gate and membership_id <> but
+        and (assertions is null or assertion_id in (select unnest(assertions)))
+      group by assertion_id) packed));
 end $$;
 
 create function public.read_milestone(target uuid) returns json
@@ -1185,6 +1252,77 @@ begin
     'records', private.record_summaries(target, 'infinity'),
     'trend', private.trend(target),
     'history', private.history_page(milestone.program_id, 'milestone', target, null, 4)));
+end $$;
+
+-- supabase/schemas/reads/my_gate.sql
+
+-- The families of a gate in which a member holds a seat, as many as a device has room for. Those that wait for the
+-- member come first, then those in which they raised something.
+create function private.held_families(gate uuid, member uuid) returns uuid[]
+language plpgsql stable set search_path = '' as $$
+declare
+  room constant integer := 2000000;
+  awaited constant uuid[] := array(select assertion_id from private.awaited_ratings where membership_id = member and milestone_id = gate);
+begin
+  return array(
+    select top from (
+      select coalesce(a.parent_assertion_id, a.id) as top,
+        sum(sum(500 + octet_length(a.statement) + octet_length(a.guidance) + s.bytes)) over (
+          order by bool_or(a.id in (select unnest(awaited))) desc, bool_or(s.raised) is true desc,
+            min(a.position) filter (where a.is_top)) as bytes
+      from public.assertions a, lateral (
+        select count(*) * 30 + coalesce(sum(octet_length(comment)), 0) as bytes, bool_or(membership_id = member) as held,
+          bool_or(membership_id = member and value <> 'Ready') as raised
+        from public.assessments where assertion_id = a.id) s
+      where a.milestone_id = gate group by 1 having bool_or(s.held)) sized
+    where bytes <= room);
+end $$;
+
+-- The caller's families in a gate, with all that read_assertion gives but its history.
+create function public.read_my_gate(target uuid) returns json
+language plpgsql stable set search_path = '' as $$
+declare
+  milestone public.milestones;
+  frame json;
+  me uuid;
+  tops uuid[];
+  families uuid[];
+  raters uuid[];
+begin
+  select * into milestone from public.milestones where id = target;
+  if not found then return private.envelope(null); end if;
+  frame := private.program_frame(milestone.program_id);
+  me := frame -> 'me' ->> 'id';
+  tops := private.held_families(target, me);
+  families := tops || array(select id from public.assertions where parent_assertion_id = any (tops));
+  raters := array(select distinct membership_id from public.assessments where milestone_id = target);
+
+  return private.envelope(json_build_object(
+    'program', frame,
+    'milestone', private.milestone_row(milestone),
+    'assertions', private.assertion_rows(families),
+    'seats', array(select private.seat_row(s) from public.assessments s where membership_id = me and milestone_id = target),
+    'packed', private.packed_seats(target, raters, me, families),
+    'other_pools', array(
+      select coalesce(json_agg(s.value) filter (where s.id is not null), '[]')
+      from public.assertions a
+      left join lateral (select id, value from public.assessments where assertion_id = a.id offset 0) s on true
+      where a.milestone_id = target and a.id not in (select unnest(families)) group by coalesce(a.parent_assertion_id, a.id)),
+    'left_out', (
+      select count(*) from private.awaited_ratings
+      where membership_id = me and milestone_id = target and assertion_id not in (select unnest(families))),
+    'people', private.people(raters || private.follow_up_people(target)),
+    'basis_changes', private.unseen_basis_changes(families),
+    'follow_ups', private.follow_ups(target, families),
+    'deliverables', private.linked_deliverables(families),
+    'decisions', private.linked_decisions(families),
+    'set_aside_on', (
+      select coalesce(json_object_agg(top, private.set_aside(milestone.program_id, 'assertion', top)), '{}')
+      from (select history_id as top from public.change_logs where program_id = milestone.program_id and field = 'set_aside'
+            intersect select unnest(tops)) contested),
+    'comments_on', (
+      select coalesce(json_object_agg(top, private.comments_page('assertion', top, null)), '{}')
+      from (select distinct parent_id as top from public.comments where parent_id = any (tops) and parent_type = 'assertion') discussed)));
 end $$;
 
 -- supabase/schemas/reads/my_list.sql
@@ -2064,11 +2202,6 @@ create function private.item_gone() returns trigger
 language plpgsql set search_path = '' as $$
 begin
   delete from public.notifications where group_id = old.id and program_id = old.program_id and kind <> 'set_aside';
-  if tg_table_name = 'assertions' then
-    perform private.retract(array(
-      select id from public.notifications
-      where group_id = old.milestone_id and program_id = old.program_id and kind <> 'set_aside'), array[old.id]);
-  end if;
   return null;
 end $$;
 
@@ -2076,6 +2209,20 @@ create trigger item_gone after delete on public.milestones for each row execute 
 create trigger item_gone after delete on public.assertions for each row execute function private.item_gone();
 create trigger item_gone after delete on public.deliverables for each row execute function private.item_gone();
 create trigger item_gone after delete on public.decisions for each row execute function private.item_gone();
+
+-- One notification can stand for a whole gate, so it is rewritten once for all the rows that go together.
+create function private.assertions_gone() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  perform private.retract(array(
+    select n.id from public.notifications n
+    where n.group_id = gone.milestone_id and n.program_id = gone.program_id and n.kind <> 'set_aside'), array_agg(id))
+  from gone group by program_id, milestone_id;
+  return null;
+end $$;
+
+create trigger assertions_gone after delete on public.assertions
+referencing old table as gone for each statement execute function private.assertions_gone();
 
 create function private.unread_of(member uuid, gate_or_item uuid, kinds text[]) returns bigint[]
 language plpgsql stable set search_path = '' as $$
@@ -2086,25 +2233,34 @@ begin
 end $$;
 
 -- A seat that is answered or taken away asks nothing more of its holder.
-create function private.seat_settled() returns trigger
+create function private.settle_seats(member uuid, gate uuid, assertion_ids uuid[]) returns void
 language plpgsql set search_path = '' as $$
 declare
   requests bigint[];
 begin
-  if tg_table_name = 'approvals' then
-    perform private.retract(private.unread_of(old.approver_id, old.item_id, '{approval, complete}'), array[old.item_id]);
-    return null;
-  end if;
-  perform private.retract(private.unread_of(old.membership_id, old.milestone_id, '{assignment, rate_again}'), array[old.assertion_id]);
-  requests := private.unread_of(old.membership_id, old.milestone_id, '{reminder, confirm}');
+  perform private.retract(private.unread_of(member, gate, '{assignment, rate_again}'), assertion_ids);
+  requests := private.unread_of(member, gate, '{reminder, confirm}');
   if requests <> '{}' then
     delete from public.notifications where id = any (requests)
-      and not exists (select from private.awaited_ratings where membership_id = old.membership_id and milestone_id = old.milestone_id);
+      and not exists (select from private.awaited_ratings where membership_id = member and milestone_id = gate);
+  end if;
+end $$;
+
+create function private.seat_settled() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  if tg_table_name = 'approvals' then
+    perform private.retract(private.unread_of(old.approver_id, old.item_id, '{approval, complete}'), array[old.item_id]);
+  elsif tg_level = 'ROW' then
+    perform private.settle_seats(old.membership_id, old.milestone_id, array[old.assertion_id]);
+  else
+    perform private.settle_seats(membership_id, milestone_id, array_agg(assertion_id)) from gone group by membership_id, milestone_id;
   end if;
   return null;
 end $$;
 
-create trigger seat_settled after delete on public.assessments for each row execute function private.seat_settled();
+create trigger seat_settled after delete on public.assessments
+referencing old table as gone for each statement execute function private.seat_settled();
 create trigger seat_answered after update on public.assessments
 for each row when (new.version > old.version) execute function private.seat_settled();
 create trigger seat_settled after delete on public.approvals for each row execute function private.seat_settled();
