@@ -9,7 +9,7 @@ const NOUNS: Record<Taken['value'], string> = { ...SET_ASIDE_NOUNS, Ready: 'Read
 const FATES: [Taken['fate'], verb: string, sequel: string][] = [
   ['set_aside', 'sets aside', 'will be told, and it stays on the record.'],
   ['reset', 'resets', 'will be asked again.'],
-  ['dropped', 'drops', 'will no longer count.'],
+  ['dropped', 'drops', 'will no longer have a say here.'],
 ];
 
 const AFTER_LEAVING: Partial<Record<Taken['fate'], string>> = {

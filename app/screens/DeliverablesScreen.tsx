@@ -8,7 +8,7 @@ import { DeliverableCard } from '@/components/deliverable/DeliverableCard';
 import { Filters, filtersIn } from '@/components/deliverable/Filters';
 import { EmptyState } from '@/components/design/EmptyState';
 import { IconButton } from '@/components/design/IconButton';
-import { NewDeliverable } from '@/components/editors/DeliverableEditor';
+import { AddMenu } from '@/components/editors/AddMenu';
 import { useDeliverables } from '@/hooks/useDeliverables';
 import { rowsOf } from '@/hooks/useRows';
 import { useToday } from '@/hooks/useToday';
@@ -17,7 +17,7 @@ import { canManage } from '@/lib/reads/parts';
 import type { ScreenProps } from './props';
 
 const NONE_MATCH = { title: 'Nothing matches', text: 'Try other words, or turn a filter off.' };
-const NONE_YET = { title: 'No deliverables yet', text: 'A lead imports a plan, or adds them with the + button.' };
+const NONE_YET = { title: 'No deliverables yet', text: 'A lead adds them, or imports a plan, with the + button.' };
 
 export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverables'>): ReactNode {
   const { id } = route.params;
@@ -38,16 +38,7 @@ export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverab
       actions={
         <>
           {Boolean(read.data?.total) && <DeliverablesExportButton programId={id} filters={filters} />}
-          {program && canManage(program) && (
-            <>
-              <IconButton
-                label="Import a plan"
-                icon="upload"
-                onPress={() => navigation.navigate('ImportPlan', { id })}
-              />
-              <IconButton label="Add deliverable" icon="plus" onPress={() => setAdding(true)} />
-            </>
-          )}
+          {program && canManage(program) && <IconButton label="Add" icon="plus" onPress={() => setAdding(true)} />}
         </>
       }
     >
@@ -76,7 +67,7 @@ export function DeliverablesScreen({ route, navigation }: ScreenProps<'Deliverab
           <DeliverableCard row={row} owner={holderOf(list.people, row.owner_id, program?.me.id)} today={today} />
         )}
       </PagedBody>
-      {adding && program && <NewDeliverable program={program} onClose={() => setAdding(false)} />}
+      {adding && program && <AddMenu only="deliverable" program={program} onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

@@ -17,12 +17,15 @@ const CHOICES = [
   { kind: 'decision', Form: NewDecision },
 ] as const;
 
-export function AddMenu(props: { program: ProgramFrame; onClose(): void }): ReactNode {
-  const [chosen, setChosen] = useState<(typeof CHOICES)[number]>();
+type Choice = (typeof CHOICES)[number];
+type Props = { program: ProgramFrame; only?: Choice['kind']; onClose(): void };
+
+export function AddMenu({ only, ...props }: Props): ReactNode {
+  const [chosen, setChosen] = useState<Choice>();
   if (chosen) return <chosen.Form {...props} />;
   return (
     <Sheet title="Add to the program" onClose={props.onClose}>
-      {CHOICES.map((choice) => (
+      {CHOICES.filter(({ kind }) => !only || kind === only).map((choice) => (
         <Row
           key={choice.kind}
           leading={<Avatar icon={ITEM_ICONS[choice.kind]} />}

@@ -42,7 +42,9 @@ export function SyncBanner({ read }: { read: Read<unknown> }): ReactNode {
   return (
     <View aria-live="polite">
       {(!!staleness || refused + queued > 0) && (
-        <View className={`min-h-12 flex-row flex-wrap items-center gap-x-2.5 border-b px-4 ${TINT.warn}`}>
+        <View
+          className={`min-h-12 flex-row flex-wrap content-center items-center gap-x-2.5 border-b px-4 ${TINT.warn}`}
+        >
           <Icon name={offline ? 'wifi' : 'exclamation-circle'} color="warn" />
           <Text kind="label" color="warn" className="shrink grow basis-[8rem] py-1">
             {staleness || `${counted(refused + queued, 'change')} waiting`}
