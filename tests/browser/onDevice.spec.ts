@@ -36,13 +36,10 @@ test('E1 to E4: My Work says when it is on the device, and it all works after a 
   await app.sees(/^Check 2$/);
   await expect(app.button(/ 5%, Not ready$/)).toBeVisible();
   await app.tap('Back');
-  await expect(async () => {
-    await app
-      .button(/^Check \d/)
-      .last()
-      .scrollIntoViewIfNeeded();
-    await expect(app.button(/^Check 39/)).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await app.button(/^Check 2,/).hover();
+  await expect
+    .poll(() => app.page.mouse.wheel(0, 3000).then(() => app.button(/^Check 39/).count()), { intervals: [200] })
+    .toBe(1);
 
   await app.page.goto(`/programs/${program.id}/deliverables`);
   await app.page.getByPlaceholder('Search titles').fill('12 TASK');
