@@ -1,5 +1,8 @@
 // The change log in plain words.
-import { format, isThisYear, isToday, isYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import { groupBy, without } from '@domain/lists';
 import type { FieldValue, Id, ItemType, People } from '@domain/model';
 import { isReview, RECORD_ACTIONS } from '@domain/record';

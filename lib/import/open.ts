@@ -1,6 +1,8 @@
-// A file or a paste to sheets of cells. The parsers load when they are first needed.
+// A file or a paste to sheets of cells.
 import type { Reading } from '@domain/input/reading';
 import { formatOf } from './files/format';
+import { readText, readTextFile } from './files/text';
+import { readWorkbook } from './files/workbook';
 import { MAX_FILE_BYTES, TOO_LARGE } from './limits';
 import type { Sheet } from './sheet';
 
@@ -14,16 +16,10 @@ export async function openFile(name: string, bytes: Uint8Array): Promise<Reading
   if (bytes.length > MAX_FILE_BYTES) return { problem: TOO_LARGE };
   const format = formatOf(bytes);
   if ('problem' in format) return format;
-  if (format.value === 'workbook') {
-    const { readWorkbook } = await import('./files/workbook');
-    return withContent(await readWorkbook(bytes));
-  }
-  const { readTextFile } = await import('./files/text');
-  return withContent(readTextFile(name, bytes));
+  return withContent(format.value === 'workbook' ? await readWorkbook(bytes) : readTextFile(name, bytes));
 }
 
 export async function openPaste(text: string): Promise<Reading<Sheet[]>> {
   if (text.length > MAX_FILE_BYTES) return { problem: TOO_LARGE };
-  const { readText } = await import('./files/text');
   return withContent(readText(text, false));
 }

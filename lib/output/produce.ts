@@ -1,21 +1,22 @@
-// From a tap to a report or an export. The code that makes one loads while the server answers.
+// From a tap to a report or an export.
 import type { Id } from '@domain/model';
 import { GONE, refuse } from '@domain/refusal';
 import type { DeliverableFilters } from '@/constants/routes';
-import { whileOnline } from '../connection';
 import type { Entry } from '../outbox/entry';
 import type { Outbox } from '../outbox/outbox';
 import type { Envelope } from '../reads/envelope';
 import type { OutputData, OutputName } from '../reads/outputs';
 import type { Workspace } from '../workspace';
+import { exportDeliverables, exportGate } from './excel/saveExport';
+import { printGate, printRecord } from './report/printReport';
 
 export type OutputArgs = { target: Id; filters?: DeliverableFilters };
 
-const MAKERS: { [Name in OutputName]: () => Promise<(data: OutputData[Name], unsent: number) => Promise<void>> } = {
-  gate_report: async () => (await import('./report/printReport')).printGate,
-  record_report: async () => (await import('./report/printReport')).printRecord,
-  gate_export: async () => (await import('./excel/saveExport')).exportGate,
-  deliverables_export: async () => (await import('./excel/saveExport')).exportDeliverables,
+const MAKERS: { [Name in OutputName]: (data: OutputData[Name], unsent: number) => Promise<void> } = {
+  gate_report: printGate,
+  record_report: printRecord,
+  gate_export: exportGate,
+  deliverables_export: exportDeliverables,
 };
 
 /** Sends what is queued, and gives what the server still does not have. */
@@ -34,14 +35,11 @@ export async function produce<Name extends OutputName>(
 ): Promise<number> {
   // Nothing that is queued can change a record.
   const queued = name === 'record_report' ? [] : await sendQueued(outbox);
-  const [{ data }, make] = await whileOnline(() =>
-    Promise.all([
-      api.query<Envelope<OutputData[Name] | null>>(`read_${name}`, (client) => client.rpc(`read_${name}`, args)),
-      MAKERS[name](),
-    ]),
+  const { data } = await api.query<Envelope<OutputData[Name] | null>>(`read_${name}`, (client) =>
+    client.rpc(`read_${name}`, args),
   );
   if (!data) refuse('gone', GONE);
   const unsent = queued.filter(({ about }) => about.program_id === data.program.id).length;
-  await make(data, unsent);
+  await MAKERS[name](data, unsent);
   return unsent;
 }

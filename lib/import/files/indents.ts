@@ -1,5 +1,5 @@
 // Excel's Indent button sets a style, which the reader does not report.
-import { strFromU8, type Unzipped } from 'fflate';
+import type { Unzipped } from 'fflate';
 
 /** Indent levels by `row:column`, both counted from 1. */
 export type Indents = Map<string, number>;
@@ -11,7 +11,8 @@ const attribute = (tag: string, name: string): string => new RegExp(`[\\s:]${nam
 
 /** One for each worksheet, in the workbook's order. */
 export function styledIndents(parts: Unzipped): Indents[] {
-  const xmlOf = (path: string): string => strFromU8(parts[`xl/${path.replace('/xl/', '')}`] ?? new Uint8Array());
+  const xmlOf = (path: string): string =>
+    new TextDecoder().decode(parts[`xl/${path.replace('/xl/', '')}`] ?? new Uint8Array());
   const styles = xmlOf('styles.xml').split('cellXfs')[1] ?? '';
   const levels = styles
     .split('<xf')

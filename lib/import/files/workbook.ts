@@ -1,16 +1,18 @@
-import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
-import readXlsxFile, { type Row } from 'read-excel-file/universal';
+import type { Unzipped } from 'fflate';
+import type { Row } from 'read-excel-file/universal';
 import type { Reading } from '@domain/input/reading';
 import { MAX_CELLS, MAX_UNPACKED_BYTES, TOO_LARGE_UNPACKED, tooManyCells } from '../limits';
 import { type Cell, isFilled, type Sheet, type SheetRow } from '../sheet';
 import { NOT_A_TABLE } from './format';
 import { columnNumber, type Indents, styledIndents } from './indents';
 
+type Libraries = typeof import('../../xlsx');
+
 const CELL_WITH_CONTENT = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>(?!<\/)/g;
 const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]*?\bt=)"e"/g;
 
 /** The XML parts, or null if they are too large. The archive states each size before anything is unpacked. */
-function unpack(bytes: Uint8Array): Unzipped | null {
+function unpack(bytes: Uint8Array, { unzipSync }: Libraries): Unzipped | null {
   let total = 0;
   const parts = unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
@@ -46,17 +48,17 @@ const filledRows = (data: Row[], indents?: Indents): SheetRow[] =>
     return cells.some(isFilled) ? [{ number, cells }] : [];
   });
 
-async function readParts(parts: Unzipped): Promise<Reading<Sheet[]>> {
+async function readParts(parts: Unzipped, { readXlsxFile, zipSync }: Libraries): Promise<Reading<Sheet[]>> {
   if (!parts['xl/workbook.xml']) return { problem: NOT_A_TABLE };
   const checked: Unzipped = {};
   let cells = 0;
   for (const [name, part] of Object.entries(parts)) {
-    const xml = strFromU8(part);
+    const xml = new TextDecoder().decode(part);
     const range = usedRange(xml);
     cells += range.cells;
     if (cells > MAX_CELLS) return { problem: tooManyCells(range.corner) };
     // The reader takes #REF! and its like for blank cells. As text they show in the preview.
-    checked[name] = xml.includes('t="e"') ? strToU8(xml.replace(ERROR_CELL, '$1"str"')) : part;
+    checked[name] = xml.includes('t="e"') ? new TextEncoder().encode(xml.replace(ERROR_CELL, '$1"str"')) : part;
   }
   // The reader needs a Worker, which Hermes lacks, for large parts that are compressed.
   const sheets = await readXlsxFile(zipSync(checked, { level: 0 }), { trim: false });
@@ -65,9 +67,10 @@ async function readParts(parts: Unzipped): Promise<Reading<Sheet[]>> {
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Reading<Sheet[]>> {
+  const libraries = await import('../../xlsx');
   try {
-    const parts = unpack(bytes);
-    return parts ? await readParts(parts) : { problem: TOO_LARGE_UNPACKED };
+    const parts = unpack(bytes, libraries);
+    return parts ? await readParts(parts, libraries) : { problem: TOO_LARGE_UNPACKED };
   } catch {
     return { problem: 'This workbook is damaged or incomplete. Open it and save it again, or paste the table.' };
   }

@@ -1,5 +1,5 @@
 // Tables as an .xlsx file. A string is always written as text, so nothing that a user typed becomes a formula.
-import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
+import type { Cell } from 'write-excel-file/universal-single-thread';
 import type { Day } from '@domain/model';
 import { PALETTES } from '@/constants/colors';
 import { unmarked } from '../../bidi';
@@ -38,8 +38,9 @@ function cellOf(value: Value): Cell {
 
 const headingCell = (value: string): Cell => ({ value, fontWeight: 'bold', backgroundColor: PALETTES.light.line });
 
-export const workbookOf = (tables: Table[]): Promise<ArrayBuffer> =>
-  writeXlsxFile(
+export async function workbookOf(tables: Table[]): Promise<ArrayBuffer> {
+  const { writeXlsxFile } = await import('../../xlsx');
+  return writeXlsxFile(
     tables.map(({ name, columns, rows }) => ({
       sheet: name,
       columns: columns.map(({ width }) => ({ width })),
@@ -47,3 +48,4 @@ export const workbookOf = (tables: Table[]): Promise<ArrayBuffer> =>
       data: [columns.map(({ heading }) => headingCell(heading)), ...rows.map((row) => row.map(cellOf))],
     })),
   ).toArrayBuffer();
+}
