@@ -1,5 +1,6 @@
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import type { Id } from '@domain/model';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { withStandings } from '@/lib/offline/gates';
@@ -70,13 +71,14 @@ export function useRead<Name extends ReadName>(
     enabled,
   });
 
+  const gates = useStore(reader.gates, (latest) => (waiting.length > 0 ? latest : reader.shelf));
   const loaded = enabled ? query.data?.pages : undefined;
   const pages = useMemo(
     () =>
       (loaded ?? []).flatMap((page) =>
-        page ? [overlaid(name, page, withStandings(reader.shelf, queuedChanges(waiting)))] : [],
+        page ? [overlaid(name, page, withStandings(gates, queuedChanges(waiting)))] : [],
       ),
-    [name, loaded, waiting, reader],
+    [name, loaded, waiting, gates],
   );
 
   return {

@@ -4,7 +4,7 @@ import { id as idRule } from '@domain/fields';
 import type { Id } from '@domain/model';
 import type { Api } from './api';
 import { failedWith } from './failure';
-import { withStandings } from './offline/gates';
+import { COPIES, withStandings } from './offline/gates';
 import { repliesOn } from './offline/replies';
 import { type Loaded, type Shelf, shelfOf } from './offline/shelf';
 import { overlaid, type ReadArgs, type ReadData, type ReadName, READS } from './reads/catalog';
@@ -17,6 +17,8 @@ import type { Cache } from './storage/cache';
 export interface Reader {
   queries: QueryClient;
   shelf: Shelf;
+  /** The shelf, as a new object whenever it gets another copy of a gate. */
+  gates: StoreApi<Shelf>;
   /** Undefined until the first read on this device. */
   account: StoreApi<Account | undefined>;
   /** Asks the server, and keeps the reply on disk. */
@@ -44,6 +46,7 @@ export function createReader(
   const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry, retryDelay: 0 } } });
   const account = createStore<Account | undefined>(() => cache.read(ACCOUNT_KEY, accountSchema) ?? undefined);
   const shelf = shelfOf(cache);
+  const gates = createStore(() => shelf);
   const replies = repliesOn(shelf);
   let writes = 0;
 
@@ -65,6 +68,7 @@ export function createReader(
       void queries.invalidateQueries(undefined, { cancelRefetch: false });
     }
     replies.keep(name, args, data, { at, programs });
+    if (COPIES.some((copy) => copy === name)) gates.setState({ ...shelf });
     keepAccount(envelope.account);
     onPrograms(program_ids);
     envelope.stale_milestone_ids.forEach(onStaleScore);
@@ -118,6 +122,7 @@ export function createReader(
   return {
     queries,
     shelf,
+    gates,
     account,
     load,
     async preload(name, args) {

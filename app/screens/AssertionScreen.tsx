@@ -16,17 +16,24 @@ import { Columns } from '@/components/design/Columns';
 import { IconButton } from '@/components/design/IconButton';
 import { AssertionEditor, NewAssertion } from '@/components/editors/AssertionEditor';
 import { FollowUpHost } from '@/components/editors/FollowUpHost';
+import { useLookAhead } from '@/hooks/useLookAhead';
 import { ratingDraftKey, useMyRatings } from '@/hooks/useMyRatings';
 import { type Read, useRead } from '@/hooks/useRead';
 import { type AssertionRead, awaited, firstInFront, mySeat } from '@/lib/reads/assertion';
+import type { ReadKey } from '@/lib/reads/catalog';
 import { isLead } from '@/lib/reads/parts';
 import { type AssertionRow, isFrozen } from '@/lib/reads/seats';
 import type { ScreenProps } from './props';
 
 type Props = ScreenProps<'Assertion'> & { read: Read<AssertionRead>; data: AssertionRead; top: AssertionRow };
 
+// The gate has my next assertions, and lets a rating move the score before the server answers.
+const myGate = (data: AssertionRead): ReadKey[] =>
+  awaited(data).length > 0 && !isFrozen(data) ? [['my_gate', { target: data.milestone.id }]] : [];
+
 function Family({ route, navigation, read, data, top }: Props): ReactNode {
   const { program, milestone, assertions } = data;
+  useLookAhead(data, myGate);
   const [usualFront] = useState(() => firstInFront(data, route.params.id));
   const [editing, setEditing] = useState<Id | 'new' | null>(null);
 

@@ -6,7 +6,7 @@ import { familyIn, standingOf } from '../reads/gateCopy';
 import type { Change, Standing } from '../reads/overlay';
 import type { Kept, Shelf } from './shelf';
 
-const COPIES = ['milestone', 'my_gate'] as const;
+export const COPIES = ['milestone', 'my_gate'] as const;
 
 /** An assertion from the newest read that has it, with its comments and history from an older one if need be. */
 export function keptAssertion(shelf: Shelf, target: Id): Kept<'assertion'> | undefined {
