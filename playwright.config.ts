@@ -7,7 +7,7 @@ export default defineConfig({
   globalSetup: './tests/browser/serveBuild.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: 4,
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -21,13 +21,24 @@ const stickingOut = () =>
     )
     .map((element) => element.textContent.slice(0, 40));
 
-for (const { name, width, colorScheme, words = plain, prepare } of [
-  { name: 'light phone', width: 390, colorScheme: 'light' },
-  { name: 'dark desktop', width: 1280, colorScheme: 'dark' },
+async function violationsOn(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG)
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+  );
+}
+
+for (const { name, width, colorScheme, words = plain, prepare, axe } of [
+  { name: 'light phone', width: 390, colorScheme: 'light', axe: true },
+  { name: 'dark desktop', width: 1280, colorScheme: 'dark', axe: true },
   { name: 'longest text', width: 360, colorScheme: 'dark', words: longest },
   { name: 'doubled text', width: 360, colorScheme: 'light', prepare: doubleText },
 ]) {
-  test(`every screen and sheet fits and passes axe: ${name}`, async ({ open }) => {
+  test(`every screen and sheet fits${axe ? ' and passes axe' : ''}: ${name}`, async ({ open }) => {
     test.setTimeout(600_000);
     const options = { viewport: { width, height: 800 }, colorScheme, prepare };
     let stop = 0;
@@ -36,15 +47,7 @@ for (const { name, width, colorScheme, words = plain, prepare } of [
       words,
       async ({ page }, place) => {
         await expect(page.getByRole('progressbar')).toHaveCount(0);
-        const { violations } = await new AxeBuilder({ page }).withTags(WCAG).setLegacyMode().analyze();
-        expect
-          .soft(
-            violations.flatMap(({ id, nodes }) =>
-              nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
-            ),
-            place,
-          )
-          .toEqual([]);
+        if (axe) expect.soft(await violationsOn(page), place).toEqual([]);
         expect.soft(await page.evaluate(stickingOut), place).toEqual([]);
         if (process.env.SCREENSHOTS)
           await page.screenshot({

@@ -49,6 +49,7 @@ test('a lead settles a pasted plan, and keeps those choices through a colleagueâ
   const target = await program.deliverable({ title: 'Load', owner_id: owner.seat, approver_ids: [owner.seat] });
   const email = newEmail();
   const app = await open(program.lead, `/programs/${program.id}/deliverables`);
+  await app.tap('Add');
   await app.tap('Import a plan');
   await app.fill(
     'Pasted rows',

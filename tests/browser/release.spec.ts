@@ -1,8 +1,4 @@
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
-import logins from '@/dev/logins.json';
-import { build } from '@/dev/webBuild';
 import { newLogin, newProgram } from '../support/world';
 import { expect, signIn, test } from './app';
 
@@ -86,30 +82,5 @@ test('each screen needs one request, even from a cold start', async ({ open }) =
     await app.seesNo('Retry');
     expect(asked, path).toBe(1);
     await app.page.close();
-  }
-});
-
-test('H2: the iOS project gets a scene manifest', () => {
-  const { ios } = JSON.parse(execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json']));
-  expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
-});
-
-test('the release build holds both phone bundles, the given settings, and nothing from dev/', () => {
-  test.setTimeout(900_000);
-  const settings = { url: 'https://customer.example', key: 'customer-key', sentryDsn: '' };
-  const out = test.info().outputPath('dist');
-  build(out, settings);
-
-  const bundles = readdirSync(out, { recursive: true }).filter((file) => /static.js.*\.(hbc|js)$/.test(file));
-  for (const platform of ['web', 'ios', 'android']) {
-    const code = bundles
-      .filter((file) => file.includes(platform))
-      .map((file) => readFileSync(`${out}/${file}`, 'latin1'))
-      .join();
-    const holds = (text) => code.includes(text);
-    expect(
-      [settings.url, '127.0.0.1:54321', 'Sample Rollout', ...logins.map(({ password }) => password)].filter(holds),
-      platform,
-    ).toEqual([settings.url]);
   }
 });

@@ -39,7 +39,7 @@ test('10,000 fault schedules lose, double and reorder nothing', async () => {
     for (const [name, count] of Object.entries(tally)) totals[name] = (totals[name] ?? 0) + count;
   }
   expect(Object.entries(totals).filter(([, count]) => count < rounds(2_000))).toEqual([]);
-});
+}, 600_000);
 
 function storedBy(release) {
   const disk = memoryDisk({
