@@ -27,5 +27,5 @@ test('each platform’s release build holds the given settings, and nothing from
   const out = test.info().outputPath('dist');
   build(out, CUSTOMER, 'ios', 'android');
   expect([tracesIn(out, 'ios'), tracesIn(out, 'android')]).toEqual([[CUSTOMER.url], [CUSTOMER.url]]);
-  expect(tracesIn('.cache/test-web', 'web')).toEqual([local().url]);
+  expect(tracesIn('.cache/test', 'web')).toEqual([local().url]);
 });
