@@ -1,5 +1,5 @@
 import { type Route, useNavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { Platform } from 'react-native';
 import { Covered } from '@/components/design/Covered';
 import { currentTabIndex } from './MainTabs';
@@ -12,6 +12,8 @@ export function ScreenSlot({ route, children }: Props): ReactNode {
     ({ routes }) =>
       Platform.OS === 'web' && routes.slice(0, currentTabIndex(routes)).some(({ key }) => key === route.key),
   );
+  // Taking them down waits until the new tab is drawn.
+  const isAway = useDeferredValue(inEarlierTab) && inEarlierTab;
   // The navigator reuses a route for another item of its kind, and nothing of one item may carry over to the next.
-  return !inEarlierTab && <Covered key={route.params?.id}>{children}</Covered>;
+  return !isAway && <Covered key={route.params?.id}>{children}</Covered>;
 }

@@ -21,6 +21,14 @@
       #root {
         display: flex;
       }
+      /* Text lays out as it does on a phone. */
+      :where(span, a):where([dir='auto']) {
+        position: relative;
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
       body :focus-visible {
         outline: 2px solid rgb(var(--accent));
         outline-offset: 2px;

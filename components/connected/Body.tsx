@@ -17,7 +17,7 @@ import type { ReadKey } from '@/lib/reads/catalog';
 import { Reveal } from './InView';
 
 const PADDING = 16;
-const ROWS_ON_A_PHONE = 6;
+const ROWS_ON_A_PHONE = 5;
 const AT_REST = { itemVisiblePercentThreshold: 50, minimumViewTime: 150 };
 
 type Refreshable = Pick<Read<unknown>, 'refresh'>;

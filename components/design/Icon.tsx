@@ -4,9 +4,9 @@ import type { TextColor } from '@/constants/colors';
 import type { IconName } from '@/constants/states';
 import { usePalette } from '@/hooks/usePalette';
 
-type Props = { name: IconName; color?: TextColor; size?: number };
+export type IconProps = { name: IconName; color?: TextColor; size?: number };
 
 /** Always decoration: the word beside it, or its control's label, carries the meaning. */
-export function Icon({ name, color = 'muted', size = 14 }: Props): ReactNode {
+export function Icon({ name, color = 'muted', size = 14 }: IconProps): ReactNode {
   return <FontAwesome name={name} size={size} color={usePalette()[color]} aria-hidden />;
 }

@@ -7,8 +7,7 @@ import { Text } from './Text';
 export function Link({ href, className = '', ...props }: ComponentProps<typeof Text> & { href: string }): ReactNode {
   const opening =
     Platform.OS === 'web'
-      ? // With a handler of its own, the click does not also reach a card around the link.
-        { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' }, onPress(): void {} }
+      ? { href }
       : { onPress: (): void => void Linking.openURL(href).catch(() => toast('This link could not be opened.', 'bad')) };
   return <Text role="link" color="accent" className={`underline ${className}`} {...opening} {...props} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 import type { TextColor } from '@/constants/colors';
+import { TextElement } from './TextElement';
 import { TEXT } from './tones';
 
 const KINDS = {
@@ -28,7 +29,7 @@ export function Text({ kind = 'body', color, level, className = '', ...props }: 
   const [style, usualColor] = KINDS[kind];
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
-    <NativeText
+    <TextElement
       className={`min-w-0 ${style} ${TEXT[color ?? usualColor]} ${className}`}
       maxFontSizeMultiplier={MAX_SCALE[kind]}
       {...heading}

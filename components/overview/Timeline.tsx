@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { Day } from '@domain/model';
 import { ReadinessBar, ScoreAndState, scoreInWords } from '@/components/connected/ReadinessBar';
+import { AfterFirstPaint } from '@/components/design/AfterFirstPaint';
 import { Button } from '@/components/design/Button';
 import { Capped } from '@/components/design/Capped';
 import { StateChip } from '@/components/design/Chip';
@@ -18,6 +19,7 @@ import { canManage } from '@/lib/reads/parts';
 import { DeletedGates } from './DeletedGates';
 
 const SHOWN = 7;
+const IN_VIEW = 4;
 const PASSED_SHOWN = 4;
 
 function Gate({
@@ -76,7 +78,11 @@ export function Timeline({ data, onAdd }: { data: OverviewRead; onAdd(): void })
         first={fromStart ? milestones.length : SHOWN}
         noun="milestones"
       >
-        {(gate) => <Gate key={gate.id} gate={gate} today={today} isLast={gate === milestones.at(-1)} />}
+        {(gate, index) => (
+          <AfterFirstPaint key={gate.id} unless={index < IN_VIEW}>
+            <Gate gate={gate} today={today} isLast={gate === milestones.at(-1)} />
+          </AfterFirstPaint>
+        )}
       </Capped>
       {canManage(program) && <Button kind="secondary" icon="plus" label="Add milestone" onPress={onAdd} />}
       {data.deleted_gates.length > 0 && <DeletedGates gates={data.deleted_gates} />}
