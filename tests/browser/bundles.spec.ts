@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { local } from '@/dev/localSupabase';
 import logins from '@/dev/logins.json';
 import { build } from '@/dev/webBuild';
+import { BUILD } from './addresses';
 import { expect, test } from './app';
 
 const CUSTOMER = { url: 'https://customer.example', key: 'customer-key', sentryDsn: '' };
@@ -27,5 +28,5 @@ test('each platform’s release build holds the given settings, and nothing from
   const out = test.info().outputPath('dist');
   build(out, CUSTOMER, 'ios', 'android');
   expect([tracesIn(out, 'ios'), tracesIn(out, 'android')]).toEqual([[CUSTOMER.url], [CUSTOMER.url]]);
-  expect(tracesIn('.cache/test', 'web')).toEqual([local().url]);
+  expect(tracesIn(`.cache/${BUILD}`, 'web')).toEqual([local().url]);
 });
