@@ -16,7 +16,7 @@ export async function openFile(name: string, bytes: Uint8Array): Promise<Reading
   if (bytes.length > MAX_FILE_BYTES) return { problem: TOO_LARGE };
   const format = formatOf(bytes);
   if ('problem' in format) return format;
-  return withContent(format.value === 'workbook' ? await readWorkbook(bytes) : readTextFile(name, bytes));
+  return withContent(await (format.value === 'workbook' ? readWorkbook(bytes) : readTextFile(name, bytes)));
 }
 
 export async function openPaste(text: string): Promise<Reading<Sheet[]>> {

@@ -1,4 +1,3 @@
-import './textDecoder';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import type { Reading } from '@domain/input/reading';
@@ -8,6 +7,7 @@ import { TOO_MANY_ROWS, TOP_ROWS } from '../limits';
 import { isFilled, type Sheet, type SheetRow } from '../sheet';
 import { NOT_A_TABLE } from './format';
 import { isList, readList } from './list';
+import { installTextDecoder } from './textDecoder';
 
 const TAB = '\t';
 const SEPARATORS = [TAB, ';', ','];
@@ -78,7 +78,8 @@ export function readText(written: string, isCsv: boolean): Reading<Sheet[]> {
   return { value: [{ name: '', rows: isList(rows) ? readList(rows) : rows }] };
 }
 
-export function readTextFile(name: string, bytes: Uint8Array): Reading<Sheet[]> {
+export async function readTextFile(name: string, bytes: Uint8Array): Promise<Reading<Sheet[]>> {
+  await installTextDecoder();
   const text = ensureString(bytes);
   return OTHER_CONTENT.test(text.slice(0, 100)) ? { problem: NOT_A_TABLE } : readText(text, /\.[ct]sv$/i.test(name));
 }

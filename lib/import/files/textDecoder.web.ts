@@ -1,2 +1,2 @@
-// A browser's own TextDecoder knows every encoding.
-export {};
+/** The browser's own knows every encoding. */
+export async function installTextDecoder(): Promise<void> {}
