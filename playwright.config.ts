@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './dev/chromium';
 import { APP_URL } from './tests/browser/addresses';
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: './tests/browser/serveBuild.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 4,
+  workers: Math.min(4, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

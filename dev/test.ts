@@ -9,7 +9,7 @@ if (quick) process.env.QUICK = '1';
 // The commands of one stage run side by side.
 const STAGES = quick
   ? [['npx vitest run']]
-  : [['npx vitest run'], ['npx jest', 'npm run -s check'], ['npx playwright test']];
+  : [['npx vitest run', 'npm run -s check && npx jest'], ['npx playwright test']];
 
 async function failures(command: string): Promise<string[]> {
   const [status] = await once(spawn(command, { shell: true, stdio: 'inherit' }), 'exit');

@@ -151,7 +151,6 @@ test('a lead adds a deliverable and an activity, whose responsible person update
   const doer = await program.join('Controller');
   const lead = await open(program.lead, `/programs/${program.id}`);
   await lead.tap('Add');
-  await lead.tap('Add');
   await lead.tap('Add deliverable');
   await lead.fill('Title', 'Cutover plan');
   await lead.select('Owner', 'Program lead');

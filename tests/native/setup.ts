@@ -41,7 +41,8 @@ Object.assign(settings, {
   sentryDsn: '',
   privacyUrl: 'https://ready.example/privacy',
 });
-configure({ asyncUtilTimeout: 30_000 });
+// With an empty cache, Jest compiles parts of React Native while a test waits.
+configure({ asyncUtilTimeout: 90_000 });
 
 const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
   encoding: 'utf8',
