@@ -73,7 +73,6 @@ test('a device that 0.1.0 left starts offline with its screens and drafts, then 
     await expect(app.field('Actual hours')).toHaveValue('12,');
     await app.page.goto(HOME);
     await app.tap('Add');
-    await app.tap('Add');
     await app.tap('Add deliverable');
     await expect(app.field('Title')).toHaveValue('Hypercare pl');
   });
