@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Assertion, Id } from '@domain/model';
 import { FollowUps } from '@/components/connected/FollowUps';
 import { Remark } from '@/components/connected/Remark';
+import { AfterFirstPaint } from '@/components/design/AfterFirstPaint';
 import { Avatar } from '@/components/design/Avatar';
 import { Capped } from '@/components/design/Capped';
 import { Row } from '@/components/design/Row';
@@ -10,6 +11,8 @@ import { type IconName, STATES } from '@/constants/states';
 import { holderOf } from '@/lib/format';
 import type { Obstacles } from '@/lib/obstacles';
 import type { Gate, PlacedSeat } from '@/lib/reads/milestone';
+
+const IN_VIEW = 2;
 
 export type ObstacleProps = { gate: Gate; obstacles: Obstacles; onOpen?(assertion: Assertion, rater?: Id): void };
 
@@ -28,12 +31,15 @@ export function Remarks({ gate, obstacles: { objections, concerns }, onOpen }: O
   );
   return (
     <>
-      <Capped items={objections} first={3} noun="objections">
-        {remark}
-      </Capped>
-      <Capped items={concerns} first={isLinked && objections.length > 0 ? 1 : 3} noun="concerns">
-        {remark}
-      </Capped>
+      {objections.slice(0, IN_VIEW).map(remark)}
+      <AfterFirstPaint unless={!isLinked || objections.length < IN_VIEW}>
+        <Capped items={objections.slice(IN_VIEW)} first={1} noun="objections">
+          {remark}
+        </Capped>
+        <Capped items={concerns} first={isLinked && objections.length > 0 ? 1 : 3} noun="concerns">
+          {remark}
+        </Capped>
+      </AfterFirstPaint>
     </>
   );
 }
